@@ -15,3 +15,5 @@ export const motion = {
   pulseDuration: 800,
   sheetSpring: { damping: 20, stiffness: 180, mass: 1, overshootClamping: true },
 };
+
+export const opacities = { disabled: 0.45, pending: 0.5, chartArea: 0.28 };

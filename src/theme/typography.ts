@@ -24,6 +24,7 @@ export const typography = {
   title: { size: 28, lineHeight: 34, weight: 'bold', letterSpacing: -0.5 },
   heading: { size: 20, lineHeight: 26, weight: 'bold', letterSpacing: -0.2 },
   rowTitle: { size: 16, lineHeight: 22, weight: 'bold', letterSpacing: 0 },
+  input: { size: 16, lineHeight: 22, weight: 'regular', letterSpacing: 0 },
   body: { size: 15, lineHeight: 22, weight: 'regular', letterSpacing: 0 },
   caption: { size: 13, lineHeight: 18, weight: 'regular', letterSpacing: 0 },
   footnote: { size: 12, lineHeight: 16, weight: 'regular', letterSpacing: 0 },

@@ -1,0 +1,6 @@
+export { ChartFrame } from './ChartFrame';
+export { LineChart } from './LineChart';
+export { ReferenceLine } from './ReferenceLine';
+export { SeriesArea } from './SeriesArea';
+export { SeriesLine } from './SeriesLine';
+export { Sparkline } from './Sparkline';

@@ -1,0 +1,36 @@
+import type { ReactElement, Ref } from 'react';
+import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import { MAX_FONT_SCALE, type TextVariant } from '@/theme';
+
+export type BareTextInputProps = TextInputProps & { variant?: TextVariant; ref?: Ref<TextInput> };
+
+/** A themed TextInput without a frame. */
+export function BareTextInput({
+  variant = 'input',
+  style,
+  ...inputProps
+}: BareTextInputProps): ReactElement {
+  const { colors, fonts, isDark, typography } = useTheme();
+  const textStyle: TextStyle = {
+    minWidth: 0,
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    color: colors.text,
+    fontFamily: fonts[typography[variant].weight],
+    fontSize: typography[variant].size,
+  };
+
+  return (
+    <TextInput
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.mutedText}
+      selectionColor={colors.accent}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      {...inputProps}
+      style={[textStyle, style]}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { useCallback, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { Modal, Platform } from 'react-native';
+
+import { registerOpenSheet } from './openSheets';
+import { SheetPanel, type SheetContent } from './SheetPanel';
+
+type BottomSheetProps = SheetContent & {
+  visible: boolean;
+  /** Requests closing: from the close button, the backdrop, a drag or Android's back button. */
+  onClose: () => void;
+  /** Runs once the Modal is dismissed, when it is safe to navigate or to open another sheet. */
+  onClosed?: () => void;
+};
+
+/** A modal sheet. Keep it mounted and toggle `visible`; its children mount only while it shows. */
+export function BottomSheet({ onClosed, ...sheetProps }: BottomSheetProps): ReactElement | null {
+  const [isPresented, setIsPresented] = useState(sheetProps.visible);
+  if (sheetProps.visible && !isPresented) setIsPresented(true);
+
+  function handleDismiss(): void {
+    setIsPresented(false);
+    onClosed?.();
+  }
+
+  return isPresented ? <SheetModal {...sheetProps} onDismiss={handleDismiss} /> : null;
+}
+
+type SheetModalProps = Omit<BottomSheetProps, 'onClosed'> & { onDismiss: () => void };
+
+function SheetModal({ onDismiss, ...panelProps }: SheetModalProps): ReactElement {
+  const [hasExited, setHasExited] = useState(false);
+  const handleExited = useCallback(() => setHasExited(true), []);
+
+  const requestClose = useEffectEvent(panelProps.onClose);
+  useEffect(() => registerOpenSheet(() => requestClose()), []);
+
+  // Only iOS dismisses a Modal asynchronously and reports it through onDismiss.
+  const reportsDismissal = Platform.OS === 'ios';
+  const reportDismissal = useEffectEvent(onDismiss);
+  useEffect(() => {
+    if (hasExited && !reportsDismissal) reportDismissal();
+  }, [hasExited, reportsDismissal]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={!hasExited}
+      onRequestClose={() => panelProps.onClose()}
+      onDismiss={reportsDismissal ? onDismiss : undefined}
+    >
+      <SheetPanel {...panelProps} onExited={handleExited} />
+    </Modal>
+  );
+}
