@@ -1,0 +1,1 @@
+"""The development entry point, fakes and test logins. Production runs without them."""

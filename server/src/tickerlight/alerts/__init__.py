@@ -1,0 +1,1 @@
+"""Price, move and earnings alerts."""

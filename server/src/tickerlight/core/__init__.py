@@ -1,0 +1,1 @@
+"""Settings, database, clock, errors and the HTTP and Celery plumbing."""

@@ -1,0 +1,48 @@
+"""Converts every exception to the JSON error shape."""
+
+import logging
+
+from flask import Flask, Response, current_app
+from pydantic.alias_generators import to_camel
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from werkzeug.exceptions import HTTPException
+
+from tickerlight.core.errors import ApiError, ErrorResponse, ServiceUnavailableError
+
+logger = logging.getLogger(__name__)
+
+_MESSAGES_BY_STATUS: dict[int | None, str] = {
+    413: "The request is too large.",
+    429: "Too many requests. Wait a moment and try again.",
+    500: "Something went wrong on our side. Please try again.",
+}
+
+
+def register_error_handlers(app: Flask) -> None:
+    app.register_error_handler(ApiError, _handle_api_error)
+    app.register_error_handler(OperationalError, _handle_database_outage)
+    app.register_error_handler(PoolTimeoutError, _handle_database_outage)
+    # Flask logs any other exception and wraps it in InternalServerError, an HTTPException.
+    app.register_error_handler(HTTPException, _handle_http_exception)
+
+
+def _handle_api_error(error: ApiError) -> Response:
+    return current_app.make_response((error.build_response().model_dump(mode="json"), error.status))
+
+
+def _handle_database_outage(error: Exception) -> Response:
+    logger.error("Database operation failed", exc_info=error)
+    return _handle_api_error(
+        ServiceUnavailableError("Tickerlight is briefly unavailable. Please try again.")
+    )
+
+
+def _handle_http_exception(error: HTTPException) -> Response:
+    body = ErrorResponse(
+        code=to_camel(error.name.lower().replace(" ", "_")),
+        message=_MESSAGES_BY_STATUS.get(error.code) or error.description or error.name,
+    )
+    return Response(
+        body.model_dump_json(), error.code, error.get_headers(), content_type="application/json"
+    )

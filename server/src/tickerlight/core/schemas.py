@@ -1,0 +1,35 @@
+"""The base class and field types of request and response schemas."""
+
+from decimal import Decimal
+from typing import Annotated
+
+from pydantic import AfterValidator, BaseModel, ConfigDict, PlainSerializer, WithJsonSchema
+from pydantic.alias_generators import to_camel
+
+
+class Schema(BaseModel):
+    """snake_case in Python, camelCase in JSON. The class name is its name in openapi.json."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        allow_inf_nan=False,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+def _reject_nul(text: str) -> str:
+    if "\x00" in text:
+        raise ValueError("text must not contain NUL characters")
+    return text
+
+
+# PostgreSQL cannot store NUL. Annotate client text: Annotated[str, Field(max_length=9), NoNul].
+NoNul = AfterValidator(_reject_nul)
+
+JsonDecimal = Annotated[
+    Decimal,
+    PlainSerializer(float, return_type=float, when_used="json"),
+    WithJsonSchema({"type": "number"}),
+]

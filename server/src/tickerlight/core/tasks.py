@@ -1,0 +1,82 @@
+"""Celery setup. Tasks are idempotent, and PostgreSQL, not Redis, records the work that is due."""
+
+import logging
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import TYPE_CHECKING, Any, TypeAlias
+
+from celery import Celery, Task
+from flask import Flask
+from kombu.exceptions import OperationalError
+from sqlalchemy.orm import Session
+
+from tickerlight.core.database import run_after_commit
+from tickerlight.core.settings import Settings
+
+logger = logging.getLogger(__name__)
+
+DEFAULT_QUEUE = "default"
+# Alert evaluation and push delivery, which must not wait behind imports or metric refreshes.
+REALTIME_QUEUE = "realtime"
+REDIS_TIMEOUT_SECONDS = 2
+
+# Task is generic only in its type stubs.
+if TYPE_CHECKING:
+    AnyTask: TypeAlias = Task[Any, Any]
+else:
+    AnyTask = Task
+
+
+@dataclass(frozen=True)
+class PeriodicTask:
+    task: AnyTask
+    interval: timedelta
+
+
+def init_celery(app: Flask, settings: Settings, periodic_tasks: Iterable[PeriodicTask]) -> None:
+    class AppContextTask(AnyTask):
+        def __call__(self, *args: object, **kwargs: object) -> object:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery = Celery(app.name, task_cls=AppContextTask)
+    celery.conf.update(
+        broker_url=settings.redis_url,
+        broker_transport_options={
+            "global_keyprefix": f"{settings.namespace}:",
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            "max_retries": 0,
+        },
+        broker_connection_max_retries=None,
+        task_publish_retry=False,
+        task_default_queue=DEFAULT_QUEUE,
+        task_queues={name: {"routing_key": name} for name in (DEFAULT_QUEUE, REALTIME_QUEUE)},
+        task_ignore_result=True,
+        task_acks_late=True,
+        worker_prefetch_multiplier=1,
+        # The in-memory scheduler needs no state file; no interval is longer than an hour.
+        beat_scheduler="celery.beat:Scheduler",
+    )
+    celery.set_default()
+    celery.conf.beat_schedule = {
+        entry.task.name: {
+            "task": entry.task.name,
+            "schedule": entry.interval,
+        }
+        for entry in periodic_tasks
+    }
+    app.extensions["celery"] = celery
+
+
+def enqueue_after_commit(session: Session, task: AnyTask, *args: object) -> None:
+    """Enqueue `task` once `session` commits. If Redis is down, a periodic task does the work."""
+
+    def enqueue_task() -> None:
+        try:
+            task.delay(*args)
+        except OperationalError as error:
+            logger.warning("Could not enqueue task=%s: %s", task.name, error)
+
+    run_after_commit(session, enqueue_task)

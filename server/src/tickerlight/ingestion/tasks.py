@@ -1,0 +1,3 @@
+from tickerlight.core.tasks import PeriodicTask
+
+PERIODIC_TASKS: list[PeriodicTask] = []

@@ -1,0 +1,1 @@
+"""Calls on watched securities and their grading."""

@@ -1,0 +1,1 @@
+"""Securities, prices, fundamentals and the exchange calendar."""

@@ -1,0 +1,1 @@
+"""Headlines, the companies that they name and their sentiment."""

@@ -1,0 +1,1 @@
+"""Plain-English screens over per-security metrics."""

@@ -1,0 +1,1 @@
+"""Threads, messages, data cards and live updates."""

@@ -1,0 +1,1 @@
+"""The securities that a user follows."""
