@@ -1,4 +1,4 @@
-"""Test logins, the fakes' outboxes and the clock."""
+"""Test logins, the fakes' outboxes, the clock and periodic tasks on demand."""
 
 from datetime import timedelta
 from typing import Any
@@ -8,12 +8,14 @@ from pydantic import AwareDatetime
 
 from dev.adjustable_clock import AdjustableClock
 from dev.outbox import Outbox
+from tickerlight import registry
 from tickerlight.accounts.auth_sessions import issue_token
 from tickerlight.accounts.models import Entitlement
 from tickerlight.accounts.schemas import EmailAddress, TokenResponse
 from tickerlight.accounts.users import get_or_create_user
 from tickerlight.core.api import NO_CONTENT, NoContent, create_blueprint
 from tickerlight.core.database import get_session
+from tickerlight.core.errors import NotFoundError
 from tickerlight.core.schemas import Schema
 
 TEST_PREMIUM_DURATION = timedelta(days=3650)
@@ -26,6 +28,10 @@ class LoginRequest(Schema):
 
 class ClockRequest(Schema):
     now: AwareDatetime | None
+
+
+class TaskPath(Schema):
+    name: str
 
 
 class OutboxResponse(Schema):
@@ -59,5 +65,14 @@ def create_development_blueprint(
     def set_clock(body: ClockRequest) -> NoContent:
         clock.set_time(body.now)
         return NO_CONTENT
+
+    @blueprint.post("/dev/tasks/<name>", responses={204: None})
+    def enqueue_periodic_task(path: TaskPath) -> NoContent:
+        """Enqueue the periodic task whose function is called `name`, without waiting for beat."""
+        for entry in registry.PERIODIC_TASKS:
+            if entry.task.name.endswith(f".{path.name}"):
+                entry.task.delay()
+                return NO_CONTENT
+        raise NotFoundError(f"Unknown periodic task: name={path.name}")
 
     return blueprint

@@ -14,7 +14,6 @@ from tickerlight.core.database import run_after_commit
 from tickerlight.core.settings import get_settings
 
 AUTH_SESSION_LIFETIME = timedelta(days=180)
-_JWT_ALGORITHM = "HS256"
 
 auth_sessions_revoked = Signal("Sent after the commit, with `auth_session_ids: list[UUID]`.")
 
@@ -39,18 +38,13 @@ def issue_token(session: Session, user: User, now: datetime) -> str:
     session.add(auth_session)
     session.flush()
     claims = {"sub": str(user.id), "sid": str(auth_session.id)}
-    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), _JWT_ALGORITHM)
+    return jwt.encode(claims, _get_signing_key())
 
 
 def authenticate_token(session: Session, token: str, now: datetime) -> Identity | None:
     """Return the identity behind `token`, or None if it is forged, expired or revoked."""
     try:
-        claims = jwt.decode(
-            token,
-            get_settings().secret_key.get_secret_value(),
-            [_JWT_ALGORITHM],
-            options={"require": ["sid"]},
-        )
+        claims = jwt.decode(token, _get_signing_key(), options={"require": ["sid"]})
     except jwt.InvalidTokenError:
         return None
     auth_session_id = uuid.UUID(claims["sid"])
@@ -76,6 +70,10 @@ def revoke_user_auth_sessions(session: Session, user_id: uuid.UUID) -> None:
 
 def revoke_expired_auth_sessions(session: Session, now: datetime) -> None:
     _delete_auth_sessions(session, AuthSession.expires_at <= now)
+
+
+def _get_signing_key() -> jwt.Key:
+    return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), "HS256")
 
 
 def _delete_auth_sessions(session: Session, condition: ColumnElement[bool]) -> None:
