@@ -1,10 +1,11 @@
 import { Fragment, type ReactElement } from 'react';
 import Svg from 'react-native-svg';
 
-import { AppText, Dot, Row, Stack } from '@/components/ui';
+import { AppText, Row, Stack } from '@/components/ui';
 import type { ColorName } from '@/theme';
 
 import { ChartFrame } from './ChartFrame';
+import { ChartLegend } from './ChartLegend';
 import { getTrendColor } from './getTrendColor';
 import { buildAreaPath, buildLinePath } from './paths';
 import { ReferenceLine } from './ReferenceLine';
@@ -58,7 +59,7 @@ export function LineChart({
           </AppText>
         </Row>
       )}
-      {lines.length > 1 && <Legend lines={lines} />}
+      {lines.length > 1 && <ChartLegend entries={lines} />}
     </Stack>
   );
 }
@@ -90,20 +91,5 @@ function Plot({ lines, baseline, width, height }: PlotProps): ReactElement {
         );
       })}
     </Svg>
-  );
-}
-
-function Legend({ lines }: Pick<PlotProps, 'lines'>): ReactElement {
-  return (
-    <Row gap="md" wrap>
-      {lines.map(({ name, color }) => (
-        <Row key={name} gap="xs">
-          <Dot color={color} />
-          <AppText variant="footnote" color="secondaryText">
-            {name}
-          </AppText>
-        </Row>
-      ))}
-    </Row>
   );
 }

@@ -1,4 +1,5 @@
 export { ChartFrame } from './ChartFrame';
+export { ChartLegend } from './ChartLegend';
 export { LineChart } from './LineChart';
 export { ReferenceLine } from './ReferenceLine';
 export { SeriesArea } from './SeriesArea';
