@@ -1,0 +1,1 @@
+"""A linear model that scores a headline for one of the companies that it names."""

@@ -1,0 +1,1 @@
+"""Trains the sentiment model that the package ships."""
