@@ -1,5 +1,63 @@
+"""The authenticated Socket.IO endpoint. Each connection joins the room of its sign-in."""
+
+import uuid
+
 from flask import Flask
+from flask_socketio import SocketIO, join_room
+from socketio import RedisManager
+
+from tickerlight.accounts.auth_sessions import auth_sessions_revoked, authenticate_token
+from tickerlight.core.clock import get_current_time
+from tickerlight.core.database import get_session
+from tickerlight.core.settings import Settings
+from tickerlight.core.tasks import REDIS_TIMEOUT_SECONDS
+from tickerlight.threads.live_events import LivePublisher, get_live_publisher, get_room
+
+# A client sends nothing but its token.
+MAX_CLIENT_PACKET_BYTES = 4096
+
+
+class _DisconnectingRedisManager(RedisManager):  # type: ignore[misc]
+    def basic_close_room(self, room: str, namespace: str) -> None:
+        """Disconnect the members of `room`. Every API process runs this when a room is closed."""
+        for socket_id, _ in list(self.get_participants(namespace, room)):
+            self.server.disconnect(socket_id, namespace, ignore_queue=True)
 
 
 def init_live_updates(app: Flask) -> None:
-    pass
+    settings: Settings = app.extensions["settings"]
+    socketio = SocketIO(
+        app,
+        async_mode="gevent",
+        transports=["websocket"],
+        client_manager=_DisconnectingRedisManager(
+            settings.redis_url,
+            channel=f"{settings.namespace}:live-events",
+            redis_options={
+                "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+                "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            },
+        ),
+        # React Native sends the API's public URL as Origin, which is unknown behind a proxy. The
+        # origin check protects cookies, and this endpoint accepts only an explicit token.
+        cors_allowed_origins="*",
+        max_http_buffer_size=MAX_CLIENT_PACKET_BYTES,
+    )
+    socketio.on_event("connect", _authenticate_connection)
+    app.extensions["live_publisher"] = LivePublisher(socketio)
+
+
+def _authenticate_connection(auth: object = None) -> bool:
+    token = auth.get("token") if isinstance(auth, dict) else None
+    if not isinstance(token, str):
+        return False
+    identity = authenticate_token(get_session(), token, get_current_time())
+    if identity is None:
+        return False
+    join_room(get_room(identity.auth_session_id))
+    return True
+
+
+@auth_sessions_revoked.connect
+def _close_revoked_connections(_sender: object, auth_session_ids: list[uuid.UUID]) -> None:
+    get_live_publisher().close_rooms([get_room(session_id) for session_id in auth_session_ids])
