@@ -45,7 +45,10 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
-      'react-native/no-raw-text': ['error', { skip: ['SvgText', 'Animated.Text'] }],
+      'react-native/no-raw-text': [
+        'error',
+        { skip: ['AppText', 'ToneText', 'SvgText', 'Animated.Text'] },
+      ],
     },
   },
   {

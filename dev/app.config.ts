@@ -1,0 +1,31 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { expo } from '../app.json';
+import type { AppSettings } from '../src/config';
+
+const { DEV_API_URL = 'http://127.0.0.1:8000' }: Partial<Record<string, string>> = process.env;
+
+const settings: AppSettings = {
+  apiUrl: DEV_API_URL,
+  termsUrl: 'https://example.com/terms',
+  privacyUrl: 'https://example.com/privacy',
+  googleIosClientId: '',
+  googleAndroidClientId: '',
+};
+
+// Native projects are generated from the root config. This one only serves JavaScript.
+const config: ExpoConfig = {
+  name: expo.name,
+  slug: expo.slug,
+  version: expo.version,
+  scheme: expo.scheme,
+  icon: `../${expo.icon}`,
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: expo.ios.bundleIdentifier },
+  android: { package: expo.android.package },
+  extra: { settings },
+};
+
+export default config;

@@ -1,0 +1,18 @@
+import { FakeCrashReporter } from './FakeCrashReporter';
+import { FakeGoogleSignInService } from './FakeGoogleSignInService';
+import { FakeTokenStorage } from './FakeTokenStorage';
+
+/** `AppServices`, with the controls and records of each fake. */
+export type FakeServices = {
+  crashReporter: FakeCrashReporter;
+  googleSignIn: FakeGoogleSignInService;
+  tokenStorage: FakeTokenStorage;
+};
+
+export function createFakeServices(): FakeServices {
+  return {
+    crashReporter: new FakeCrashReporter(),
+    googleSignIn: new FakeGoogleSignInService(),
+    tokenStorage: new FakeTokenStorage(),
+  };
+}

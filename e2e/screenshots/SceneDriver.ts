@@ -1,0 +1,150 @@
+import type { AxiosInstance } from 'axios';
+import type { Page, Request, Route } from 'playwright-core';
+
+import type { RootStackParamList } from '@/navigation/types';
+
+import type { PreviewControls } from '../../dev/previewControls';
+import { createTestUser, type TestUser, type TestUserOptions } from '../support/createTestUser';
+
+/** The scenes of one feature by name. A scene is captured when its function resolves. */
+export type Scenes = Record<string, (app: SceneDriver) => Promise<void>>;
+
+type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+type RouteName = keyof RootStackParamList;
+type ServerUrls = { previewUrl: string; apiUrl: string };
+
+/** Outlasts a sheet's spring and the search field's debounce. */
+const QUIET_PERIOD_MS = 600;
+const SETTLE_TIMEOUT_MS = 30_000;
+
+/** Brings the development preview into the state that a scene shows. */
+export class SceneDriver {
+  private user: TestUser | undefined;
+  private readonly pendingRequests = new Set<Request>();
+
+  constructor(
+    readonly page: Page,
+    private readonly urls: ServerUrls,
+  ) {
+    page.on('request', (request) => this.pendingRequests.add(request));
+    page.on('requestfinished', (request) => this.pendingRequests.delete(request));
+    page.on('requestfailed', (request) => this.pendingRequests.delete(request));
+  }
+
+  /** Calls the API as the signed-in user, to arrange data. */
+  get api(): AxiosInstance {
+    if (!this.user) throw new Error('signIn must be called before api is used');
+    return this.user.api;
+  }
+
+  /** Stores the session of a test login, by default a new free user. Call it before `open`. */
+  async signIn(options?: TestUserOptions): Promise<void> {
+    this.user = await createTestUser(this.urls.apiUrl, options);
+    await this.page.addInitScript(
+      ({ token, userId }) => {
+        localStorage.setItem('tickerlight.sessionToken', token);
+        localStorage.setItem('tickerlight.userId', userId);
+      },
+      { token: this.user.token, userId: this.user.userId },
+    );
+  }
+
+  /** Runs `configure` in the page before the app renders. Call it once, before `open`. */
+  async configureServices(
+    configure: (services: PreviewControls['services']) => void,
+  ): Promise<void> {
+    await this.page.addInitScript(`{
+      let controls;
+      Object.defineProperty(globalThis, 'tickerlight', {
+        get: () => controls,
+        set(value) { controls = value; (${configure})(value.services); },
+      });
+    }`);
+  }
+
+  /** Launches the app, and navigates to the route `name` if it is given. */
+  async open<TName extends RouteName>(
+    name?: TName,
+    params?: RootStackParamList[TName],
+  ): Promise<void> {
+    await this.page.goto(this.urls.previewUrl);
+    await this.page.waitForFunction(() => globalThis.tickerlight?.navigation.isReady());
+    if (name) await this.navigate(name, params);
+  }
+
+  async navigate<TName extends RouteName>(
+    name: TName,
+    params?: RootStackParamList[TName],
+  ): Promise<void> {
+    const action = { type: 'NAVIGATE', payload: { name, params, pop: true } as object };
+    await this.page.evaluate((pageAction) => tickerlight.navigation.dispatch(pageAction), action);
+  }
+
+  /** Presses the topmost visible control whose accessible name is, or matches, `name`. */
+  async press(
+    name: string | RegExp,
+    role: Parameters<Page['getByRole']>[0] = 'button',
+  ): Promise<void> {
+    await this.page.getByRole(role, { name, exact: true }).last().click();
+  }
+
+  /** Responds with `body`: JSON, or a string as it is. A `:name` in `path` matches any segment. */
+  async mock(method: Method, path: string, body: object | string): Promise<void> {
+    const response = typeof body === 'string' ? { body } : { json: body };
+    await this.intercept(method, path, (route) => route.fulfill(response));
+  }
+
+  /** Passes the server's JSON response through `transform`. */
+  async override<TBody>(
+    method: Method,
+    path: string,
+    transform: (body: TBody) => TBody,
+  ): Promise<void> {
+    await this.intercept(method, path, async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ json: transform(await response.json()) });
+    });
+  }
+
+  async fail(method: Method, path: string, status = 500, error: object = {}): Promise<void> {
+    const json = { code: 'failed', message: 'Something went wrong. Please try again.', ...error };
+    await this.intercept(method, path, (route) => route.fulfill({ status, json }));
+  }
+
+  /** Never responds, which holds the loading state. */
+  async stall(method: Method, path: string): Promise<void> {
+    await this.intercept(method, path, (route) => this.pendingRequests.delete(route.request()));
+  }
+
+  /** Lets the current screen finish loading, then disconnects the browser. */
+  async goOffline(): Promise<void> {
+    await this.waitUntilSettled();
+    await this.page.context().setOffline(true);
+  }
+
+  /** Waits until no request is pending, stalled ones aside, and transitions have ended. */
+  async waitUntilSettled(): Promise<void> {
+    const deadline = Date.now() + SETTLE_TIMEOUT_MS;
+    let lastActiveAt = Date.now();
+    while (Date.now() - lastActiveAt < QUIET_PERIOD_MS) {
+      await this.page.evaluate(() => new Promise(requestAnimationFrame));
+      const [request] = this.pendingRequests;
+      if (!request) continue;
+      lastActiveAt = Date.now();
+      if (lastActiveAt > deadline) throw new Error(`Request is still pending: ${request.url()}`);
+    }
+  }
+
+  private async intercept(
+    method: Method,
+    path: string,
+    handle: (route: Route) => unknown,
+  ): Promise<void> {
+    const pathPattern = new RegExp(`^${path.replace(/:\w+/g, '[^/]+')}$`);
+    await this.page.route(
+      (url) => url.origin === this.urls.apiUrl && pathPattern.test(url.pathname),
+      (route) =>
+        route.request().method() === method.toUpperCase() ? handle(route) : route.fallback(),
+    );
+  }
+}

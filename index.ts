@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { appConfig } from '@/config';
+import type { AppServices } from '@/services/AppServices';
+import { startCrashReporter } from '@/services/crashReporting/startCrashReporter';
+import { authSessionGoogleSignIn } from '@/services/googleSignIn/authSessionGoogleSignIn';
+import { secureTokenStorage } from '@/services/tokenStorage/secureTokenStorage';
+
+const services: AppServices = {
+  crashReporter: startCrashReporter(appConfig.bugsnagApiKey),
+  googleSignIn: authSessionGoogleSignIn,
+  tokenStorage: secureTokenStorage,
+};
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import { LegalLinks } from '@/components/LegalLinks';
+import { Banner, Button, Disclaimer, Screen, Stack } from '@/components/ui';
+import { useGoogleSignIn } from '@/hooks/queries/auth';
+import type { RootStackScreenProps } from '@/navigation/types';
+import { ApiError } from '@/services/api/ApiError';
+
+import { ProductIntroduction } from './components/ProductIntroduction';
+
+const GOOGLE_ERROR_MESSAGE = 'Google sign-in didn’t work. Try again, or continue with e-mail.';
+
+export function WelcomeScreen({ navigation }: RootStackScreenProps<'Welcome'>): ReactElement {
+  const { mutate: signInWithGoogle, reset: clearError, isPending, error } = useGoogleSignIn();
+
+  function openEmailSignIn(): void {
+    clearError();
+    navigation.navigate('EmailSignIn');
+  }
+
+  return (
+    <Screen>
+      <ScrollView alwaysBounceVertical={false}>
+        <ProductIntroduction />
+      </ScrollView>
+      <Stack paddingX="xl">
+        <Stack gap="md" paddingY="md">
+          {error && (
+            <Banner
+              tone="loss"
+              icon="alert-circle-outline"
+              message={error instanceof ApiError ? error.message : GOOGLE_ERROR_MESSAGE}
+            />
+          )}
+          <Button
+            label="Continue with e-mail"
+            icon="mail"
+            disabled={isPending}
+            onPress={openEmailSignIn}
+          />
+          <Button
+            label="Continue with Google"
+            icon="logo-google"
+            variant="secondary"
+            loading={isPending}
+            onPress={signInWithGoogle}
+          />
+        </Stack>
+        <Disclaimer align="center" />
+        <LegalLinks />
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { monitorConnectivity } from '@/services/offline/monitorConnectivity';
+
+/** Tells TanStack Query when the app is offline or in the background, where polling stops. */
+export function useDeviceStateMonitoring(): void {
+  useEffect(() => monitorConnectivity(), []);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      focusManager.setFocused(status !== 'background');
+    });
+    return () => subscription.remove();
+  }, []);
+}

@@ -1,0 +1,13 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { EditableResource } from '@/services/offline/editQueue';
+import { EditReplayer } from '@/services/offline/EditReplayer';
+
+const EDITABLE_RESOURCES: EditableResource<unknown, unknown>[] = [];
+
+/** Sends the queued edits for as long as the calling component is mounted. */
+export function useEditReplay(): void {
+  const queryClient = useQueryClient();
+  useEffect(() => new EditReplayer(queryClient, EDITABLE_RESOURCES).start(), [queryClient]);
+}

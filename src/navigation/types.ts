@@ -1,0 +1,37 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { QuotaName } from '@/services/api/ApiError';
+
+export type TabParamList = {
+  Home: undefined;
+  Chat: undefined;
+  Screener: { query?: string } | undefined;
+};
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  EmailSignIn: undefined;
+  VerifyCode: { email: string };
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Search: undefined;
+  TickerDetail: { symbol: string };
+  /** A null `symbol` opens the general thread. `question` prefills the composer. */
+  Thread: { threadId: string } | { symbol: string | null; question?: string };
+  Alerts: undefined;
+  SavedScreens: undefined;
+  Settings: undefined;
+  DeleteAccount: undefined;
+  Paywall: { quota?: QuotaName } | undefined;
+};
+
+export type RootStackScreenProps<TRoute extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  TRoute
+>;
+
+export type TabScreenProps<TRoute extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, TRoute>,
+  RootStackScreenProps<'Tabs'>
+>;
