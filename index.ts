@@ -6,11 +6,13 @@ import { appConfig } from '@/config';
 import type { AppServices } from '@/services/AppServices';
 import { startCrashReporter } from '@/services/crashReporting/startCrashReporter';
 import { authSessionGoogleSignIn } from '@/services/googleSignIn/authSessionGoogleSignIn';
+import { expoPushService } from '@/services/push/expoPushService';
 import { secureTokenStorage } from '@/services/tokenStorage/secureTokenStorage';
 
 const services: AppServices = {
   crashReporter: startCrashReporter(appConfig.bugsnagApiKey),
   googleSignIn: authSessionGoogleSignIn,
+  push: expoPushService,
   tokenStorage: secureTokenStorage,
 };
 

@@ -1,0 +1,65 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import type { PushHandler, PushPermission, PushService } from './PushService';
+
+/** Matches `defaultChannel` in app.json and the channel that the server names in each push. */
+const ANDROID_CHANNEL_ID = 'default';
+
+const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  // Android shows no banner for a silent notification.
+  shouldPlaySound: true,
+  shouldSetBadge: false,
+};
+
+/** Uses the native APNs or FCM token, so that no push passes through Expo's hosted service. */
+export const expoPushService: PushService = {
+  async register() {
+    // Android 13 shows the permission prompt only once a channel exists.
+    if (Platform.OS === 'android') await createAndroidChannel();
+    if ((await getPermission()) === 'undetermined') await Notifications.requestPermissionsAsync();
+    if ((await getPermission()) !== 'granted') return null;
+    return String((await Notifications.getDevicePushTokenAsync()).data);
+  },
+
+  permission: getPermission,
+
+  onReceive(handler) {
+    Notifications.setNotificationHandler({
+      handleNotification: () => Promise.resolve(FOREGROUND_BEHAVIOR),
+    });
+    const subscription = Notifications.addNotificationReceivedListener((notification) =>
+      forwardNotification(notification, handler),
+    );
+    return () => subscription.remove();
+  },
+
+  onOpen(handler) {
+    function handleResponse({ notification }: Notifications.NotificationResponse): void {
+      Notifications.clearLastNotificationResponse();
+      forwardNotification(notification, handler);
+    }
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) handleResponse(launchResponse);
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+};
+
+async function getPermission(): Promise<PushPermission> {
+  return (await Notifications.getPermissionsAsync()).status;
+}
+
+async function createAndroidChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+    name: 'Alerts and insights',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function forwardNotification({ request }: Notifications.Notification, handler: PushHandler): void {
+  const threadId = request.content.data?.threadId;
+  if (typeof threadId === 'string') handler({ threadId });
+}
