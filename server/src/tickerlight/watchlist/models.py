@@ -1,11 +1,11 @@
 from datetime import datetime
 
 from sqlalchemy import UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tickerlight.accounts.models import UserId
 from tickerlight.core.models import Base, UuidPrimaryKey
-from tickerlight.market.models import SecurityId
+from tickerlight.market.models import Security, SecurityId
 
 
 class WatchlistItem(Base):
@@ -18,3 +18,5 @@ class WatchlistItem(Base):
     added_at: Mapped[datetime]
     # Zero-based and without gaps for each user.
     position: Mapped[int]
+
+    security: Mapped[Security] = relationship()

@@ -1,0 +1,176 @@
+"""Finds the companies that a question or a headline refers to.
+
+Each candidate needs a context score that depends on how ambiguous its spelling is: none for
+"Nvidia", some for "Target", and the most for "now".
+"""
+
+from collections.abc import Collection, Iterable, Mapping
+from dataclasses import dataclass, replace
+
+from tickerlight.market.directory import Company, CompanyDirectory
+from tickerlight.market.mention_candidates import Candidate, Spelling, find_candidates
+from tickerlight.market.mention_context import (
+    MODERATE,
+    STRONG,
+    WEAK,
+    ends_clause,
+    has_ticker_prefix,
+    is_conjunction,
+    is_modified,
+    score_context,
+)
+from tickerlight.market.symbols import normalize_symbol
+from tickerlight.market.typos import find_corrections
+from tickerlight.market.vocabulary import (
+    ABBREVIATIONS,
+    GENERIC_SUBJECTS,
+    ORDINARY_PHRASES,
+    ORDINARY_WORDS,
+)
+
+_UNREACHABLE_SCORE = 100
+
+
+@dataclass(frozen=True)
+class Mention:
+    company: Company
+    start: int
+    end: int
+    is_fuzzy: bool
+
+
+def find_question_mentions(
+    directory: CompanyDirectory, text: str, *, reserved_words: Collection[str] = frozenset()
+) -> list[Mention]:
+    """Find companies in text that a user typed. `reserved_words` count as ordinary words."""
+    candidates = [
+        candidate
+        if _is_word(candidate.key, reserved_words)
+        else _correct_typo(directory, candidate)
+        for candidate in find_candidates(directory, text)
+    ]
+    required_scores = {
+        candidate: _get_question_requirement(text, candidate, reserved_words)
+        for candidate in candidates
+        if candidate.company
+    }
+    return _select_mentions(text, required_scores)
+
+
+def find_headline_mentions(
+    directory: CompanyDirectory, text: str, *, tagged_symbols: Collection[str] = ()
+) -> list[Mention]:
+    """Find companies in edited text, where capitals are reliable but may be Title Case."""
+    required_scores = {
+        candidate: _get_headline_requirement(
+            text,
+            candidate,
+            is_tagged=candidate.company.symbol in tagged_symbols,
+            is_prominent=candidate.company in directory.prominent_companies,
+        )
+        for candidate in find_candidates(directory, text)
+        if candidate.company
+    }
+    return _select_mentions(text, required_scores)
+
+
+def find_unknown_symbols(
+    directory: CompanyDirectory, text: str, *, reserved_words: Collection[str] = frozenset()
+) -> list[str]:
+    """Return the words of a question that are written as tickers but match no priced security."""
+    symbols = []
+    for candidate in find_candidates(directory, text):
+        written = text[candidate.start : candidate.end]
+        is_emphasized = written.isupper() and not text.isupper()
+        is_subject = score_context(text, candidate.start, candidate.end) >= STRONG
+        looks_like_ticker = has_ticker_prefix(text, candidate.start) or (
+            (is_emphasized or is_subject) and not _is_word(candidate.key, reserved_words)
+        )
+        if looks_like_ticker and _correct_typo(directory, candidate).company is None:
+            symbols.append(normalize_symbol(written))
+    return list(dict.fromkeys(filter(None, symbols)))
+
+
+def _is_word(key: str, reserved_words: Collection[str] = ()) -> bool:
+    word_lists = (ORDINARY_WORDS, ORDINARY_PHRASES, ABBREVIATIONS, reserved_words)
+    return len(key) == 1 or any(key in words for words in word_lists)
+
+
+def _correct_typo(directory: CompanyDirectory, candidate: Candidate) -> Candidate:
+    if candidate.spelling is not Spelling.UNKNOWN:
+        return candidate
+    corrections = find_corrections(candidate.key, directory.prominent_name_keys)
+    if not corrections:
+        return candidate
+    company = directory.companies_by_name_key[corrections[0]]
+    return replace(candidate, spelling=Spelling.TYPO, company=company)
+
+
+def _get_question_requirement(
+    text: str, candidate: Candidate, reserved_words: Collection[str]
+) -> int:
+    if has_ticker_prefix(text, candidate.start):
+        return 0
+    if candidate.spelling is Spelling.TYPO:
+        return WEAK
+    if not _is_word(candidate.key, reserved_words):
+        return 0
+    if candidate.key in ABBREVIATIONS or is_modified(text, candidate.start):
+        return _UNREACHABLE_SCORE
+    written = text[candidate.start : candidate.end]
+    if candidate.spelling is Spelling.NAME:
+        has_reliable_case = candidate.start > 0 and not text.isupper() and not text.istitle()
+        return 0 if written[0].isupper() and has_reliable_case else MODERATE
+    if written.isupper() and not text.isupper() and written != "I":
+        return WEAK
+    return _UNREACHABLE_SCORE if candidate.key in GENERIC_SUBJECTS else STRONG
+
+
+def _get_headline_requirement(
+    text: str, candidate: Candidate, *, is_tagged: bool, is_prominent: bool
+) -> int:
+    written = text[candidate.start : candidate.end]
+    is_ticker = candidate.spelling is Spelling.TICKER
+    if has_ticker_prefix(text, candidate.start):
+        return 0
+    has_expected_case = written.isupper() if is_ticker else not written.islower()
+    if not has_expected_case or candidate.key in ABBREVIATIONS:
+        return _UNREACHABLE_SCORE
+    if not _is_word(candidate.key):
+        return 0 if is_prominent or is_tagged or " " in written else WEAK
+    if is_modified(text, candidate.start):
+        return _UNREACHABLE_SCORE
+    if is_ticker:
+        return STRONG if text.isupper() else MODERATE
+    return 0 if is_tagged else MODERATE
+
+
+def _select_mentions(text: str, required_scores: Mapping[Candidate, int]) -> list[Mention]:
+    """Accept candidates until no more qualify, because each one can support its neighbours."""
+    accepted = [candidate for candidate, score in required_scores.items() if score == 0]
+    while qualified := [
+        candidate
+        for candidate, required_score in required_scores.items()
+        if candidate not in accepted
+        and _score_candidate(text, candidate, accepted) >= required_score
+    ]:
+        accepted += qualified
+    return [
+        Mention(company, candidate.start, candidate.end, candidate.spelling is Spelling.TYPO)
+        for candidate in required_scores
+        if candidate in accepted and (company := candidate.company)
+    ]
+
+
+def _score_candidate(text: str, candidate: Candidate, accepted: Iterable[Candidate]) -> int:
+    score = score_context(text, candidate.start, candidate.end)
+    if any(_are_linked(text, candidate, other) for other in accepted):
+        score += STRONG if ends_clause(text, candidate.end) else MODERATE
+    return score
+
+
+def _are_linked(text: str, candidate: Candidate, other: Candidate) -> bool:
+    """Return whether the two are listed together ("V and MA") or restate one ("Block (XYZ)")."""
+    gap_start, gap_end = min(candidate.end, other.end), max(candidate.start, other.start)
+    is_restated = candidate.company is other.company and text[gap_start:gap_end].startswith(" (")
+    return is_restated or is_conjunction(text, gap_start, gap_end)
