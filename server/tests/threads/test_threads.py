@@ -1,4 +1,3 @@
-
 import pytest
 
 from tests.support.database import record_statements, run_concurrently
@@ -106,7 +105,12 @@ def test_mute_setting_is_stored(session, user, client, muted):
 
 @pytest.mark.parametrize(
     ("method", "suffix", "body"),
-    [("GET", "/messages", None), ("PATCH", "", {"muted": True}), ("PUT", "/read", {"sequence": 1})],
+    [
+        ("GET", "", None),
+        ("GET", "/messages", None),
+        ("PATCH", "", {"muted": True}),
+        ("PUT", "/read", {"sequence": 1}),
+    ],
 )
 def test_thread_of_another_user_is_not_found(session, user, other_client, method, suffix, body):
     thread = create_thread(session, user)

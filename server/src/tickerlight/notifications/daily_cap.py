@@ -6,10 +6,10 @@ from collections.abc import Iterable
 from datetime import datetime
 
 from sqlalchemy import case
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from tickerlight.core.clock import EASTERN_TIME
+from tickerlight.core.sql import build_bulk_insert
 from tickerlight.notifications.models import AutomaticPushCount
 
 MAX_AUTOMATIC_PUSHES_PER_DAY = 5
@@ -23,7 +23,12 @@ def reserve_automatic_pushes(
     if not requested_counts:
         return Counter()
     today = now.astimezone(EASTERN_TIME).date()
-    statement = insert(AutomaticPushCount)
+    # Sorted, so that concurrent transactions lock the rows in the same order.
+    rows = [
+        {"user_id": user_id, "eastern_date": today, "push_count": count}
+        for user_id, count in sorted(requested_counts.items())
+    ]
+    statement = build_bulk_insert(AutomaticPushCount, rows)
     earlier_count = case(
         (AutomaticPushCount.eastern_date == today, AutomaticPushCount.push_count), else_=0
     )
@@ -34,15 +39,7 @@ def reserve_automatic_pushes(
                 "eastern_date": today,
                 "push_count": earlier_count + statement.excluded.push_count,
             },
-        )
-        # Sorted, so that concurrent transactions lock the rows in the same order.
-        .values(
-            [
-                {"user_id": user_id, "eastern_date": today, "push_count": count}
-                for user_id, count in sorted(requested_counts.items())
-            ]
-        )
-        .returning(AutomaticPushCount.user_id, AutomaticPushCount.push_count)
+        ).returning(AutomaticPushCount.user_id, AutomaticPushCount.push_count)
     )
     excess_counts = {
         user_id: max(total - MAX_AUTOMATIC_PUSHES_PER_DAY, 0) for user_id, total in totals

@@ -9,6 +9,7 @@ from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session
 
 from tickerlight.accounts.models import User
+from tickerlight.core.sql import equals_any
 from tickerlight.notifications.models import Device, PendingPush
 from tickerlight.notifications.push_sender import Push, PushOutcome, PushSender
 
@@ -92,8 +93,8 @@ def _record_outcomes(
         item.device_id for item, outcome in outcomes if outcome is PushOutcome.TOKEN_UNREGISTERED
     ]
     if unregistered_device_ids:
-        session.execute(delete(Device).where(Device.id.in_(unregistered_device_ids)))
-    session.execute(delete(PendingPush).where(PendingPush.id.in_(accepted_ids)))
+        session.execute(delete(Device).where(equals_any(Device.id, unregistered_device_ids)))
+    session.execute(delete(PendingPush).where(equals_any(PendingPush.id, accepted_ids)))
     if failed_ids:
         logger.warning("Push delivery failed: push_count=%d", len(failed_ids))
         _schedule_retries(session, failed_ids, now)
@@ -103,7 +104,7 @@ def _schedule_retries(session: Session, push_ids: list[int], now: datetime) -> N
     backoff = func.power(2, PendingPush.attempt_count).op("*")(FIRST_RETRY_DELAY)
     session.execute(
         update(PendingPush)
-        .where(PendingPush.id.in_(push_ids))
+        .where(equals_any(PendingPush.id, push_ids))
         .values(
             attempt_count=PendingPush.attempt_count + 1,
             next_attempt_at=func.least(backoff, MAX_RETRY_DELAY) + now,

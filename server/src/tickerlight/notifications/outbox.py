@@ -7,10 +7,11 @@ from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import insert, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tickerlight.accounts.models import User
+from tickerlight.core.sql import build_bulk_insert, equals_any
 from tickerlight.core.tasks import enqueue_after_commit
 from tickerlight.notifications.daily_cap import reserve_automatic_pushes
 from tickerlight.notifications.models import Device, PendingPush
@@ -51,7 +52,7 @@ def queue_notifications(
         for device_id in device_ids[notification.user_id]
     ]
     if rows:
-        session.execute(insert(PendingPush), rows)
+        session.execute(build_bulk_insert(PendingPush, rows))
         enqueue_after_commit(session, deliver_pending_pushes)
 
 
@@ -61,7 +62,7 @@ def _get_device_ids_by_user(
     device_ids = defaultdict(list)
     statement = select(Device.user_id, Device.id).join(User)
     for user_id, device_id in session.execute(
-        statement.where(User.id.in_(user_ids), User.push_enabled)
+        statement.where(equals_any(Device.user_id, user_ids), User.push_enabled)
     ):
         device_ids[user_id].append(device_id)
     return device_ids

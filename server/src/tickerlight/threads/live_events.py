@@ -18,6 +18,7 @@ from sqlalchemy.orm import Session
 from tickerlight.accounts.models import AuthSession
 from tickerlight.core.database import run_after_commit
 from tickerlight.core.schemas import Schema
+from tickerlight.core.sql import equals_any
 
 logger = logging.getLogger(__name__)
 
@@ -79,7 +80,7 @@ def emit_after_commit(session: Session, events: Sequence[LiveEvent]) -> None:
     rooms_by_user = defaultdict(list)
     user_ids = {event.user_id for event in events}
     for user_id, auth_session_id in session.execute(
-        select(AuthSession.user_id, AuthSession.id).where(AuthSession.user_id.in_(user_ids))
+        select(AuthSession.user_id, AuthSession.id).where(equals_any(AuthSession.user_id, user_ids))
     ):
         rooms_by_user[user_id].append(get_room(auth_session_id))
     # Socket.IO would broadcast an event that has no rooms.

@@ -6,10 +6,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import ARRAY, Integer, Uuid, cast, func, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import update
 from sqlalchemy.orm import Session
 
+from tickerlight.core.sql import build_bulk_insert, build_row_source
 from tickerlight.notifications.outbox import Notification, queue_notifications
 from tickerlight.threads.cards import DataCard
 from tickerlight.threads.live_events import LiveEvent, LiveEventName, emit_after_commit
@@ -88,8 +88,9 @@ def _insert_messages(
         }
         for draft, thread_id in zip(drafts, thread_ids, strict=True)
     ]
-    statement = insert(Message).on_conflict_do_nothing().returning(Message.id, Message.sequence)
-    sequences = {row.id: row.sequence for row in session.execute(statement, rows)}
+    statement = build_bulk_insert(Message, rows).on_conflict_do_nothing()
+    inserted_rows = session.execute(statement.returning(Message.id, Message.sequence))
+    sequences = {row.id: row.sequence for row in inserted_rows}
     return [
         MessageResponse.model_validate({**row, "sequence": sequences[row["id"]]})
         if row["id"] in sequences
@@ -99,15 +100,15 @@ def _insert_messages(
 
 
 def _add_unread_counts(session: Session, counts: Counter[uuid.UUID], now: datetime) -> None:
-    added = (
-        func.unnest(cast(list(counts), ARRAY(Uuid)), cast(list(counts.values()), ARRAY(Integer)))
-        .table_valued("id", "unread_count")
-        .render_derived()
-    )
+    if not counts:
+        return
+    rows = [{"id": thread_id, "unread_count": count} for thread_id, count in counts.items()]
+    added = build_row_source(Thread, rows)
     session.execute(
         update(Thread)
         .where(Thread.id == added.c.id)
         .values(unread_count=Thread.unread_count + added.c.unread_count, last_message_at=now)
+        .execution_options(synchronize_session=False)
     )
 
 

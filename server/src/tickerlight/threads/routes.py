@@ -45,6 +45,12 @@ def open_thread(body: ThreadRequest) -> ThreadResponse:
     return describe_thread(session, thread)
 
 
+@blueprint.get("/threads/<threadId>", responses={200: ThreadResponse})
+def get_thread(path: ThreadPath) -> ThreadResponse:
+    """Return one thread."""
+    return describe_thread(get_session(), _require_thread(path))
+
+
 @blueprint.patch("/threads/<threadId>", responses={200: ThreadResponse})
 def update_thread(path: ThreadPath, body: ThreadUpdateRequest) -> ThreadResponse:
     """Mute or unmute a thread. A muted thread pushes only the user's own alerts."""

@@ -1,10 +1,12 @@
 """The authenticated Socket.IO endpoint. Each connection joins the room of its sign-in."""
 
+import logging
 import uuid
 
 from flask import Flask
 from flask_socketio import SocketIO, join_room
 from socketio import RedisManager
+from sqlalchemy.exc import SQLAlchemyError
 
 from tickerlight.accounts.auth_sessions import auth_sessions_revoked, authenticate_token
 from tickerlight.core.clock import get_current_time
@@ -12,6 +14,8 @@ from tickerlight.core.database import get_session
 from tickerlight.core.settings import Settings
 from tickerlight.core.tasks import REDIS_TIMEOUT_SECONDS
 from tickerlight.threads.live_events import LivePublisher, get_live_publisher, get_room
+
+logger = logging.getLogger(__name__)
 
 # A client sends nothing but its token.
 MAX_CLIENT_PACKET_BYTES = 4096
@@ -51,7 +55,12 @@ def _authenticate_connection(auth: object = None) -> bool:
     token = auth.get("token") if isinstance(auth, dict) else None
     if not isinstance(token, str):
         return False
-    identity = authenticate_token(get_session(), token, get_current_time())
+    try:
+        identity = authenticate_token(get_session(), token, get_current_time())
+    except SQLAlchemyError:
+        # An exception would leave the client waiting; a refusal makes it try again.
+        logger.exception("Could not authenticate a socket")
+        return False
     if identity is None:
         return False
     join_room(get_room(identity.auth_session_id))

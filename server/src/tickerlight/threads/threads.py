@@ -3,10 +3,10 @@ from collections.abc import Iterable
 from datetime import datetime
 from typing import NamedTuple
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from tickerlight.core.errors import NotFoundError
+from tickerlight.core.sql import build_bulk_insert
 from tickerlight.threads.models import Thread
 
 # A user_id and a security_id, which is None for the general thread.
@@ -38,19 +38,20 @@ def upsert_threads(
     """Create the absent threads of `keys`, and lock all of them until the transaction ends."""
     # Sorted, so that concurrent transactions lock the rows in the same order.
     rows = [
-        {"user_id": user_id, "security_id": security_id, "created_at": now}
+        {"id": uuid.uuid4(), "user_id": user_id, "security_id": security_id, "created_at": now}
         for user_id, security_id in sorted(set(keys), key=lambda key: (key[0].int, key[1] or 0))
     ]
     if not rows:
         return {}
-    statement = insert(Thread)
-    # DO NOTHING would neither lock nor return an existing row.
-    upsert = statement.on_conflict_do_update(
-        index_elements=[Thread.user_id, Thread.security_id], set_={"is_muted": Thread.is_muted}
-    ).returning(Thread.user_id, Thread.security_id, Thread.id, Thread.is_muted)
+    statement = (
+        build_bulk_insert(Thread, rows)
+        # DO NOTHING would neither lock nor return an existing row.
+        .on_conflict_do_update(
+            index_elements=[Thread.user_id, Thread.security_id], set_={"is_muted": Thread.is_muted}
+        )
+        .returning(Thread.user_id, Thread.security_id, Thread.id, Thread.is_muted)
+    )
     return {
         (user_id, security_id): LockedThread(thread_id, is_muted)
-        for user_id, security_id, thread_id, is_muted in session.execute(
-            upsert, rows, execution_options={"render_nulls": True}
-        )
+        for user_id, security_id, thread_id, is_muted in session.execute(statement)
     }
