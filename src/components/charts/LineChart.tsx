@@ -16,7 +16,13 @@ import { SeriesLine } from './SeriesLine';
 const STROKE_INSET = 2;
 const SERIES_COLORS: ColorName[] = ['chartLine', 'warning', 'chartBlue', 'chartPink', 'gain'];
 
-type NamedSeries = { name: string; values: Series; color?: ColorName };
+type NamedSeries = {
+  name: string;
+  values: Series;
+  color?: ColorName;
+  /** A formatted figure for the legend. */
+  value?: string;
+};
 
 type LineChartProps = {
   /** One sentence that describes the chart to screen readers. */
@@ -38,10 +44,10 @@ export function LineChart({
   startLabel,
   endLabel,
 }: LineChartProps): ReactElement {
-  const lines = series.map(({ name, values, color }, index) => {
+  const lines = series.map(({ name, values, color, value }, index) => {
     const defaultColor =
       series.length === 1 ? getTrendColor(values, baseline ?? undefined) : SERIES_COLORS[index];
-    return { name, values, color: color ?? defaultColor ?? 'secondaryText' };
+    return { name, values, value, color: color ?? defaultColor ?? 'secondaryText' };
   });
 
   return (
@@ -65,7 +71,7 @@ export function LineChart({
 }
 
 type PlotProps = {
-  lines: Required<NamedSeries>[];
+  lines: (NamedSeries & { color: ColorName })[];
   baseline: number | null;
   width: number;
   height: number;

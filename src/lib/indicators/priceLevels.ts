@@ -4,11 +4,13 @@ const LEVELS_PER_SIDE = 2;
 /** Each list holds up to two prices, nearest first. */
 export type PriceLevels = { support: number[]; resistance: number[] };
 
-/** Finds the nearest 5-bar pivot lows at or below `price`, and pivot highs at or above it. */
+/** Finds the nearest 5-bar pivot lows at or below the last close, and pivot highs at or above it. */
 export function findPriceLevels(
-  candles: readonly { h: number; l: number }[],
-  price: number,
+  candles: readonly { h: number; l: number; c: number }[],
 ): PriceLevels {
+  const price = candles.at(-1)?.c;
+  if (price === undefined) return { support: [], resistance: [] };
+
   const lows = candles.map((candle) => candle.l);
   // Negation turns pivot highs into pivot lows.
   const negatedHighs = candles.map((candle) => -candle.h);

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Sparkline } from '@/components/charts';
+import { PriceColumn } from '@/components/PriceColumn';
+import { StockName } from '@/components/StockName';
+import { AppText, Badge, PressableRow, Stack } from '@/components/ui';
+import { useCachedQuote } from '@/hooks/queries/market';
+import { getQuoteWarning } from '@/lib/describeQuote';
+import { formatEasternDate } from '@/lib/formatDate';
+import { MISSING_VALUE } from '@/lib/formatNumber';
+import type { WatchedStock } from '@/services/api/watchlist';
+
+const PRICE_COLUMN_WIDTH = 84;
+const SPARKLINE_HEIGHT = 34;
+
+type WatchlistRowProps = {
+  stock: WatchedStock;
+  /** The trading date that the list already labels as stale, so that its rows need no badge. */
+  staleDate: string | null;
+};
+
+/** Subscribes to its own quote, so that a poll renders only the rows whose quote changed. */
+export const WatchlistRow = memo(function WatchlistRow({
+  stock,
+  staleDate,
+}: WatchlistRowProps): ReactElement {
+  const navigation = useNavigation();
+  const sparklineWidth = useSparklineWidth();
+  const quote = useCachedQuote(stock.symbol);
+  const warning =
+    quote && getQuoteWarning({ ...quote, stale: quote.stale && quote.tradingDate !== staleDate });
+
+  return (
+    <PressableRow onPress={() => navigation.navigate('TickerDetail', { symbol: stock.symbol })}>
+      <StockName {...stock} />
+      {warning ? (
+        <Stack align="center">
+          <Badge label={warning} tone="warning" />
+          <AppText variant="footnote" color="secondaryText">
+            {formatEasternDate(quote.asOf)}
+          </AppText>
+        </Stack>
+      ) : (
+        sparklineWidth > 0 && (
+          <Sparkline values={stock.sparkline} width={sparklineWidth} height={SPARKLINE_HEIGHT} />
+        )
+      )}
+      <Stack align="end" style={{ minWidth: PRICE_COLUMN_WIDTH }}>
+        {quote ? <PriceColumn {...quote} /> : <AppText color="mutedText">{MISSING_VALUE}</AppText>}
+      </Stack>
+    </PressableRow>
+  );
+});
+
+/** The sparkline yields its space to the text on narrow screens and at large text sizes. */
+function useSparklineWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = width / fontScale;
+  if (scaledWidth < 310) return 0;
+  return scaledWidth < 360 ? 48 : 72;
+}

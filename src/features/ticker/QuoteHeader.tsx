@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+
+import { LivePrice } from '@/components/LivePrice';
+import { QueryContent } from '@/components/QueryContent';
+import { QuoteTime } from '@/components/QuoteTime';
+import { AppText, Row, Skeleton, SkeletonGroup, Stack } from '@/components/ui';
+import type { QuoteResult } from '@/hooks/queries/market';
+import { formatEasternTime } from '@/lib/formatDate';
+import {
+  formatPrice,
+  formatPriceChange,
+  formatSignedPercent,
+  MISSING_VALUE,
+} from '@/lib/formatNumber';
+import type { Quote } from '@/services/api/market';
+import { getChangeColor, spacing } from '@/theme';
+
+export function QuoteHeader({ query }: { query: QuoteResult }): ReactElement {
+  return (
+    <QueryContent
+      query={query}
+      skeleton={<QuoteSkeleton />}
+      errorTitle="Couldn’t load the price"
+      compact
+    >
+      {(quote) => (
+        <Stack gap="xs">
+          <Row>
+            <LivePrice price={quote.price} variant="price" />
+          </Row>
+          <Row wrap style={{ columnGap: spacing.sm, rowGap: spacing.xs }}>
+            <PriceChange {...quote} />
+            <QuoteTime quote={quote} hasRefreshFailed={query.error !== null} />
+          </Row>
+          {quote.extendedHours && <ExtendedHoursLine {...quote.extendedHours} />}
+        </Stack>
+      )}
+    </QueryContent>
+  );
+}
+
+function PriceChange({
+  price,
+  change,
+  changePct,
+}: Pick<Quote, 'price' | 'change' | 'changePct'>): ReactElement {
+  const text = `${formatPriceChange(change, price)} (${formatSignedPercent(changePct)})`;
+  return (
+    <AppText weight="semibold" color={getChangeColor(change)} tabular>
+      {change === null ? MISSING_VALUE : text}
+    </AppText>
+  );
+}
+
+function ExtendedHoursLine(quote: NonNullable<Quote['extendedHours']>): ReactElement {
+  return (
+    <AppText variant="caption" color="secondaryText">
+      {quote.session === 'pre' ? 'Pre-market' : 'After hours'}{' '}
+      <AppText weight="semibold" color="text" tabular>
+        {formatPrice(quote.price)}
+      </AppText>{' '}
+      <PriceChange {...quote} /> · {formatEasternTime(quote.asOf)}
+    </AppText>
+  );
+}
+
+function QuoteSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup label="Loading price" gap="sm">
+      <Skeleton width={150} height={41} />
+      <Skeleton width={260} height={18} />
+    </SkeletonGroup>
+  );
+}
