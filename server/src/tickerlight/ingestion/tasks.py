@@ -1,3 +1,89 @@
-from tickerlight.core.tasks import PeriodicTask
+import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import timedelta
 
-PERIODIC_TASKS: list[PeriodicTask] = []
+from celery import shared_task
+from sqlalchemy import func, select
+
+from tickerlight.core.clock import get_current_time
+from tickerlight.core.database import get_engine, get_session
+from tickerlight.core.settings import get_settings
+from tickerlight.core.tasks import PeriodicTask
+from tickerlight.ingestion.candles import delete_expired_intraday_candles
+from tickerlight.ingestion.derived_tables import refresh_derived_tables
+from tickerlight.ingestion.files.importer import FileResult, import_file, list_pending_files
+from tickerlight.ingestion.news_feeds import poll_feeds
+from tickerlight.ingestion.splits import apply_all_due_splits
+from tickerlight.market.sector_returns import refresh_sector_returns
+
+logger = logging.getLogger(__name__)
+
+
+@shared_task
+def import_bucket() -> None:
+    """Import the new and changed files under MARKET_DATA_S3_URL."""
+    session, location = get_session(), get_settings().market_data_s3_url
+    if location is None:
+        return
+    with _try_import_lock() as is_acquired:
+        files = list_pending_files(session, location) if is_acquired else []
+        stored_count = 0
+        for file in files:
+            result = import_file(session, file, get_current_time())
+            _log_result(file.uri, result)
+            stored_count += result.stored_count
+        if stored_count:
+            refresh_derived_tables(session, get_current_time())
+
+
+@shared_task
+def poll_news_feeds() -> None:
+    poll_feeds(get_session(), get_settings().news_feed_urls, get_current_time())
+
+
+@shared_task
+def apply_splits() -> None:
+    session = get_session()
+    apply_all_due_splits(session, get_current_time())
+    session.commit()
+
+
+@shared_task
+def purge_intraday_candles() -> None:
+    session = get_session()
+    delete_expired_intraday_candles(session, timedelta(days=get_settings().intraday_retention_days))
+    session.commit()
+
+
+@shared_task
+def recompute_sector_returns() -> None:
+    session = get_session()
+    refresh_sector_returns(session)
+    session.commit()
+
+
+@contextmanager
+def _try_import_lock() -> Iterator[bool]:
+    """Hold an advisory lock on a connection of its own, because an import commits many times."""
+    with get_engine().begin() as connection:
+        lock = func.pg_try_advisory_xact_lock(func.hashtext("import_bucket"))
+        yield bool(connection.scalar(select(lock)))
+
+
+def _log_result(uri: str, result: FileResult) -> None:
+    for line_number, reason in result.skip_reasons_by_line.items():
+        logger.info("Skipped file=%s line=%d: %s", uri, line_number, reason)
+    if result.error:
+        logger.error("Could not import file=%s: %s", uri, result.error)
+    else:
+        logger.info("Imported file=%s row_count=%d", uri, result.stored_count)
+
+
+PERIODIC_TASKS = [
+    PeriodicTask(import_bucket, timedelta(minutes=5)),
+    PeriodicTask(poll_news_feeds, timedelta(minutes=2)),
+    PeriodicTask(apply_splits, timedelta(minutes=1)),
+    PeriodicTask(purge_intraday_candles, timedelta(hours=1)),
+    PeriodicTask(recompute_sector_returns, timedelta(hours=1)),
+]

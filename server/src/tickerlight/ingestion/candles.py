@@ -1,0 +1,97 @@
+"""Stores daily and one-minute candles."""
+
+from collections.abc import Sequence
+from datetime import date, datetime, timedelta
+
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from tickerlight.alerts.hooks import record_price_updates
+from tickerlight.core.sql import equals_any
+from tickerlight.ingestion.batches import Rejections, get_security_ids, match_securities
+from tickerlight.ingestion.bulk_writes import RowValues, upsert_rows
+from tickerlight.ingestion.derived_quotes import derive_quotes
+from tickerlight.ingestion.listings import create_missing_securities
+from tickerlight.ingestion.records import CandleRecord
+from tickerlight.ingestion.splits import apply_due_splits
+from tickerlight.market.calendar import MarketCalendar, MarketState, get_calendar
+from tickerlight.market.models import DailyCandle, IntradayCandle, Security
+from tickerlight.market.securities import get_latest_trading_date
+
+
+def ingest_candles(session: Session, records: Sequence[CandleRecord], now: datetime) -> Rejections:
+    """Store split-adjusted `records`, replacing stored candles and listing unknown symbols."""
+    rejections = _check_times(records, now)
+    accepted = [record for index, record in enumerate(records) if index not in rejections]
+    create_missing_securities(session, {record.symbol for record in accepted})
+    matches, _ = match_securities(session, accepted)
+    apply_due_splits(session, get_security_ids(matches), now)
+
+    last_closed_date = get_calendar().get_last_closed_date(now)
+    records_by_key = {(security_id, record.t): record for _, security_id, record in matches}
+    daily_rows, intraday_rows = [], []
+    for (security_id, start), record in records_by_key.items():
+        row = _build_row(security_id, record, now)
+        if isinstance(start, datetime):
+            intraday_rows.append(row | {"start_time": start})
+        else:
+            daily_rows.append(row | {"trading_date": start, "is_final": start <= last_closed_date})
+    upsert_rows(session, IntradayCandle, intraday_rows)
+    upsert_rows(session, DailyCandle, daily_rows)
+
+    price_updates = derive_quotes(session, {row["security_id"] for row in daily_rows}, now)
+    record_price_updates(session, price_updates, now)
+    return rejections
+
+
+def delete_expired_intraday_candles(session: Session, retention: timedelta) -> None:
+    """Delete the one-minute candles more than `retention` before the latest stored trading date."""
+    latest_date = get_latest_trading_date(session)
+    if latest_date is None:
+        return
+    session.execute(
+        delete(IntradayCandle).where(
+            # Naming every security lets the primary key index find the rows.
+            equals_any(IntradayCandle.security_id, session.scalars(select(Security.id))),
+            IntradayCandle.start_time < get_calendar().get_open_time(latest_date - retention),
+        ),
+        execution_options={"synchronize_session": False},
+    )
+
+
+def _check_times(records: Sequence[CandleRecord], now: datetime) -> Rejections:
+    calendar = get_calendar()
+    last_opened_date = calendar.get_last_opened_date(now)
+    reasons = (
+        _check_start_time(calendar, record.t, now)
+        if isinstance(record.t, datetime)
+        else _check_trading_date(calendar, record.t, last_opened_date)
+        for record in records
+    )
+    return {index: reason for index, reason in enumerate(reasons) if reason}
+
+
+def _check_trading_date(calendar: MarketCalendar, day: date, last_opened_date: date) -> str | None:
+    if not calendar.is_trading_day(day):
+        return f"{day} is not a trading day"
+    return f"trading on {day} has not started" if day > last_opened_date else None
+
+
+def _check_start_time(calendar: MarketCalendar, start_time: datetime, now: datetime) -> str | None:
+    if start_time.second or start_time.microsecond:
+        return f"{start_time} is not the start of a minute"
+    if calendar.get_state(start_time) is not MarketState.OPEN:
+        return f"{start_time} is outside regular hours"
+    return f"{start_time} is in the future" if start_time > now else None
+
+
+def _build_row(security_id: int, record: CandleRecord, now: datetime) -> RowValues:
+    return {
+        "security_id": security_id,
+        "open": record.o,
+        "high": record.h,
+        "low": record.l,
+        "close": record.c,
+        "volume": record.v,
+        "stored_at": now,
+    }

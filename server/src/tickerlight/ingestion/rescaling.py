@@ -1,0 +1,67 @@
+"""Converts a security's stored prices and per-share figures to its post-split shares."""
+
+from collections.abc import Sequence
+from datetime import datetime, time
+
+from sqlalchemy import ColumnElement, func, update
+from sqlalchemy.orm import Session
+
+from tickerlight.alerts.hooks import rescale_alerts
+from tickerlight.core.clock import EASTERN_TIME
+from tickerlight.core.models import Base
+from tickerlight.ingestion.derived_quotes import derive_quotes
+from tickerlight.insights.splits import rescale_open_insights
+from tickerlight.market.calendar import get_calendar
+from tickerlight.market.models import (
+    DailyCandle,
+    EarningsReport,
+    ExtendedQuote,
+    Fundamentals,
+    IntradayCandle,
+    Split,
+)
+
+_CANDLE_PRICES = ("open", "high", "low", "close")
+_PER_SHARE_COLUMNS: dict[type[Base], Sequence[str]] = {
+    DailyCandle: _CANDLE_PRICES,
+    IntradayCandle: _CANDLE_PRICES,
+    ExtendedQuote: ("price",),
+    Fundamentals: ("trailing_eps", "dividend_per_share", "sales_per_share", "book_value_per_share"),
+    EarningsReport: ("eps_estimate", "eps_actual"),
+}
+_SHARE_COUNT_COLUMNS: dict[type[Base], str] = {
+    DailyCandle: "volume",
+    IntradayCandle: "volume",
+    Fundamentals: "shares_outstanding",
+}
+
+
+def rescale_security(session: Session, split: Split, now: datetime) -> None:
+    """Rescale what was stored before `split` took effect. Later imports are already adjusted."""
+    effective_at = get_calendar().get_open_time(split.effective_date)
+    # Pre-market trades of the effective date are already at the new price.
+    day_start = datetime.combine(split.effective_date, time.min, EASTERN_TIME)
+    _rescale_rows(session, split, ExtendedQuote, ExtendedQuote.as_of < day_start)
+    for model in (DailyCandle, IntradayCandle, Fundamentals, EarningsReport):
+        _rescale_rows(session, split, model, model.stored_at < effective_at)
+    derive_quotes(session, [split.security_id], now)
+    rescale_alerts(session, split.security_id, split.old_shares / split.new_shares, effective_at)
+    rescale_open_insights(
+        session, split.security_id, split.new_shares / split.old_shares, effective_at
+    )
+
+
+def _rescale_rows(
+    session: Session, split: Split, model: type[Base], condition: ColumnElement[bool]
+) -> None:
+    columns = model.__table__.c
+    values = {
+        name: func.round(columns[name] * split.old_shares / split.new_shares, 6)
+        for name in _PER_SHARE_COLUMNS[model]
+    }
+    if name := _SHARE_COUNT_COLUMNS.get(model):
+        values[name] = func.round(columns[name] * split.new_shares / split.old_shares)
+    session.execute(
+        update(model).where(columns.security_id == split.security_id, condition).values(values),
+        execution_options={"synchronize_session": False},
+    )
