@@ -1,0 +1,1 @@
+"""Commands that score the language components on labelled JSONL files."""

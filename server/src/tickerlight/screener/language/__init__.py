@@ -1,0 +1,1 @@
+"""The query parser: tokens, terms, quantities, groups, clauses, and then criteria."""

@@ -1,0 +1,50 @@
+"""Merges the filters of all clauses, so that the order of the clauses does not matter."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+
+from tickerlight.screener.criteria import Filter, NumericFilter, SetFilter, SetOperator
+from tickerlight.screener.language.meanings import Preset
+from tickerlight.screener.language.segmentation import Segment
+
+
+def merge_filters(group_filters: Sequence[SetFilter], segments: Sequence[Segment]) -> list[Filter]:
+    set_filters = list(group_filters)
+    bounds: dict[tuple[str, bool], list[tuple[bool, NumericFilter]]] = defaultdict(list)
+    for segment in segments:
+        if _is_superseded(segment, segments):
+            continue
+        for item in segment.filters:
+            if isinstance(item, SetFilter):
+                set_filters.append(item)
+            else:
+                is_explicit = segment.clause.quantity is not None
+                bounds[item.metric, item.is_lower_bound].append((is_explicit, item))
+    numeric_filters = [max(candidates, key=_rank_bound)[1] for candidates in bounds.values()]
+    return [*_unite_set_filters(set_filters), *numeric_filters]
+
+
+def _is_superseded(segment: Segment, segments: Sequence[Segment]) -> bool:
+    subject = segment.clause.subject
+    return isinstance(subject, Preset) and any(
+        item.metric in subject.superseded_by and item.operator in ("lt", "lte")
+        for other in segments
+        for item in other.filters
+    )
+
+
+def _rank_bound(candidate: tuple[bool, NumericFilter]) -> tuple[bool, float, bool]:
+    """Prefer the user's own number to that of a vague term, and then the stricter bound."""
+    is_explicit, bound = candidate
+    return (
+        is_explicit,
+        bound.value if bound.is_lower_bound else -bound.value,
+        not bound.is_inclusive,
+    )
+
+
+def _unite_set_filters(filters: Iterable[SetFilter]) -> list[SetFilter]:
+    members: dict[tuple[str, SetOperator], set[str | bool]] = defaultdict(set)
+    for item in filters:
+        members[item.metric, item.operator].update(item.value)
+    return [SetFilter(*key, tuple(sorted(values))) for key, values in members.items()]

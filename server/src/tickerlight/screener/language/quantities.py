@@ -1,0 +1,148 @@
+"""Merges numbers with their units, ranges and comparators into single terms."""
+
+from collections.abc import Callable, Sequence
+from dataclasses import replace
+from itertools import product
+
+from tickerlight.screener.language.meanings import (
+    Comparator,
+    Marker,
+    Meaning,
+    Measure,
+    PeriodPrefix,
+    Quantity,
+    Unit,
+)
+from tickerlight.screener.language.terms import Term
+from tickerlight.screener.metrics.definitions import MetricUnit
+
+# Receives the meanings of consecutive terms; returns how many it merges, and into what.
+MergeRule = Callable[[Sequence[Meaning]], tuple[int, Meaning] | None]
+
+_MAX_RULE_LENGTH = 4
+
+
+def merge_quantities(terms: list[Term]) -> list[Term]:
+    for rule in (
+        _merge_amount,
+        _merge_lone_unit,
+        _merge_range,
+        _merge_tense,
+        _merge_comparator,
+        _merge_left_operand,
+        _merge_suffix,
+    ):
+        terms = _apply_rule(terms, rule)
+    return terms
+
+
+def _apply_rule(original_terms: list[Term], rule: MergeRule) -> list[Term]:
+    terms = list(original_terms)
+    index = 0
+    while index < len(terms):
+        window = terms[index : index + _MAX_RULE_LENGTH]
+        merges = list(filter(None, map(rule, product(*(term.meanings for term in window)))))
+        if not merges:
+            index += 1
+            continue
+        length = merges[0][0]
+        meanings = tuple(dict.fromkeys(meaning for count, meaning in merges if count == length))
+        terms[index : index + length] = [Term(meanings, window[0].start, window[length - 1].end)]
+    return terms
+
+
+def _merge_amount(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
+    """Merge "twenty five", "5 million shares" and "25%+"."""
+    match meanings:
+        case [Quantity(is_spelled=True, unit=None) as first, Quantity(is_spelled=True) as last, *_]:
+            return 2, replace(first, value=first.value + last.value, factor=1)
+        case [Quantity() as amount, Unit() as unit, *_] if _accepts_unit(amount, unit):
+            return 2, replace(
+                amount,
+                value=amount.value * unit.factor,
+                factor=amount.factor * unit.factor,
+                unit=unit.unit or amount.unit,
+            )
+        case [Quantity() as amount, Marker.PLUS, *_]:
+            return 2, replace(amount, comparison="gte")
+    return None
+
+
+def _accepts_unit(amount: Quantity, unit: Unit) -> bool:
+    if unit.unit is MetricUnit.DAYS:
+        return amount.unit is None and amount.factor == 1
+    is_dollar_amount = amount.unit is MetricUnit.DOLLARS and unit.unit in (None, amount.unit)
+    return (amount.unit is None or is_dollar_amount) and abs(amount.value) >= unit.minimum
+
+
+def _merge_lone_unit(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
+    """Read the last word of "a billion" or "past week" as one of that unit."""
+    match meanings:
+        case [Unit(unit, factor), *_] if factor > 1 or unit is MetricUnit.DAYS:
+            return 1, Quantity(factor, unit, factor=factor)
+    return None
+
+
+def _merge_range(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
+    match meanings:
+        case [Marker.BETWEEN, Quantity() as first, Marker.AND | Marker.TO, Quantity() as last]:
+            return 4, _build_range(first, last)
+        case [Quantity() as first, Marker.TO, Quantity() as last, *_]:
+            has_one_unit = first.unit is last.unit or None in (first.unit, last.unit)
+            return (3, _build_range(first, last)) if has_one_unit else None
+    return None
+
+
+def _build_range(first: Quantity, last: Quantity) -> Quantity:
+    # In "2 to 10 billion" the magnitude applies to both numbers.
+    shares_factor = first.factor == 1 and first.value * last.factor <= last.value
+    lower, upper = sorted([first.value * (last.factor if shares_factor else 1), last.value])
+    return Quantity(lower, last.unit or first.unit, upper_value=upper, is_signed=first.is_signed)
+
+
+def _merge_tense(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
+    match meanings:
+        case [PeriodPrefix(tense), Quantity(unit=MetricUnit.DAYS) as period, *_]:
+            return 2, replace(period, tense=period.tense or tense)
+    return None
+
+
+def _merge_comparator(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
+    match meanings:
+        case [Comparator(comparison), Quantity(is_definite=False) as amount, *_] if (
+            comparison != "far"
+        ):
+            return 2, replace(amount, comparison=comparison)
+        case [
+            Comparator("lt" | "lte" | "gt" | "gte") as comparator,
+            Comparator("near"),
+            Quantity(),
+            *_,
+        ]:
+            return 2, comparator
+    return None
+
+
+def _merge_left_operand(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
+    match meanings:
+        case [Quantity(comparison=None) as amount, Comparator(_, mirrored), Measure(), *_] if (
+            mirrored
+        ):
+            return 2, replace(amount, comparison=mirrored, is_left_operand=True)
+    return None
+
+
+def _merge_suffix(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
+    """Merge "3% or more" and "$50 and up", but not "5% and above the 200-day"."""
+    match meanings:
+        case [_, Marker.AND, _, Measure() | Quantity() | Marker.BASELINE]:
+            return None
+        case [Quantity(comparison=None) as amount, Marker.OR | Marker.AND, suffix, *_]:
+            if amount.unit is MetricUnit.DAYS and meanings[1] is Marker.AND:
+                return None
+            if isinstance(suffix, Comparator) and suffix.comparison not in ("near", "far"):
+                is_upper_bound = suffix.comparison in ("lt", "lte")
+                return 3, replace(amount, comparison="lte" if is_upper_bound else "gte")
+            if suffix is Marker.UPWARD:
+                return 3, replace(amount, comparison="gte")
+    return None

@@ -1,0 +1,147 @@
+"""Splits terms into the clauses of least total cost, which also selects each term's meaning."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, replace
+
+from tickerlight.screener.criteria import Filter
+from tickerlight.screener.language.binding import bind_clause
+from tickerlight.screener.language.clauses import Clause, Reading
+from tickerlight.screener.language.meanings import Marker, Preset, Unsupported
+from tickerlight.screener.language.terms import Term
+from tickerlight.screener.metrics.definitions import MetricUnit
+
+# Relative to one bound clause: two clauses are better than one that spans a boundary, and that
+# is better than one that is unsupported. The small costs only break ties.
+_CLAUSE_COST = 1.0
+_BOUNDARY_COST = 2.0
+_UNSUPPORTED_COST = 5.0
+_UNSUPPORTED_TERM_COST = 0.2
+_LEADING_TERM_COST = 0.4
+_IGNORED_TERM_COST = 0.3
+_INCOMPLETE_COST = 0.1
+
+_SEPARATORS = (Marker.SEPARATOR, Marker.COMMA, Marker.AND, Marker.OR, Marker.PLUS)
+
+
+@dataclass(frozen=True)
+class Segment:
+    clause: Clause
+    reading: Reading | None
+    start: int
+    end: int
+    # The separator between this segment and the previous one.
+    separator: Term | None = None
+
+    @property
+    def filters(self) -> tuple[Filter, ...]:
+        return self.reading.filters if self.reading else ()
+
+
+def split_segments(terms: Sequence[Term]) -> list[Segment]:
+    segments: list[Segment] = []
+    for separator, run in _split_on_separators(terms):
+        run_segments = _find_cheapest_segments(run)
+        if run_segments:
+            segments += [replace(run_segments[0], separator=separator), *run_segments[1:]]
+    return segments
+
+
+def _split_on_separators(terms: Sequence[Term]) -> list[tuple[Term | None, list[Term]]]:
+    runs: list[tuple[Term | None, list[Term]]] = [(None, [])]
+    for term in terms:
+        if term.has_marker(*_SEPARATORS):
+            runs.append((term, []))
+        else:
+            runs[-1][1].append(term)
+    return runs
+
+
+def _find_cheapest_segments(terms: Sequence[Term]) -> tuple[Segment, ...]:
+    # cheapest[index] holds the cost and the segments of terms[index:].
+    cheapest: dict[int, tuple[float, tuple[Segment, ...]]] = {len(terms): (0, ())}
+    for start in reversed(range(len(terms))):
+        options = [
+            (cost + cheapest[end][0], (segment, *cheapest[end][1]))
+            for end, cost, segment in _list_candidates(terms, start)
+        ]
+        if terms[start].has_marker(Marker.BOUNDARY, Marker.FILLER):
+            cost, segments = cheapest[start + 1]
+            options.append((cost + _IGNORED_TERM_COST, segments))
+        cheapest[start] = min(options, key=lambda option: option[0])
+    return cheapest[0][1]
+
+
+def _list_candidates(terms: Sequence[Term], start: int) -> Iterator[tuple[int, float, Segment]]:
+    """Yield the end index, cost and segment of each clause that can begin at `terms[start]`."""
+    first_term = terms[start]
+    yield (
+        start + 1,
+        2 * _UNSUPPORTED_COST,
+        Segment(Clause(), None, first_term.start, first_term.end),
+    )
+    gap_costs = {Clause(): 0.0}
+    for end, term in enumerate(terms[start:], start + 1):
+        extended_costs = {
+            extended: gap_cost
+            for clause, gap_cost in gap_costs.items()
+            for meaning in term.meanings
+            if (extended := clause.add_meaning(meaning)) and _is_well_formed(extended)
+        }
+        for clause, gap_cost in extended_costs.items():
+            reading = bind_clause(clause)
+            if reading or _is_one_unsupported_criterion(clause):
+                segment = Segment(clause, reading, first_term.start, term.end)
+                yield end, gap_cost + _compute_cost(segment), segment
+        gap_costs = _skip_term(gap_costs, term) | extended_costs
+        if not gap_costs:
+            return
+
+
+def _skip_term(gap_costs: dict[Clause, float], term: Term) -> dict[Clause, float]:
+    """Return the clauses that continue past `term` without using it."""
+    if not term.has_marker(Marker.BOUNDARY, Marker.FILLER):
+        return {}
+    minimum_cost = _BOUNDARY_COST if term.has_marker(Marker.BOUNDARY) else 0
+    return {
+        clause: max(gap_cost, minimum_cost) + _IGNORED_TERM_COST
+        for clause, gap_cost in gap_costs.items()
+        if clause.slots
+    }
+
+
+def _is_well_formed(clause: Clause) -> bool:
+    """Reject word orders that join two criteria: "up today sales", "under $20 low beta"."""
+    if clause.subject is None:
+        return True
+    if clause.precedes_subject("move") and clause.precedes_subject("period"):
+        return False
+    if clause.level is None or clause.level.kind == "average":
+        return True
+    is_described = clause.precedes_subject("level") and not clause.superlative
+    return not (is_described and (clause.precedes_subject("quantity") or clause.slots[0] == "move"))
+
+
+def _is_one_unsupported_criterion(clause: Clause) -> bool:
+    """Whether the terms of an unbound clause belong together, so that none is used elsewhere."""
+    subject, quantity = clause.subject, clause.quantity
+    if isinstance(subject, Preset):
+        return clause.slots == ("negation", "subject")
+    if quantity and quantity.is_count and clause.precedes_subject("quantity"):
+        return False
+    if subject == Unsupported("topic"):
+        return not (quantity or clause.move)
+    # "Low float under $5" and "high short interest up today" are two criteria each.
+    has_price = quantity and quantity.unit is MetricUnit.DOLLARS and quantity.factor == 1
+    return not (subject and clause.level and (has_price or clause.move))
+
+
+def _compute_cost(segment: Segment) -> float:
+    clause = segment.clause
+    leading_count = sum(map(clause.precedes_subject, ("quantity", "move", "period")))
+    if segment.reading is None:
+        term_cost = _UNSUPPORTED_TERM_COST * len(clause.slots)
+        return _UNSUPPORTED_COST + term_cost + _LEADING_TERM_COST * leading_count
+    is_bare = len(clause.slots) == 1
+    return _CLAUSE_COST + _INCOMPLETE_COST * (
+        2 * is_bare + (clause.subject is None) + leading_count
+    )

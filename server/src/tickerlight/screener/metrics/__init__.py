@@ -1,0 +1,1 @@
+"""The metric catalogue, with the calculation of each metric."""

@@ -1,0 +1,88 @@
+"""Recalculates the metrics table. It commits each batch and takes no lock that blocks a screen."""
+
+import math
+from collections.abc import Sequence
+from datetime import date, datetime
+
+from sqlalchemy import (
+    Select,
+    delete,
+    or_,
+    select,
+    tuple_,
+)
+from sqlalchemy.orm import Session
+
+from tickerlight.core.formatting import Number
+from tickerlight.core.sql import build_bulk_insert
+from tickerlight.market.models import Quote, Security
+from tickerlight.market.securities import get_latest_trading_date, get_stopped_trading_cutoff
+from tickerlight.screener.criteria import METRIC_DECIMALS
+from tickerlight.screener.metrics.activity import compute_dollar_volume
+from tickerlight.screener.metrics.catalogue import STORED_METRICS
+from tickerlight.screener.metrics.industries import classify_industry
+from tickerlight.screener.metrics.stock_data import StockData, load_stock_data
+from tickerlight.screener.models import METRIC_COLUMNS, StockMetrics
+
+BATCH_SIZE = 500
+
+_CALCULATIONS = {METRIC_COLUMNS[metric.key].name: metric.calculate for metric in STORED_METRICS}
+
+
+def refresh_metrics(session: Session, now: datetime, *, batch_size: int = BATCH_SIZE) -> int:
+    """Refresh every stock that is trading, remove the others, and return the stock count."""
+    latest_date = get_latest_trading_date(session)
+    if latest_date is None:
+        return 0
+    trading_stocks = _select_trading_stocks(latest_date)
+    session.execute(delete(StockMetrics).where(StockMetrics.security_id.not_in(trading_stocks)))
+    security_ids = session.scalars(trading_stocks.order_by(Security.id)).all()
+    session.commit()
+    for start in range(0, len(security_ids), batch_size):
+        stocks = load_stock_data(
+            session, security_ids[start : start + batch_size], latest_date, now
+        )
+        if stocks:
+            _store_metrics(session, stocks)
+        session.commit()
+    return len(security_ids)
+
+
+def _select_trading_stocks(latest_date: date) -> Select[int]:
+    return (
+        select(Security.id)
+        .join(Quote)
+        .where(~Security.is_etf, Quote.trading_date > get_stopped_trading_cutoff(latest_date))
+        .where(or_(Security.delisted_on.is_(None), Security.delisted_on > latest_date))
+    )
+
+
+def _store_metrics(session: Session, stocks: Sequence[StockData]) -> None:
+    """Upsert the row of each of `stocks`, without rewriting the rows that are unchanged."""
+    statement = build_bulk_insert(StockMetrics, [_calculate_row(stock) for stock in stocks])
+    session.execute(
+        statement.on_conflict_do_update(
+            index_elements=[StockMetrics.security_id],
+            set_=dict(statement.excluded.items()),
+            where=tuple_(*StockMetrics.__table__.c).is_distinct_from(tuple_(*statement.excluded)),
+        )
+    )
+
+
+def _calculate_row(stock: StockData) -> dict[str, object]:
+    industry = stock.security.industry
+    return {
+        "security_id": stock.security.id,
+        "dollar_volume": compute_dollar_volume(stock),
+        "as_of": stock.quote.as_of,
+        "sector": stock.security.sector,
+        "industries": classify_industry(industry) if industry else None,
+        **{name: _round_value(calculate(stock)) for name, calculate in _CALCULATIONS.items()},
+    }
+
+
+def _round_value(value: Number | None) -> float | None:
+    if value is None:
+        return None
+    number = float(value)
+    return round(number, METRIC_DECIMALS) if math.isfinite(number) else None
