@@ -1,5 +1,6 @@
 """Constructs the application with fakes in place of the external services."""
 
+from dev import insight_routes
 from dev.adjustable_clock import AdjustableClock
 from dev.commands import commands as database_commands
 from dev.fake_google_token_verifier import FakeGoogleTokenVerifier
@@ -31,7 +32,7 @@ def create_development_app() -> Api:
     app = create_app(
         settings,
         services,
-        public_blueprints=[*registry.PUBLIC_BLUEPRINTS, blueprint],
+        public_blueprints=[*registry.PUBLIC_BLUEPRINTS, blueprint, insight_routes.blueprint],
         rate_limits=registry.RATE_LIMITS if settings.rate_limit_enabled else [],
     )
     app.cli.add_command(database_commands)

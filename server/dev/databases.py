@@ -3,6 +3,7 @@
 from alembic import command
 from alembic.config import Config
 from psycopg import Connection, connect, sql
+from redis import Redis
 from sqlalchemy import URL, make_url
 
 from dev.settings import SERVER_DIRECTORY
@@ -24,6 +25,14 @@ def drop_database(database_url: str) -> None:
     identifier = sql.Identifier(_get_database_name(database_url))
     with _connect_to_server(database_url) as connection:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(identifier))
+
+
+def delete_redis_keys(redis_url: str, namespace: str) -> None:
+    """Delete the keys of Celery ("NAMESPACE:...") and of Flask-Limiter (".../NAMESPACE/...")."""
+    with Redis.from_url(redis_url) as redis:
+        for pattern in (f"{namespace}:*", f"*/{namespace}/*"):
+            for key in redis.scan_iter(pattern, count=1000):
+                redis.delete(key)
 
 
 def get_database_comment(database_url: str) -> str | None:

@@ -1,5 +1,6 @@
 import os
 from pathlib import Path
+from typing import ClassVar
 
 from pydantic import Field, SecretStr, field_validator
 
@@ -11,6 +12,8 @@ SERVER_DIRECTORY = Path(__file__).parents[1]
 
 class DevelopmentSettings(Settings, LanguageModelSettings):
     """Adds defaults for the URLs and secrets that production requires."""
+
+    data_kind: ClassVar[str]
 
     redis_url: str = "redis://127.0.0.1:6379/0"
     secret_key: SecretStr = SecretStr("development-secret-key-not-for-production")
@@ -25,11 +28,15 @@ class DevelopmentSettings(Settings, LanguageModelSettings):
 
 
 class SimulatedDataSettings(DevelopmentSettings):
+    data_kind = "simulated market data"
+
     database_url: str = "postgresql:///tickerlight_simulated"
     market_data_label: str | None = "Simulated prices"
 
 
 class ImportedDataSettings(DevelopmentSettings):
+    data_kind = "imported market data"
+
     database_url: str = "postgresql:///tickerlight_imported"
     market_data_directory: Path
 

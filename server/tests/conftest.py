@@ -7,7 +7,6 @@ import uuid
 import pytest
 from flask.testing import FlaskClient
 from hypothesis import settings as hypothesis_settings
-from redis import Redis
 from sqlalchemy import make_url
 
 from dev import databases
@@ -104,7 +103,7 @@ def app(settings, services):
         yield app
     delete_all_rows(app.extensions["engine"])
     app.extensions["engine"].dispose()
-    delete_redis_keys(settings.namespace)
+    databases.delete_redis_keys(REDIS_URL, settings.namespace)
 
 
 @pytest.fixture
@@ -147,9 +146,3 @@ def delete_all_rows(engine):
     statements = [f'DELETE FROM "{table.name}"' for table in reversed(Base.metadata.sorted_tables)]
     with engine.begin() as connection:
         connection.exec_driver_sql("; ".join(statements))
-
-
-def delete_redis_keys(namespace):
-    with Redis.from_url(REDIS_URL) as redis:
-        for key in redis.scan_iter(f"*{namespace}*", count=1000):
-            redis.delete(key)
