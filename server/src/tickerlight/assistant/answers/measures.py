@@ -1,0 +1,132 @@
+"""The measures on which stocks can be compared."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from functools import partial
+
+from tickerlight.assistant import figures
+from tickerlight.assistant.stocks import Stock
+from tickerlight.assistant.understanding.interpretation import Interpretation
+from tickerlight.assistant.wording import MAX_ASPECT_COUNT
+from tickerlight.core.formatting import Number
+from tickerlight.threads.cards import Figure
+
+
+@dataclass(frozen=True)
+class Measure:
+    label: str
+    get_value: Callable[[Stock], Number | None]
+    build_figure: Callable[[str, Number | None], Figure]
+    # Completes "<the leading stock> ...".
+    leader_phrase: str
+    # The glossary keys that ask for this measure.
+    terms: tuple[str, ...] = ()
+    is_lowest_first: bool = False
+
+
+_PRICE = Measure(
+    "Price", lambda stock: stock.quote.price, figures.build_price, "costs more a share"
+)
+_MARKET_CAP = Measure(
+    "Market cap",
+    lambda stock: stock.valuation.market_cap,
+    partial(figures.build_compact, prefix="$"),
+    "is worth more on the stock market",
+    ("marketCap",),
+)
+_PE = Measure(
+    "P/E",
+    lambda stock: stock.valuation.pe,
+    figures.build_number,
+    "is cheaper on P/E (price divided by a year’s profit)",
+    ("pe", "valuation", "eps"),
+    is_lowest_first=True,
+)
+_GROWTH = Measure(
+    "Sales growth",
+    lambda stock: stock.quarter.revenue_growth if stock.quarter else None,
+    figures.build_change,
+    "has stronger sales growth over the past year",
+    ("revenueGrowth",),
+)
+_MARGIN = Measure(
+    "Profit margin",
+    lambda stock: stock.quarter.net_margin if stock.quarter else None,
+    figures.build_percent,
+    "keeps more of its sales as profit",
+    ("netMargin", "netIncome", "earnings"),
+)
+_YIELD = Measure(
+    "Dividend yield",
+    lambda stock: stock.valuation.dividend_yield,
+    partial(figures.build_percent, decimals=2),
+    "pays more in yearly dividends relative to its price",
+    ("dividend", "dividendYield"),
+)
+_TYPICAL_MOVE = Measure(
+    "Typical daily move",
+    lambda stock: stock.typical_change,
+    figures.build_percent,
+    "swings more on a typical day",
+    ("volatility", "beta"),
+)
+DEFAULT_MEASURES = [_PE, _GROWTH]
+TABLE_MEASURES = [_PRICE, _MARKET_CAP, _PE, _GROWTH, _MARGIN, _YIELD]
+_MEASURES = [
+    *TABLE_MEASURES,
+    _TYPICAL_MOVE,
+    Measure(
+        "Quarterly sales",
+        lambda stock: stock.quarter.revenue if stock.quarter else None,
+        partial(figures.build_compact, prefix="$"),
+        "had higher sales in its latest quarter",
+        ("revenue",),
+    ),
+    Measure(
+        "Gross margin",
+        lambda stock: stock.quarter.gross_margin if stock.quarter else None,
+        figures.build_percent,
+        "keeps more of its sales after direct costs",
+        ("grossMargin",),
+    ),
+    Measure(
+        "Price to sales",
+        lambda stock: stock.valuation.price_to_sales,
+        figures.build_number,
+        "is cheaper relative to its sales",
+        ("priceToSales",),
+        is_lowest_first=True,
+    ),
+    Measure(
+        "Price to book",
+        lambda stock: stock.valuation.price_to_book,
+        figures.build_number,
+        "is cheaper relative to its book value",
+        ("priceToBook",),
+        is_lowest_first=True,
+    ),
+    Measure(
+        "RSI",
+        lambda stock: stock.rsi,
+        figures.build_number,
+        "has stronger recent momentum by RSI (lower is closer to oversold)",
+        ("rsi", "oversold", "overbought", "momentum", "macd", "technicalAnalysis"),
+    ),
+]
+_MEASURES_BY_PATTERN = {
+    "worth|size|biggest|largest": _MARKET_CAP,
+    "risk|risky|riskier|safer": _TYPICAL_MOVE,
+    "pays?": _YIELD,
+    "prices? (of|for)|quotes?|prices": _PRICE,
+}
+
+
+def select_measures(question: Interpretation) -> list[Measure]:
+    """Return the measures that `question` asks about."""
+    by_term = [measure for key in question.terms for measure in _MEASURES if key in measure.terms]
+    by_pattern = [
+        measure
+        for pattern, measure in _MEASURES_BY_PATTERN.items()
+        if question.matches_pattern(pattern)
+    ]
+    return list(dict.fromkeys(by_term or by_pattern))[:MAX_ASPECT_COUNT]

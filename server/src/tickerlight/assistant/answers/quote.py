@@ -1,0 +1,145 @@
+"""The price now or on one day, with its volume, day range and 52-week range."""
+
+import re
+
+from tickerlight.assistant import figures
+from tickerlight.assistant.answers.business import write_profile
+from tickerlight.assistant.answers.performance import write_performance
+from tickerlight.assistant.charts import build_day_chart, load_days_until
+from tickerlight.assistant.context import AnswerContext
+from tickerlight.assistant.drafts import AnswerDraft
+from tickerlight.assistant.stocks import Stock
+from tickerlight.assistant.trading_periods import resolve_period, write_missing_prices
+from tickerlight.assistant.wording import add_figures_card, compute_distance, describe_direction
+from tickerlight.core.formatting import round_price
+from tickerlight.market.attribution import attribute_moves
+from tickerlight.market.calendar import MarketState
+from tickerlight.market.history import PriceHistory
+from tickerlight.market.schemas import TradingStatus
+
+# The share of the 52-week range, at either end, that counts as its top or bottom.
+RANGE_END_FRACTION = 0.2
+_CARD_TITLE = "trading"
+_SHARE_COUNT_PATTERN = re.compile(
+    r"(?<![\d.,$])([1-9]\d{0,5}) (?:<company> )?shares", re.IGNORECASE
+)
+
+
+def write_quote(context: AnswerContext, draft: AnswerDraft) -> None:
+    if not context.get_period().is_single_day:
+        write_performance(context, draft)
+        return
+    stock, question, period = context.stock, context.question, resolve_period(context, draft)
+    history = load_days_until(stock, period.end)
+    if history is None or history.last_date != period.end:
+        write_missing_prices(draft, stock, period)
+        return
+    _write_requested_detail(context, draft, history)
+    write_price(draft, stock, history)
+    if period.end == stock.quote.trading_date:
+        _write_trading_status(draft, stock)
+        if len(draft.sentences) < 3 and not question.has_term("range52Week"):
+            write_year_range(context, draft)
+    else:
+        _write_day_range(draft, stock, history)
+
+
+def write_price(draft: AnswerDraft, stock: Stock, history: PriceHistory) -> None:
+    """State the price on the last day of `history`."""
+    quote, closes = stock.quote, history.closes
+    is_latest = history.last_date == quote.trading_date
+    past_change = compute_distance(closes[-1], closes[-2]) if len(closes) > 1 else None
+    change = figures.build_change("Day change", quote.change_pct if is_latest else past_change)
+    card = draft.add_card(build_day_chart(stock, history))
+    price = card.cite_figure(figures.build_price("Price", quote.price if is_latest else closes[-1]))
+    card.add_figures(change)
+    verb = "closed at"
+    if is_latest and not quote.is_close:
+        verb = "last traded at" if quote.stale else "is trading at"
+    movement = "" if change.value is None else f", {describe_direction(card, change)} on the day"
+    subject = "It" if stock.name in draft.text else stock.name
+    draft.add_sentence(
+        f"{subject} {verb} {price} {draft.describe_day(history.last_date)}{movement}."
+    )
+
+
+def write_year_range(context: AnswerContext, draft: AnswerDraft) -> None:
+    stock = context.stock
+    low, high = map(float, stock.year_range)
+    card = add_figures_card(draft, stock, _CARD_TITLE)
+    first_date = stock.history.dates[0].item()
+    has_full_year = (stock.quote.trading_date - first_date).days >= 360
+    prefix = "52-week" if has_full_year else "Period"
+    low_text = card.cite_figure(figures.build_price(f"{prefix} low", low))
+    high_text = card.cite_figure(figures.build_price(f"{prefix} high", high))
+    from_high = figures.build_change("From the high", compute_distance(stock.price, high))
+    position = "right at that high"
+    if from_high.tone == "loss":
+        position = f"{card.cite_magnitude(from_high)} below that high"
+    if stock.price - low < RANGE_END_FRACTION * (high - low):
+        position += ", near the bottom of the range"
+    span = "Over the past year" if has_full_year else f"Since {draft.format_date(first_date)}"
+    subject = "it" if stock.name in draft.text else stock.name
+    draft.add_sentence(
+        f"{span} {subject} has ranged from a low of {low_text} to a high of {high_text}, "
+        f"and it now sits {position}."
+    )
+
+
+def _write_requested_detail(
+    context: AnswerContext, draft: AnswerDraft, history: PriceHistory
+) -> None:
+    stock, question = context.stock, context.question
+    if question.has_term("range52Week", "allTimeHigh"):
+        write_year_range(context, draft)
+    elif question.has_term("volume"):
+        _write_volume(draft, stock, history)
+    elif question.has_term("afterHours") and stock.quote.extended_hours is None:
+        draft.add_caveat(f"I have no pre-market or after-hours price for {stock.name} right now.")
+    elif question.has_term("ticker"):
+        draft.add_sentence(f"{stock.name} trades under the ticker {stock.symbol}.")
+    elif question.matches_pattern("open|opened|opening|high|low|range"):
+        _write_day_range(draft, stock, history)
+    elif question.matches_pattern("tell me about|overview|info|snapshot"):
+        write_profile(context, draft)
+    elif match := _SHARE_COUNT_PATTERN.search(question.text):
+        card = add_figures_card(draft, stock, _CARD_TITLE)
+        count = card.cite_figure(figures.build_count("Shares", int(match[1])))
+        price = round_price(history.closes[-1])
+        total = card.cite_figure(figures.build_dollars("Total", int(match[1]) * price))
+        draft.add_sentence(f"{count} shares of {stock.name} come to {total}.")
+
+
+def _write_day_range(draft: AnswerDraft, stock: Stock, history: PriceHistory) -> None:
+    card = add_figures_card(draft, stock, _CARD_TITLE)
+    opening = card.cite_figure(figures.build_price("Open", history.opens[-1]))
+    low = card.cite_figure(figures.build_price("Day low", history.lows[-1]))
+    high = card.cite_figure(figures.build_price("Day high", history.highs[-1]))
+    draft.add_sentence(f"{stock.name} opened at {opening} and traded between {low} and {high}.")
+
+
+def _write_volume(draft: AnswerDraft, stock: Stock, history: PriceHistory) -> None:
+    day = history.last_date
+    card = add_figures_card(draft, stock, _CARD_TITLE)
+    volume = card.cite_figure(figures.build_compact("Shares traded", history.volumes[-1]))
+    sentence = f"{volume} {stock.name} shares changed hands {draft.describe_day(day)}"
+    move = attribute_moves(stock.session, [stock.id], day, day).get(stock.id)
+    if move and move.relative_volume is not None:
+        ratio = figures.build_number("Against a usual day", move.relative_volume, unit="×")
+        sentence += f", {card.cite_figure(ratio)} the volume of a usual full day"
+    draft.add_sentence(f"{sentence}.")
+
+
+def _write_trading_status(draft: AnswerDraft, stock: Stock) -> None:
+    quote = stock.quote
+    if quote.trading_status is TradingStatus.DELISTED:
+        draft.add_caveat("It has since been delisted, so it no longer trades on an exchange.")
+    elif quote.trading_status is TradingStatus.HALTED:
+        draft.add_caveat("Trading in it is halted for now.")
+    elif quote.stale:
+        draft.add_caveat("That is the latest price I have, and it may be out of date.")
+    elif extended := quote.extended_hours:
+        label = "Before the open" if extended.session is MarketState.PRE else "After hours"
+        card = add_figures_card(draft, stock, _CARD_TITLE)
+        price = card.cite_figure(figures.build_price(label, extended.price))
+        draft.add_sentence(f"{label}, when far fewer people trade, it was at {price}.")

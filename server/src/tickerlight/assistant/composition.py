@@ -1,0 +1,110 @@
+"""Selects the writer of an answer, and says first what of the question cannot be answered."""
+
+from tickerlight.assistant.answers.advice import write_advice
+from tickerlight.assistant.answers.clarification import ask_for_intent, ask_for_stock
+from tickerlight.assistant.answers.compare import write_comparison
+from tickerlight.assistant.answers.create_alert import is_alert_management, write_alert_proposal
+from tickerlight.assistant.answers.definition import write_definition
+from tickerlight.assistant.answers.earnings import write_earnings
+from tickerlight.assistant.answers.edit_watchlist import write_watchlist_proposal
+from tickerlight.assistant.answers.explain_move import write_move_explanation
+from tickerlight.assistant.answers.fundamentals import write_fundamentals
+from tickerlight.assistant.answers.insight_statistics import write_insight_statistics
+from tickerlight.assistant.answers.market_overview import write_market_overview
+from tickerlight.assistant.answers.news import write_news
+from tickerlight.assistant.answers.out_of_scope import write_out_of_scope
+from tickerlight.assistant.answers.performance import write_performance
+from tickerlight.assistant.answers.prediction import write_prediction
+from tickerlight.assistant.answers.quote import write_quote
+from tickerlight.assistant.answers.run_screen import write_screen
+from tickerlight.assistant.answers.technicals import write_technicals
+from tickerlight.assistant.answers.watchlist_summary import write_watchlist_summary
+from tickerlight.assistant.context import MAX_STOCK_COUNT, AnswerContext
+from tickerlight.assistant.drafts import AnswerDraft
+from tickerlight.assistant.glossary import load_glossary
+from tickerlight.assistant.intents import Intent
+from tickerlight.assistant.suggestions import FOLLOW_UP_COUNT, format_symbol, suggest_follow_ups
+from tickerlight.assistant.understanding.periods import InvalidDateError
+from tickerlight.assistant.wording import Writer
+from tickerlight.core.formatting import join_words
+from tickerlight.market.calendar import get_eastern_date
+
+_WRITERS: dict[Intent, Writer] = {
+    Intent.EXPLAIN_MOVE: write_move_explanation,
+    Intent.QUOTE: write_quote,
+    Intent.PERFORMANCE: write_performance,
+    Intent.TECHNICALS: write_technicals,
+    Intent.FUNDAMENTALS: write_fundamentals,
+    Intent.EARNINGS: write_earnings,
+    Intent.NEWS: write_news,
+    Intent.COMPARE: write_comparison,
+    Intent.DEFINITION: write_definition,
+    Intent.MARKET_OVERVIEW: write_market_overview,
+    Intent.WATCHLIST_SUMMARY: write_watchlist_summary,
+    Intent.RUN_SCREEN: write_screen,
+    Intent.CREATE_ALERT: write_alert_proposal,
+    Intent.EDIT_WATCHLIST: write_watchlist_proposal,
+    Intent.INSIGHT_STATISTICS: write_insight_statistics,
+    Intent.ADVICE: write_advice,
+    Intent.PREDICTION: write_prediction,
+    Intent.OUT_OF_SCOPE: write_out_of_scope,
+}
+_MULTI_STOCK_INTENTS = (Intent.COMPARE, Intent.EDIT_WATCHLIST, Intent.ADVICE, Intent.PREDICTION)
+
+
+def compose_answer(context: AnswerContext) -> AnswerDraft:
+    draft = AnswerDraft(get_eastern_date(context.now))
+    for stock in context.stocks:
+        draft.add_label(stock.name)
+    _write_unknown_names(context, draft)
+    try:
+        _write_reply(context, draft)
+    except InvalidDateError:
+        draft.add_caveat("That date isn’t on the calendar.")
+        draft.add_sentence("Which day do you mean?")
+    follow_ups = dict.fromkeys([*draft.follow_ups, *suggest_follow_ups(context)])
+    follow_ups.pop(context.question_text, None)
+    draft.follow_ups = list(follow_ups)[:FOLLOW_UP_COUNT]
+    return draft
+
+
+def _write_reply(context: AnswerContext, draft: AnswerDraft) -> None:
+    question = context.question
+    manages_alerts = question.intent is Intent.CREATE_ALERT and is_alert_management(context)
+    if question.unknown_names and not question.symbols:
+        ask_for_stock(context, draft)
+    elif question.alternatives and question.intent not in (Intent.ADVICE, Intent.OUT_OF_SCOPE):
+        ask_for_intent(context, draft)
+    elif question.lacks_stock and not manages_alerts:
+        ask_for_stock(context, draft)
+    else:
+        _write_missing_data(context, draft)
+        _WRITERS[question.intent](context, draft)
+        _write_omitted_stocks(context, draft)
+
+
+def _write_unknown_names(context: AnswerContext, draft: AnswerDraft) -> None:
+    names = [draft.quote_text(name) for name in context.question.unknown_names[:MAX_STOCK_COUNT]]
+    if names:
+        draft.add_caveat(f"No U.S. stock found for {join_words(names, 'or')} in my data.")
+
+
+def _write_missing_data(context: AnswerContext, draft: AnswerDraft) -> None:
+    if not context.stocks or context.question.intent in (Intent.NEWS, Intent.ADVICE):
+        return
+    terms = [load_glossary()[key] for key in context.question.terms]
+    if missing := [term.missing_data for term in terms if term.missing_data]:
+        draft.add_caveat(f"I don’t have {join_words(missing, 'or')}, so here is what I do have.")
+
+
+def _write_omitted_stocks(context: AnswerContext, draft: AnswerDraft) -> None:
+    question = context.question
+    is_multi_stock = question.intent in _MULTI_STOCK_INTENTS
+    omitted = question.symbols[MAX_STOCK_COUNT if is_multi_stock else 1 :]
+    if omitted and is_multi_stock:
+        draft.add_caveat(
+            f"I take up to four stocks at a time, so I left out {join_words(omitted)}."
+        )
+    elif omitted:
+        draft.add_caveat(f"I take one stock at a time, so ask next about {join_words(omitted)}.")
+        draft.follow_ups[:0] = [f"What about {format_symbol(symbol)}?" for symbol in omitted]

@@ -1,0 +1,131 @@
+"""One stock's market data, each part loaded when an answer first needs it."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from functools import cached_property
+from typing import TypedDict
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from tickerlight.core.settings import get_settings
+from tickerlight.market.attribution import attribute_moves
+from tickerlight.market.directory import Company, CompanyDirectory
+from tickerlight.market.earnings import EarningsSummary, load_earnings_summaries
+from tickerlight.market.financials import QuarterSummary, load_latest_quarters
+from tickerlight.market.fundamentals import (
+    PriceRange,
+    Valuation,
+    load_52_week_ranges,
+    load_valuations,
+)
+from tickerlight.market.history import PriceHistory, load_price_histories
+from tickerlight.market.indicators import MIN_CANDLE_COUNT, compute_rsi
+from tickerlight.market.levels import Levels, find_levels, slice_last_year
+from tickerlight.market.models import Security
+from tickerlight.market.quotes import load_quotes
+from tickerlight.market.schemas import QuoteResponse
+
+PRICE_SOURCE = "Daily prices"
+
+
+class Provenance(TypedDict):
+    source: str
+    as_of: datetime
+    stale: bool
+
+
+@dataclass
+class Stock:
+    session: Session
+    company: Company
+    quote: QuoteResponse
+    now: datetime
+
+    @property
+    def id(self) -> int:
+        return self.company.security_id
+
+    @property
+    def symbol(self) -> str:
+        return self.company.symbol
+
+    @property
+    def name(self) -> str:
+        return self.company.name
+
+    @property
+    def possessive_name(self) -> str:
+        if self.name.endswith(("'s", "’s")):
+            return self.name
+        return f"{self.name}’" if self.name.endswith("s") else f"{self.name}’s"
+
+    @property
+    def price(self) -> float:
+        return float(self.quote.price)
+
+    @cached_property
+    def industry(self) -> str | None:
+        return self.session.scalar(select(Security.industry).where(Security.id == self.id))
+
+    @cached_property
+    def history(self) -> PriceHistory:
+        return load_price_histories(self.session, [self.id])[self.id]
+
+    @cached_property
+    def rsi(self) -> float | None:
+        closes = self.history.closes
+        return float(compute_rsi(closes)[-1]) if len(closes) >= MIN_CANDLE_COUNT else None
+
+    @cached_property
+    def typical_change(self) -> float | None:
+        """The size of a usual day's move, in percent."""
+        move = attribute_moves(self.session, [self.id]).get(self.id)
+        return move.typical_change_pct if move else None
+
+    @cached_property
+    def levels(self) -> Levels:
+        return find_levels(slice_last_year(self.history), self.price)
+
+    @cached_property
+    def year_range(self) -> PriceRange:
+        return load_52_week_ranges(self.session, [self.id])[self.id]
+
+    @cached_property
+    def valuation(self) -> Valuation:
+        return load_valuations(self.session, [self.id])[self.id]
+
+    @cached_property
+    def quarter(self) -> QuarterSummary | None:
+        return load_latest_quarters(self.session, [self.id]).get(self.id)
+
+    @cached_property
+    def earnings(self) -> EarningsSummary:
+        return load_earnings_summaries(self.session, [self.id], self.now)[self.id]
+
+    def get_provenance(self, source: str = PRICE_SOURCE) -> Provenance:
+        """Return the source and the time of a card about this stock."""
+        label = get_settings().market_data_label
+        return {"source": label or source, "as_of": self.quote.as_of, "stale": self.quote.stale}
+
+    def find_peers(self, directory: CompanyDirectory) -> list[Company]:
+        """Return the other listed companies of this stock's industry, largest first."""
+        if self.industry is None or self.company.is_etf:
+            return []
+        symbols = self.session.scalars(
+            select(Security.symbol).where(
+                Security.industry == self.industry,
+                Security.name != self.name,
+                Security.delisted_on.is_(None),
+            )
+        )
+        peers = filter(None, map(directory.companies_by_symbol.get, symbols))
+        return sorted(peers, key=lambda peer: (peer.size, peer.symbol), reverse=True)
+
+
+def load_stocks(session: Session, companies: Sequence[Company], now: datetime) -> list[Stock]:
+    if not companies:
+        return []
+    quotes = load_quotes(session, [company.security_id for company in companies], now)
+    return [Stock(session, company, quotes[company.security_id], now) for company in companies]

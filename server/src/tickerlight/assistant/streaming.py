@@ -1,0 +1,85 @@
+"""The events of an answer, from `started` to `done` or `failed`."""
+
+import logging
+from collections.abc import Generator
+from contextlib import closing
+
+from tickerlight.assistant import turns
+from tickerlight.assistant.conversation import AcceptedQuestion
+from tickerlight.assistant.drafts import AnswerDraft
+from tickerlight.assistant.language_model import LanguageModel, LanguageModelError
+from tickerlight.assistant.models import ChatTurn
+from tickerlight.assistant.rewording import reword_answer
+from tickerlight.assistant.schemas import (
+    AnyChatEvent,
+    ChatCardsEvent,
+    ChatDeltaEvent,
+    ChatDoneEvent,
+    ChatFailedEvent,
+    ChatStartedEvent,
+)
+from tickerlight.assistant.verification import UnverifiedSentenceError
+from tickerlight.core.database import get_session
+from tickerlight.threads.models import MessageStatus
+from tickerlight.threads.schemas import MessageResponse
+
+logger = logging.getLogger(__name__)
+
+_EMPTY_ANSWER = {"status": MessageStatus.STREAMING, "text": "", "data_cards": [], "follow_ups": []}
+
+
+def stream_answer(
+    accepted: AcceptedQuestion, language_model: LanguageModel | None
+) -> Generator[AnyChatEvent, None, None]:
+    turn, draft = accepted.turn, accepted.draft
+    answer = MessageResponse.model_validate(turn.answer)
+    question = MessageResponse.model_validate(turn.question)
+    yield ChatStartedEvent(question=question, message=answer.model_copy(update=_EMPTY_ANSWER))
+    if draft:
+        yield ChatCardsEvent(data_cards=draft.data_cards)
+        if language_model and answer.status is MessageStatus.STREAMING:
+            answer = yield from _stream_reworded_text(language_model, turn, draft)
+        else:
+            yield from (ChatDeltaEvent(text=f"{sentence} ") for sentence in draft.sentences)
+    is_done = answer.status is MessageStatus.DONE
+    yield ChatDoneEvent(message=answer) if is_done else ChatFailedEvent(message=answer)
+
+
+def _stream_reworded_text(
+    language_model: LanguageModel, turn: ChatTurn, draft: AnswerDraft
+) -> Generator[AnyChatEvent, None, MessageResponse]:
+    """Stream the model's sentences, holding no database connection, then store the answer."""
+    text: str | None = draft.text
+    verified_sentences = []
+    try:
+        with closing(reword_answer(language_model, turn.question.text, draft)) as sentences:
+            for sentence in sentences:
+                verified_sentences.append(sentence)
+                yield ChatDeltaEvent(text=f"{sentence} ")
+        text = " ".join(verified_sentences)
+    except (LanguageModelError, UnverifiedSentenceError) as error:
+        logger.warning("Using the built-in text: %s", error)
+    except TimeoutError as error:
+        logger.warning("Language model timed out: %s", error)
+        text = None
+    finally:
+        # This also runs when the client disconnects, and then stores the built-in text.
+        answer = _store_outcome(turn, draft, text)
+    return answer
+
+
+def _store_outcome(attempt: ChatTurn, draft: AnswerDraft, text: str | None) -> MessageResponse:
+    """Complete the turn with `text`, or fail it if that is None, unless `attempt` has expired."""
+    session, deadline = get_session(), attempt.deadline
+    turn = turns.lock_turn(session, attempt.user_id, attempt.request_id)
+    if turn is None or turn.deadline != deadline:
+        failure = {"status": MessageStatus.FAILED, "text": turns.FAILURE_TEXT}
+        answer = MessageResponse.model_validate(attempt.answer).model_copy(update=failure)
+    else:
+        if text is None:
+            turns.fail_turn(session, turn)
+        else:
+            turns.complete_turn(session, turn, draft, text)
+        answer = MessageResponse.model_validate(turn.answer)
+    session.commit()
+    return answer

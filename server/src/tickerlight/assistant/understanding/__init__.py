@@ -1,0 +1,1 @@
+"""Turns a question into an intent, stocks, terms and a period."""

@@ -1,0 +1,91 @@
+"""Questions that only make sense after the previous one: "and Microsoft?", "why?"."""
+
+import re
+
+from tickerlight.assistant.glossary import load_glossary, load_term_index
+from tickerlight.assistant.intents import Intent
+from tickerlight.assistant.understanding.features import COMPANY_MASK, mask_values
+from tickerlight.assistant.understanding.interpretation import STOCK_INTENTS, Interpretation
+from tickerlight.assistant.understanding.periods import DEFAULT_PERIOD_TEXT
+
+_CUE_PATTERN = re.compile(r"^(ok |okay )?(and|now|what about|how about)\b|\b(same|too|instead)\b")
+_FILLER_PATTERN = re.compile(
+    r"<\w+>|\b(and|what|how|about|same|thing|question|for|with|on|in|over|of|the|now|then|ok|okay"
+    r"|also|too|instead|please|do|that|stock)\b|\s"
+)
+_ALERT_VALUE_PATTERN = re.compile(
+    r"(make it |at |above |below |over |under )*(\$ )?[\d.,]+( %| percent| dollars)?( instead)?"
+)
+_WHY_PATTERN = (
+    r"^\W*(but |and |so )?(why|how come|what (caused|drove))( is| was)?( that| though)?\W*$"
+)
+_PERIOD_INTENTS = frozenset(
+    {
+        Intent.EXPLAIN_MOVE,
+        Intent.QUOTE,
+        Intent.PERFORMANCE,
+        Intent.NEWS,
+        Intent.COMPARE,
+        Intent.MARKET_OVERVIEW,
+        Intent.WATCHLIST_SUMMARY,
+    }
+)
+
+
+def continue_question(question: Interpretation, previous: Interpretation) -> Interpretation | None:
+    """Return `previous` with the details that `question` changes, or None if it stands alone."""
+    tokens = mask_values(question.text)
+    if re.search(_WHY_PATTERN, question.text, re.IGNORECASE):
+        return _continue_with_reason(question, previous)
+    if previous.intent is Intent.CREATE_ALERT and _ALERT_VALUE_PATTERN.fullmatch(" ".join(tokens)):
+        return previous.model_copy(update={"text": question.text, "terms": []})
+
+    skeleton = " ".join(load_term_index().mask_phrases(tokens, "term"))
+    if _FILLER_PATTERN.sub("", skeleton):
+        return None
+    has_cue = _CUE_PATTERN.search(skeleton) is not None
+    if question.terms and question.terms not in (["stock"], ["yearToDate"]):
+        is_definition = previous.intent is Intent.DEFINITION and COMPANY_MASK not in tokens
+        return question.model_copy(update={"intent": Intent.DEFINITION}) if is_definition else None
+    if question.symbols:
+        return (
+            _continue_with_stocks(question, previous) if has_cue or previous.lacks_stock else None
+        )
+    if question.period_text and previous.intent in _PERIOD_INTENTS:
+        return previous.model_copy(update={"period_text": question.period_text})
+    return None
+
+
+def _continue_with_reason(
+    question: Interpretation, previous: Interpretation
+) -> Interpretation | None:
+    if previous.intent in (Intent.MARKET_OVERVIEW, Intent.WATCHLIST_SUMMARY):
+        return previous.model_copy(update={"text": question.text})
+    if not previous.symbols:
+        return None
+    period_text = previous.period_text
+    if previous.intent in (Intent.PERFORMANCE, Intent.COMPARE):
+        period_text = period_text or DEFAULT_PERIOD_TEXT
+    return Interpretation(
+        intent=Intent.EXPLAIN_MOVE,
+        text=question.text,
+        symbols=previous.symbols,
+        period_text=period_text if previous.intent in _PERIOD_INTENTS else None,
+    )
+
+
+def _continue_with_stocks(
+    question: Interpretation, previous: Interpretation
+) -> Interpretation | None:
+    intent, symbols = previous.intent, question.symbols
+    if intent is Intent.DEFINITION and previous.terms:
+        topic = load_glossary()[previous.terms[0]].topic
+        intent = Intent(topic) if topic in STOCK_INTENTS else Intent.QUOTE
+    elif not previous.accepts_stock:
+        return None
+    if intent is Intent.COMPARE and len(symbols) == 1:
+        symbols = list(dict.fromkeys([*previous.symbols, *symbols]))
+    period_text = question.period_text or previous.period_text
+    return previous.model_copy(
+        update={"intent": intent, "symbols": symbols, "period_text": period_text}
+    )

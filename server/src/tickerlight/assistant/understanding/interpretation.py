@@ -1,0 +1,56 @@
+"""What the assistant takes a question to mean."""
+
+import re
+
+from pydantic import BaseModel
+
+from tickerlight.assistant.intents import Intent
+
+# Intents that are always about a stock.
+STOCK_INTENTS = frozenset(
+    {
+        Intent.EXPLAIN_MOVE,
+        Intent.QUOTE,
+        Intent.PERFORMANCE,
+        Intent.TECHNICALS,
+        Intent.FUNDAMENTALS,
+        Intent.EARNINGS,
+        Intent.NEWS,
+        Intent.COMPARE,
+        Intent.CREATE_ALERT,
+        Intent.EDIT_WATCHLIST,
+    }
+)
+# The variant of advice and prediction that concerns no particular stock.
+GENERAL_VARIANT = "general"
+
+
+class Interpretation(BaseModel):
+    intent: Intent
+    variant: str = ""
+    # The question, with its companies masked. A follow-up keeps the text that it continues.
+    text: str = ""
+    symbols: list[str] = []
+    unknown_names: list[str] = []
+    # Keys of the glossary.
+    terms: list[str] = []
+    period_text: str | None = None
+    # The intents to offer as choices. Empty unless the classifier is unsure.
+    alternatives: list[Intent] = []
+
+    @property
+    def accepts_stock(self) -> bool:
+        if self.intent in (Intent.ADVICE, Intent.PREDICTION, Intent.INSIGHT_STATISTICS):
+            return self.variant != GENERAL_VARIANT
+        return self.intent in STOCK_INTENTS
+
+    @property
+    def lacks_stock(self) -> bool:
+        return self.intent in STOCK_INTENTS and not self.symbols
+
+    def matches_pattern(self, pattern: str) -> bool:
+        """Return whether `pattern` matches whole words of the question, in any case."""
+        return re.search(rf"\b(?:{pattern})\b", self.text, re.IGNORECASE) is not None
+
+    def has_term(self, *keys: str) -> bool:
+        return any(key in self.terms for key in keys)

@@ -1,0 +1,103 @@
+"""Combines the classifier with the thread's stock and the previous question."""
+
+from collections.abc import Sequence
+
+from tickerlight.assistant.glossary import load_glossary, load_term_index
+from tickerlight.assistant.intents import Intent
+from tickerlight.assistant.phrases import tokenize_text
+from tickerlight.assistant.understanding.classifier import IntentScore, load_classifier
+from tickerlight.assistant.understanding.companies import NamedCompanies, find_companies
+from tickerlight.assistant.understanding.follow_ups import continue_question
+from tickerlight.assistant.understanding.interpretation import GENERAL_VARIANT, Interpretation
+from tickerlight.assistant.understanding.periods import find_period_text
+from tickerlight.market.directory import CompanyDirectory
+
+# Below this probability the assistant offers choices instead of answering.
+MIN_INTENT_PROBABILITY = 0.35
+ALTERNATIVE_COUNT = 3
+
+# With several stocks, the answer to these is a comparison.
+_COMPARABLE_INTENTS = (Intent.QUOTE, Intent.PERFORMANCE, Intent.TECHNICALS, Intent.FUNDAMENTALS)
+_STOCKLESS_INTENTS = (Intent.DEFINITION, Intent.MARKET_OVERVIEW, Intent.WATCHLIST_SUMMARY)
+_BARE_TERM_WORDS = frozenset({"what", "whats", "is", "are", "the", "<term>"})
+
+
+def interpret_question(
+    directory: CompanyDirectory,
+    text: str,
+    thread_symbol: str | None = None,
+    previous: Interpretation | None = None,
+) -> Interpretation:
+    question = _classify_question(find_companies(directory, " ".join(text.split())))
+    continued = continue_question(question, previous) if previous else None
+    if continued:
+        question = continued.model_copy(update={"alternatives": [], "unknown_names": []})
+    else:
+        previous_symbols = previous.symbols if previous else []
+        _resolve_symbols(question, [thread_symbol] if thread_symbol else previous_symbols)
+    question.symbols = [key for key in question.symbols if key in directory.companies_by_symbol]
+    if len(question.symbols) > 1 and question.intent in _COMPARABLE_INTENTS:
+        question.intent = Intent.COMPARE
+    if question.lacks_stock and _is_bare_term(question):
+        question.intent, question.alternatives = Intent.DEFINITION, []
+    if previous and question.intent is Intent.DEFINITION and question.matches_pattern("that|this"):
+        question.terms = question.terms or previous.terms
+    return question
+
+
+def _classify_question(companies: NamedCompanies) -> Interpretation:
+    scores = _rank_intents(companies)
+    best = scores[0]
+    is_unsure = best.probability < MIN_INTENT_PROBABILITY * sum(item.probability for item in scores)
+    is_general = best.variant == GENERAL_VARIANT
+    is_about_future = best.intent in (Intent.ADVICE, Intent.PREDICTION)
+    return Interpretation(
+        intent=best.intent,
+        variant="" if is_general and companies.symbols else best.variant,
+        text=companies.masked_text,
+        symbols=companies.symbols,
+        unknown_names=companies.unknown_names,
+        terms=load_term_index().find_keys(tokenize_text(companies.masked_text)),
+        period_text=None if is_about_future else find_period_text(companies.masked_text),
+        alternatives=[score.intent for score in scores[:ALTERNATIVE_COUNT]] if is_unsure else [],
+    )
+
+
+def _rank_intents(companies: NamedCompanies) -> list[IntentScore]:
+    scores = load_classifier().rank_intents(companies.masked_text)
+    if companies.unknown_names:
+        # An unknown name may be a company or not; the more confident reading wins.
+        as_company = load_classifier().rank_intents(companies.mask_unknown_names())
+        scores = max(scores, as_company, key=lambda ranking: ranking[0].probability)
+    if companies.symbols:
+        return [score for score in scores if score.intent not in _STOCKLESS_INTENTS]
+    return scores
+
+
+def _resolve_symbols(question: Interpretation, implied_symbols: Sequence[str]) -> None:
+    if not question.accepts_stock:
+        question.symbols, question.unknown_names = [], []
+    elif question.unknown_names:
+        return
+    elif not question.symbols:
+        question.symbols = list(implied_symbols)
+    elif len(question.symbols) == 1 and _compares_with_implied_stock(question):
+        question.symbols = list(dict.fromkeys([*implied_symbols, *question.symbols]))
+
+
+def _compares_with_implied_stock(question: Interpretation) -> bool:
+    """Return whether the one named company is the second of a pair: "compare with AMD"."""
+    if question.matches_pattern(r"(it|this|this one|this stock) (or|vs|versus) <company"):
+        return True
+    names_first_stock = question.matches_pattern(
+        r"company>\S*( \w+){0,3} (with|to|vs|versus|against)(?! (it|this))|peers|competitors|rivals"
+    )
+    return question.intent is Intent.COMPARE and not names_first_stock
+
+
+def _is_bare_term(question: Interpretation) -> bool:
+    """Return whether the question is only an indicator or a ratio, such as "what's the RSI"."""
+    words = load_term_index().mask_phrases(tokenize_text(question.text), "term")
+    topics = {load_glossary()[key].topic for key in question.terms}
+    is_measure = not topics.isdisjoint({Intent.TECHNICALS, Intent.FUNDAMENTALS})
+    return is_measure and _BARE_TERM_WORDS.issuperset(words)

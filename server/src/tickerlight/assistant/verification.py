@@ -1,0 +1,89 @@
+"""Checks that each number of a sentence is in the card that it cites."""
+
+import re
+from collections.abc import Collection, Iterator, Sequence
+
+from tickerlight.core.formatting import MINUS_SIGN, format_price
+from tickerlight.threads import cards
+
+CITATION_PATTERN = re.compile(r"\[(\d{1,3})\]")
+_NUMBER_PATTERN = re.compile(
+    r"(?P<sign>(?<!\w)[−+-])?(?P<amount>\$?(?P<digits>\d+(?:[,.]\d+)*)(?:[%×]|[KMBT]\b)?)"
+)
+# Names that contain digits and state no quantity.
+_NAME_PATTERN = re.compile(r"\b(?:(?:20|50|200)-day|52-week|S&P 500|Nasdaq 100)\b")
+_DIRECTION_PATTERN = re.compile(
+    r"\b(?:(?P<rise>up|rose|risen|gained|gain|climbed|jumped|grew|rallied|surged|increased)"
+    r"|down|fell|fallen|lost|loss|dropped|drop|slid|sank|declined|shrank|decreased)"
+    r"(?: (?:by|of|about|just|only))* $",
+    re.IGNORECASE,
+)
+
+
+class UnverifiedSentenceError(ValueError):
+    """The message names the failed check and never the sentence, which may echo the question."""
+
+
+def verify_numbers(
+    sentence: str, data_cards: Sequence[cards.DataCard], labels: Collection[str] = ()
+) -> None:
+    """Raise UnverifiedSentenceError unless each number is in the next card that `sentence` cites.
+
+    `labels` are names and dates, such as "3M" and "Feb 3", whose digits need no citation.
+    """
+    *cited_parts, uncited_part = CITATION_PATTERN.split(sentence)
+    if any(character.isnumeric() for character in _remove_labels(uncited_part, labels)):
+        raise UnverifiedSentenceError("a number has no citation")
+    for part, card_number in zip(cited_parts[::2], map(int, cited_parts[1::2]), strict=True):
+        if not 1 <= card_number <= len(data_cards):
+            raise UnverifiedSentenceError(f"no such card: card_number={card_number}")
+        card_text = " | ".join(list_card_texts(data_cards[card_number - 1]))
+        shown_numbers = list(_NUMBER_PATTERN.finditer(_remove_labels(card_text, labels)))
+        for number in _NUMBER_PATTERN.finditer(_remove_labels(part, labels)):
+            if not any(_is_same_number(number, shown) for shown in shown_numbers):
+                raise UnverifiedSentenceError(f"a number is not in card_number={card_number}")
+
+
+def list_card_texts(card: cards.DataCard) -> Iterator[str]:
+    """Yield the facts of `card` as the app shows them."""
+    match card:
+        case cards.FiguresCard() | cards.BarsCard() | cards.ChartCard():
+            yield from map(_describe_figure, card.figures)
+        case cards.ComparisonCard():
+            for row in card.rows:
+                yield f"{row.label}: {'; '.join(map(_describe_figure, row.cells))}"
+        case cards.EarningsCard():
+            for report in card.rows:
+                figures = (report.estimate, report.actual, report.outcome)
+                yield "; ".join(map(_describe_figure, figures))
+        case cards.HeadlinesCard():
+            yield from (f"{item.source}: {item.headline}" for item in card.headlines)
+        case cards.ScreenCard():
+            yield from (f"Matches: {card.match_count:,}", *card.filter_labels)
+            yield from (f"{result.name}: {result.reason}" for result in card.results)
+        case cards.AlertProposalCard():
+            yield from (card.title, f"Price: {format_price(card.current_price)}")
+
+
+def _describe_figure(figure: cards.Figure) -> str:
+    return f"{figure.label}: {figure.text}"
+
+
+def _remove_labels(text: str, labels: Collection[str]) -> str:
+    numeric_labels = [label for label in labels if any(map(str.isnumeric, label))]
+    for label in sorted(numeric_labels, key=len, reverse=True):
+        text = re.sub(rf"(?<![\w$.]){re.escape(label)}(?![\w%]|[.,]\d)", " ", text)
+    return _NAME_PATTERN.sub(" ", text)
+
+
+def _is_same_number(stated: re.Match[str], shown: re.Match[str]) -> bool:
+    """The sentence may leave out the unit or the sign, but may not change either."""
+    if stated["amount"] not in (shown["amount"], shown["digits"]):
+        return False
+    is_shown_negative = shown["sign"] in (MINUS_SIGN, "-")
+    if stated["sign"]:
+        return (stated["sign"] != "+") == is_shown_negative
+    direction = _DIRECTION_PATTERN.search(stated.string, 0, stated.start())
+    if direction and shown["sign"]:
+        return (direction["rise"] is None) == is_shown_negative
+    return True

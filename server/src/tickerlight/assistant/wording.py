@@ -1,0 +1,51 @@
+"""Phrases and cards that several kinds of answer share."""
+
+from collections.abc import Callable, Mapping, Sequence
+
+from tickerlight.assistant.context import AnswerContext
+from tickerlight.assistant.drafts import AnswerDraft, CitedCard
+from tickerlight.assistant.stocks import PRICE_SOURCE, Stock
+from tickerlight.threads.cards import Figure, FiguresCard
+
+MAX_ASPECT_COUNT = 3
+
+# Adds cards and sentences to a draft.
+Writer = Callable[[AnswerContext, AnswerDraft], None]
+
+
+def add_figures_card(
+    draft: AnswerDraft, stock: Stock, title: str, source: str = PRICE_SOURCE
+) -> CitedCard:
+    card = FiguresCard(title=f"{stock.symbol} {title}", figures=[], **stock.get_provenance(source))
+    return draft.add_card(card)
+
+
+def describe_change(card: CitedCard, change: Figure, *, is_ongoing: bool = False) -> str:
+    """Return a predicate: "rose 3.1% [1]", or "is up 3.1% [1]" if `is_ongoing`."""
+    if is_ongoing:
+        return f"is {describe_direction(card, change)}"
+    if change.tone == "neutral":
+        return "was flat"
+    return f"{'rose' if change.tone == 'gain' else 'fell'} {card.cite_magnitude(change)}"
+
+
+def describe_direction(card: CitedCard, change: Figure) -> str:
+    """Return "up 3.1% [1]", "down 3.1% [1]" or "flat"."""
+    if change.tone == "neutral":
+        return "flat"
+    return f"{'up' if change.tone == 'gain' else 'down'} {card.cite_magnitude(change)}"
+
+
+def capitalize_first(text: str) -> str:
+    return text[:1].upper() + text[1:]
+
+
+def compute_distance(price: float, reference_price: float) -> float:
+    """Return how far `price` is above `reference_price`, in percent."""
+    return (price / reference_price - 1) * 100
+
+
+def select_writers(terms: Sequence[str], writers_by_term: Mapping[str, Writer]) -> list[Writer]:
+    """Return the writers of the aspects that a question names, in the order that it names them."""
+    writers = dict.fromkeys(writers_by_term[key] for key in terms if key in writers_by_term)
+    return list(writers)[:MAX_ASPECT_COUNT]
