@@ -15,7 +15,7 @@ from tickerlight.market.indicators import (
     RSI_OVERSOLD,
     compute_macd,
 )
-from tickerlight.screener.models import stock_metrics
+from tickerlight.screener.models import METRIC_COLUMNS, StockMetrics
 
 # An RSI within this many points of a limit is close to it.
 RSI_MARGIN = 7
@@ -64,7 +64,7 @@ def _write_risk(context: AnswerContext, draft: AnswerDraft) -> None:
 def _write_beta(context: AnswerContext, draft: AnswerDraft) -> None:
     stock = context.stock
     beta = context.session.scalar(
-        select(stock_metrics.c.beta).where(stock_metrics.c.security_id == stock.id)
+        select(METRIC_COLUMNS["beta"]).where(StockMetrics.security_id == stock.id)
     )
     if beta is None:
         draft.add_caveat(f"I don’t have a beta for {stock.name}.")
