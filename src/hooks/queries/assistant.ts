@@ -73,7 +73,10 @@ async function sendQuestion(queryClient: QueryClient, request: ChatRequest): Pro
 }
 
 /** Returns the final message, which is a failed one if `events` break off. */
-async function readAnswer(emptyAnswer: Message, events: AsyncIterable<ChatEvent>): Promise<Message> {
+async function readAnswer(
+  emptyAnswer: Message,
+  events: AsyncIterable<ChatEvent>,
+): Promise<Message> {
   const failedAnswer: Message = { ...emptyAnswer, status: 'failed' };
   let answer = emptyAnswer;
   setPartialAnswer(answer);

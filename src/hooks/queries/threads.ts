@@ -85,3 +85,7 @@ export function cacheThread(queryClient: QueryClient, thread: Thread): void {
     void queryClient.invalidateQueries({ queryKey: threadKeys.list });
   }
 }
+
+function requestThread(target: ThreadTarget): Promise<Thread> {
+  return 'threadId' in target ? fetchThread(target.threadId) : getOrCreateThread(target.symbol);
+}

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -5,6 +6,8 @@ import type { PushHandler, PushPermission, PushService } from './PushService';
 
 /** Matches `defaultChannel` in app.json and the channel that the server names in each push. */
 const ANDROID_CHANNEL_ID = 'default';
+/** Android 13 reports the same status before the first prompt and after one refusal. */
+const PROMPTED_STORAGE_KEY = 'tickerlight.hasPromptedForPush';
 
 const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldShowBanner: true,
@@ -19,7 +22,7 @@ export const expoPushService: PushService = {
   async register() {
     // Android 13 shows the permission prompt only once a channel exists.
     if (Platform.OS === 'android') await createAndroidChannel();
-    if ((await getPermission()) === 'undetermined') await Notifications.requestPermissionsAsync();
+    if ((await getPermission()) === 'undetermined') await promptForPermission();
     if ((await getPermission()) !== 'granted') return null;
     return String((await Notifications.getDevicePushTokenAsync()).data);
   },
@@ -49,7 +52,15 @@ export const expoPushService: PushService = {
 };
 
 async function getPermission(): Promise<PushPermission> {
-  return (await Notifications.getPermissionsAsync()).status;
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return 'granted';
+  const hasPrompted = (await AsyncStorage.getItem(PROMPTED_STORAGE_KEY)) !== null;
+  return canAskAgain && !hasPrompted ? 'undetermined' : 'denied';
+}
+
+async function promptForPermission(): Promise<void> {
+  await Notifications.requestPermissionsAsync();
+  await AsyncStorage.setItem(PROMPTED_STORAGE_KEY, 'true');
 }
 
 async function createAndroidChannel(): Promise<void> {

@@ -16,7 +16,6 @@ _CITATION_PATTERN = re.compile(r" ?\[\d+\]| ?\[\d*$")
 
 _LAST_MESSAGE = (
     select(
-        Message.role,
         Message.status,
         func.left(func.coalesce(Message.title, Message.text), PREVIEW_LENGTH).label("preview"),
     )
@@ -59,9 +58,9 @@ def describe_thread(session: Session, thread: Thread) -> ThreadResponse:
 
 def _build_response(row: Row[*tuple[object, ...]]) -> ThreadResponse:
     last_message = None
-    if row.role is not None:
+    if row.status is not None:
         preview = _CITATION_PATTERN.sub("", row.preview)
-        last_message = MessagePreview(role=row.role, status=row.status, preview=preview)
+        last_message = MessagePreview(status=row.status, preview=preview)
     return ThreadResponse(
         id=row.id,
         symbol=row.symbol,

@@ -44,7 +44,6 @@ class MessagePage(Schema):
 
 
 class MessagePreview(Schema):
-    role: MessageRole
     status: MessageStatus
     preview: str
 

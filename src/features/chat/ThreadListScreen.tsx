@@ -1,0 +1,89 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
+
+import { OfflineBar } from '@/components/OfflineBar';
+import { QueryContent } from '@/components/QueryContent';
+import {
+  IconCircle,
+  ListCard,
+  ListCardItem,
+  ListRow,
+  ListSkeleton,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  Stack,
+  TOP_EDGES,
+} from '@/components/ui';
+import { threadKeys, useThreads } from '@/hooks/queries/threads';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import type { Thread } from '@/services/api/threads';
+import { sizes, spacing } from '@/theme';
+
+import { ExampleQuestions } from './ExampleQuestions';
+import { ThreadRow } from './ThreadRow';
+
+const CONTENT_STYLE: ViewStyle = { padding: sizes.gutter, paddingTop: spacing.sm };
+
+export function ThreadListScreen(): ReactElement {
+  const query = useThreads();
+  const refreshControl = usePullToRefresh([threadKeys.list]);
+  const listRef = useRef<FlashListRef<Thread>>(null);
+  useScrollToTop(listRef);
+
+  const skeleton = (
+    <Stack style={CONTENT_STYLE}>
+      <ListSkeleton label="Loading conversations" />
+    </Stack>
+  );
+  return (
+    <Screen edges={TOP_EDGES}>
+      <ScreenHeader title="Chat" subtitle="Answers, alerts and calls for your stocks" />
+      <OfflineBar updatedAt={query.dataUpdatedAt} />
+      <QueryContent query={query} skeleton={skeleton} errorTitle="Couldn’t load your chats">
+        {(threads) => (
+          <FlashList
+            ref={listRef}
+            data={threads}
+            keyExtractor={(thread) => thread.id}
+            renderItem={({ item, index }) => (
+              <ListCardItem isFirst={index === 0} isLast={index === threads.length - 1}>
+                <ThreadRow thread={item} />
+              </ListCardItem>
+            )}
+            ListFooterComponent={threads.length === 1 ? FirstSteps : null}
+            contentContainerStyle={CONTENT_STYLE}
+            maintainVisibleContentPosition={{ disabled: true }}
+            refreshControl={refreshControl}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+/** Shown while the general thread is the only one. */
+function FirstSteps(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Stack gap="xl" paddingY="xl">
+      <Stack gap="md">
+        <SectionHeader title="Try asking" />
+        <ExampleQuestions
+          symbol={null}
+          onSelect={(question) => navigation.navigate('Thread', { symbol: null, question })}
+        />
+      </Stack>
+      <ListCard>
+        <ListRow
+          title="Watch a stock"
+          subtitle="It gets its own chat, with alerts and calls."
+          leading={<IconCircle icon="add" />}
+          onPress={() => navigation.navigate('Search')}
+        />
+      </ListCard>
+    </Stack>
+  );
+}

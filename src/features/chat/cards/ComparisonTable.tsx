@@ -1,0 +1,61 @@
+import { Fragment, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { AppText, Divider, Row, Stack } from '@/components/ui';
+import { useFontScale } from '@/hooks/useFontScale';
+import type { Schemas } from '@/services/api/types';
+
+import { FigureText } from './FigureText';
+
+/** The window width that each column needs, the labels' column included. */
+const MIN_WINDOW_WIDTH_PER_COLUMN = 95;
+
+export function ComparisonTable({ card }: { card: Schemas['ComparisonCard'] }): ReactElement {
+  const { symbols, rows } = card;
+  const scaledWidth = useWindowDimensions().width / useFontScale();
+  const hasLabelColumn = scaledWidth >= (symbols.length + 1) * MIN_WINDOW_WIDTH_PER_COLUMN;
+  const cellProps = {
+    variant: 'caption',
+    flex: true,
+    align: hasLabelColumn ? 'right' : 'left',
+  } as const;
+
+  return (
+    <Stack gap="sm">
+      <Row gap="xs" aria-hidden>
+        {hasLabelColumn && <Stack flex />}
+        {symbols.map((symbol) => (
+          <AppText key={symbol} weight="bold" color="accent" {...cellProps}>
+            {symbol}
+          </AppText>
+        ))}
+      </Row>
+      {rows.map((row) => (
+        <Fragment key={row.label}>
+          <Divider />
+          <Stack accessible accessibilityLabel={describeRow(row, symbols)}>
+            {!hasLabelColumn && (
+              <AppText variant="footnote" color="secondaryText">
+                {row.label}
+              </AppText>
+            )}
+            <Row gap="xs">
+              {hasLabelColumn && (
+                <AppText variant="caption" color="secondaryText" flex>
+                  {row.label}
+                </AppText>
+              )}
+              {row.cells.map((cell, index) => (
+                <FigureText key={index} figure={cell} {...cellProps} />
+              ))}
+            </Row>
+          </Stack>
+        </Fragment>
+      ))}
+    </Stack>
+  );
+}
+
+function describeRow({ label, cells }: Schemas['ComparisonRow'], symbols: string[]): string {
+  return `${label}: ${cells.map((cell, index) => `${symbols[index]} ${cell.text}`).join(', ')}`;
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { AppText, Badge, Button, PressableRow, Row, Stack } from '@/components/ui';
+import { formatCount } from '@/lib/formatNumber';
+import type { Schemas } from '@/services/api/types';
+
+import { FullWidthRows } from './FullWidthRows';
+
+export function ScreenResults({ card }: { card: Schemas['ScreenCard'] }): ReactElement {
+  const navigation = useNavigation();
+  const { query, filterLabels, matchCount, results } = card;
+  const hasMoreMatches = matchCount > results.length;
+
+  return (
+    <Stack gap="md">
+      <Row gap="xs" wrap>
+        {filterLabels.map((label) => (
+          <Badge key={label} label={label} tone="accent" />
+        ))}
+      </Row>
+      <FullWidthRows>
+        {results.map(({ rank, symbol, name, score, reason }) => (
+          <PressableRow
+            key={symbol}
+            accessibilityLabel={`${symbol}, ${name}, rank ${rank}, score ${score}. ${reason}`}
+            onPress={() => navigation.navigate('TickerDetail', { symbol })}
+          >
+            <AppText variant="caption" color="mutedText" tabular>
+              {rank}
+            </AppText>
+            <Stack flex>
+              <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+                <AppText variant="rowTitle" color="text">
+                  {symbol}
+                </AppText>
+                {`  ${name}`}
+              </AppText>
+              <AppText variant="caption" color="secondaryText">
+                {reason}
+              </AppText>
+            </Stack>
+            <Stack align="center">
+              <AppText variant="rowTitle" color="accent" tabular>
+                {score}
+              </AppText>
+              <AppText variant="footnote" color="mutedText">
+                score
+              </AppText>
+            </Stack>
+          </PressableRow>
+        ))}
+      </FullWidthRows>
+      <Button
+        variant="secondary"
+        label={
+          hasMoreMatches
+            ? `See all ${formatCount(matchCount, 'match', 'matches')}`
+            : 'Open in Screener'
+        }
+        onPress={() =>
+          navigation.navigate('Tabs', { screen: 'Screener', params: { query } }, { pop: true })
+        }
+      />
+    </Stack>
+  );
+}

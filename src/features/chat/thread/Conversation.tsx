@@ -1,0 +1,73 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OfflineBar } from '@/components/OfflineBar';
+import { QueryContent } from '@/components/QueryContent';
+import { Stack } from '@/components/ui';
+import { CallsSummary } from '@/features/insights/CallsSummary';
+import { useMessages } from '@/hooks/queries/messages';
+import { useMarkThreadRead } from '@/hooks/queries/threads';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { Thread } from '@/services/api/threads';
+import { spacing } from '@/theme';
+
+import { useIsAppActive } from '../useIsAppActive';
+import { Composer } from './Composer';
+import { EmptyThread } from './EmptyThread';
+import { MessageList } from './MessageList';
+import { MessagesSkeleton } from './MessagesSkeleton';
+import { useQuestionSender } from './useQuestionSender';
+
+export function Conversation({ thread }: { thread: Thread }): ReactElement {
+  const query = useMessages(thread.id);
+  const sender = useQuestionSender(thread.id, query.data);
+  useReadReceipt(thread, query.data?.at(-1)?.sequence);
+  // The keyboard covers the home indicator, so the composer's padding for it may go underneath.
+  const keyboardOverlap = Math.max(useSafeAreaInsets().bottom - spacing.md, 0);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-keyboardOverlap}
+      style={{ flex: 1 }}
+    >
+      <OfflineBar updatedAt={query.dataUpdatedAt} />
+      {thread.symbol !== null && (
+        <Stack paddingX="lg" paddingY="xs">
+          <CallsSummary threadId={thread.id} />
+        </Stack>
+      )}
+      <Stack flex style={{ overflow: 'hidden' }}>
+        <QueryContent
+          query={query}
+          skeleton={<MessagesSkeleton />}
+          errorTitle="Couldn’t load messages"
+        >
+          {(messages) =>
+            messages.length === 0 ? (
+              <EmptyThread symbol={thread.symbol} sender={sender} />
+            ) : (
+              <MessageList messages={messages} query={query} sender={sender} />
+            )
+          }
+        </QueryContent>
+      </Stack>
+      <Composer thread={thread} sender={sender} />
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Marks the messages up to `newestSequence` as read while the user can see `thread`. */
+function useReadReceipt({ id, unreadCount }: Thread, newestSequence: number | undefined): void {
+  const { mutate: markRead } = useMarkThreadRead(id);
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  const isOnline = useIsOnline();
+  const canMarkRead = isFocused && isAppActive && isOnline;
+
+  useEffect(() => {
+    if (canMarkRead && unreadCount > 0 && newestSequence !== undefined) markRead(newestSequence);
+  }, [canMarkRead, unreadCount, newestSequence, markRead]);
+}

@@ -1,0 +1,112 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
+
+import { Chip, ChipRow, IconButton, Stack, TextLink } from '@/components/ui';
+import type { Message } from '@/services/api/threads';
+import { sizes, spacing } from '@/theme';
+
+import { useMessageScrolling } from './useMessageScrolling';
+import type { QuestionSender } from './useQuestionSender';
+import { MessageView } from '../messages/MessageView';
+
+const ANCHOR_AT_BOTTOM = { startRenderingFromBottom: true };
+
+type MessageListProps = {
+  messages: Message[];
+  query: UseInfiniteQueryResult;
+  sender: QuestionSender;
+};
+
+export function MessageList({ messages, query, sender }: MessageListProps): ReactElement {
+  const { listProps, viewportRef, isLatestHidden, scrollToLatest, revealView } =
+    useMessageScrolling(messages);
+  // A follow-up such as "Is it oversold?" refers to the latest answer, so no other one offers any.
+  const latestAnswer = messages.findLast(({ role }) => role === 'assistant');
+
+  function loadOlderMessages(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  return (
+    <View ref={viewportRef} collapsable={false} style={{ flex: 1 }}>
+      <FlashList
+        {...listProps}
+        accessibilityLabel="Messages"
+        data={messages}
+        keyExtractor={(message) => message.id}
+        getItemType={(message) => message.role}
+        renderItem={({ item }) => (
+          <MessageRow>
+            <MessageView message={item} onRetry={sender.retryAnswer} onRevealCard={revealView} />
+            {item === latestAnswer && item.status === 'done' && (
+              <FollowUps questions={item.followUps} sender={sender} />
+            )}
+          </MessageRow>
+        )}
+        ListHeaderComponent={query.hasNextPage ? <OlderPageStatus query={query} /> : null}
+        onStartReached={loadOlderMessages}
+        onStartReachedThreshold={0.5}
+        maintainVisibleContentPosition={ANCHOR_AT_BOTTOM}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+      />
+      {isLatestHidden && (
+        <FloatingSlot>
+          <IconButton
+            icon="arrow-down"
+            label="Jump to the latest message"
+            onPress={scrollToLatest}
+          />
+        </FloatingSlot>
+      )}
+    </View>
+  );
+}
+
+type FollowUpsProps = { questions: string[]; sender: QuestionSender };
+
+function FollowUps({ questions, sender }: FollowUpsProps): ReactElement {
+  return (
+    <ChipRow>
+      {questions.map((question) => (
+        <Chip
+          key={question}
+          label={question}
+          disabled={!sender.canAsk}
+          onPress={() => sender.askQuestion(question)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+function OlderPageStatus({ query }: { query: UseInfiniteQueryResult }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Stack justify="center" style={{ minHeight: sizes.touchTarget }}>
+      {query.isFetchingNextPage ? (
+        <ActivityIndicator color={colors.accent} accessibilityLabel="Loading earlier messages" />
+      ) : (
+        <TextLink
+          variant="caption"
+          label={query.isFetchNextPageError ? 'Couldn’t load more. Retry' : 'Show earlier messages'}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const MessageRow = styled.View`
+  gap: ${spacing.sm}px;
+  padding: ${spacing.md / 2}px ${sizes.gutter}px;
+`;
+
+const FloatingSlot = styled.View`
+  position: absolute;
+  right: ${sizes.gutter}px;
+  bottom: ${spacing.md}px;
+`;
