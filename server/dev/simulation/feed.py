@@ -1,6 +1,6 @@
 """Brings the database up to a given time, through the same ingestion functions as real data."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable
 from dataclasses import dataclass, field
 from datetime import date, datetime, timedelta
 from itertools import chain, islice
@@ -12,12 +12,12 @@ from dev.simulation import price_records
 from dev.simulation.companies import COMPANIES
 from dev.simulation.company_records import build_listing
 from dev.simulation.events import publish_headlines, publish_reports
+from tickerlight.ingestion.batches import RecordT
 from tickerlight.ingestion.candles import ingest_candles
 from tickerlight.ingestion.derived_tables import refresh_derived_tables
 from tickerlight.ingestion.kinds import MAX_BATCH_SIZE
 from tickerlight.ingestion.listings import ingest_listings
 from tickerlight.ingestion.quotes import ingest_quotes
-from tickerlight.ingestion.records import CandleRecord
 from tickerlight.market.attribution import MARKET_SYMBOL
 from tickerlight.market.calendar import MarketState, get_calendar, get_eastern_date
 from tickerlight.market.models import DailyCandle, IntradayCandle, Security
@@ -34,6 +34,8 @@ class FeedOptions:
     # Turning this off makes stepping through many days fast.
     backfills_intraday: bool = True
     held_prices: price_records.HeldPrices = field(default_factory=dict)
+    # No price is stored for these.
+    halted_symbols: frozenset[str] = frozenset()
 
 
 DEFAULT_OPTIONS = FeedOptions()
@@ -48,28 +50,37 @@ def seed_market(session: Session, now: datetime, options: FeedOptions = DEFAULT_
 
 def advance_market(session: Session, now: datetime, options: FeedOptions = DEFAULT_OPTIONS) -> None:
     """Store and commit all that happened up to `now`."""
-    calendar, held_prices = get_calendar(), options.held_prices
-    is_open = calendar.get_state(now) is MarketState.OPEN
+    _publish_prices(session, now, options)
+    publish_reports(session, now - options.history, now)
+    publish_headlines(session, now)
+    session.commit()
+
+
+def _publish_prices(session: Session, now: datetime, options: FeedOptions) -> None:
+    is_open = get_calendar().get_state(now) is MarketState.OPEN
     closed_days = _list_missing_days(session, get_eastern_date(now - options.history), now)
     periods = _list_missing_periods(session, now) if options.backfills_intraday else []
     # After a gap, quotes alone would give today's candle a wrong open, high and low.
     unfinished_days = [get_eastern_date(now)] if is_open and (closed_days or periods) else []
 
-    daily_candles = chain.from_iterable(
-        price_records.build_daily_candles(day, now, held_prices)
-        for day in closed_days + unfinished_days
+    candles = chain(
+        *(
+            price_records.build_daily_candles(day, now, options.held_prices)
+            for day in closed_days + unfinished_days
+        ),
+        *(price_records.build_intraday_candles(*period) for period in periods),
     )
-    intraday_candles = chain.from_iterable(
-        price_records.build_intraday_candles(*period) for period in periods
-    )
-    _ingest_in_batches(session, chain(daily_candles, intraday_candles), now)
+    while batch := list(islice(candles, MAX_BATCH_SIZE)):
+        ingest_candles(session, _exclude_halted(batch, options), now)
     if is_open:
-        ingest_quotes(session, price_records.build_quotes(now, held_prices), now)
+        quotes = price_records.build_quotes(now, options.held_prices)
+        ingest_quotes(session, _exclude_halted(quotes, options), now)
     if closed_days:
         refresh_sector_returns(session)
-    publish_reports(session, now - options.history, now)
-    publish_headlines(session, now)
-    session.commit()
+
+
+def _exclude_halted(records: Iterable[RecordT], options: FeedOptions) -> list[RecordT]:
+    return [record for record in records if record.symbol not in options.halted_symbols]
 
 
 def _list_missing_days(session: Session, earliest_date: date, now: datetime) -> list[date]:
@@ -95,8 +106,3 @@ def _list_missing_periods(session: Session, now: datetime) -> list[tuple[datetim
         starts = (open_time + index * spacing for index in range((end_time - open_time) // spacing))
         periods += [(start, spacing) for start in starts if start not in stored_starts]
     return periods
-
-
-def _ingest_in_batches(session: Session, candles: Iterator[CandleRecord], now: datetime) -> None:
-    while batch := list(islice(candles, MAX_BATCH_SIZE)):
-        ingest_candles(session, batch, now)

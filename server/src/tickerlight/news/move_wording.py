@@ -32,11 +32,10 @@ SECTOR_STOCK_NAMES = {
 def describe_reason(
     move: MoveAttribution, report: EarningsReport | None, headlines: Sequence[ScoredHeadline]
 ) -> str:
-    is_one_day = move.start_date == move.end_date
-    if report and (is_one_day or move.driver is MoveDriver.COMPANY):
-        return (
-            f"{'Came after' if is_one_day else 'The period included'} {_describe_report(report)}."
-        )
+    if report and move.start_date == move.end_date:
+        return f"{_describe_reaction(move, report)} {_describe_report(report)}."
+    if report and move.driver is MoveDriver.COMPANY:
+        return f"The period included {_describe_report(report)}."
     if abs(move.change_pct) < FLAT_MOVE_PERCENT:
         return "Little changed."
     if move.driver is MoveDriver.MARKET and move.market_change_pct is not None:
@@ -47,9 +46,17 @@ def describe_reason(
     return _describe_company_move(move, headlines)
 
 
+def _describe_reaction(move: MoveAttribution, report: EarningsReport) -> str:
+    if float(compute_eps_surprise(report) or 0) * move.change_pct >= 0:
+        return "Came after"
+    return "Rose despite" if move.change_pct > 0 else "Fell despite"
+
+
 def _describe_report(report: EarningsReport) -> str:
-    if report.eps_actual is None or report.eps_estimate is None:
-        return "an earnings report"
+    if report.eps_actual is None:
+        return "an earnings report (result not available)"
+    if report.eps_estimate is None:
+        return f"earnings of {format_dollars(report.eps_actual)} a share"
     actual, estimate = format_dollars(report.eps_actual), format_dollars(report.eps_estimate)
     surprise = compute_eps_surprise(report)
     if not surprise:
