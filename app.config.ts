@@ -21,8 +21,7 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
 
 /** Returns undefined for a setting that is unset or blank. */
 function readSetting(name: string): string | undefined {
-  const { [name]: value } = process.env;
-  return value?.trim() || undefined;
+  return process.env[name]?.trim() || undefined;
 }
 
 function readRequiredSetting(name: string): string {

@@ -1,7 +1,7 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
 const reactNative = require('eslint-plugin-react-native');
-const { defineConfig, globalIgnores } = require('eslint/config');
 const { configs: typescriptConfigs } = require('typescript-eslint');
 
 module.exports = defineConfig([
@@ -35,6 +35,12 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'off',
     },
+  },
+  {
+    // These files run in Node, where no bundler inlines process.env.
+    files: ['**/*.js', '**/app.config.ts'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+    rules: { 'expo/no-dynamic-env-var': 'off' },
   },
   {
     files: ['index.ts', 'src/**/*.{ts,tsx}', 'dev/**/*.{ts,tsx}'],

@@ -29,7 +29,7 @@ export function TestLoginSheet(): ReactElement {
       title="Test logins"
       onClose={() => selectLogin(null)}
     >
-      <AppText color="secondaryText">In development, this list replaces Google sign-in.</AppText>
+      <AppText color="secondaryText">These replace Google in development.</AppText>
       <ListCard>
         <ListRow
           title="Demo account"

@@ -3,10 +3,11 @@ import type { ExpoConfig } from 'expo/config';
 import { expo } from '../app.json';
 import type { AppSettings } from '../src/config';
 
-const { DEV_API_URL = 'http://127.0.0.1:8000' }: Partial<Record<string, string>> = process.env;
+const apiHost = process.env.API_HOST ?? '127.0.0.1';
+const apiPort = process.env.API_PORT ?? '8000';
 
 const settings: AppSettings = {
-  apiUrl: DEV_API_URL,
+  apiUrl: `http://${apiHost}:${apiPort}`,
   termsUrl: 'https://example.com/terms',
   privacyUrl: 'https://example.com/privacy',
   googleIosClientId: '',

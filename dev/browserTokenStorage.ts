@@ -1,12 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import type { TokenStorage } from '@/services/tokenStorage/TokenStorage';
 
 const TOKEN_KEY = 'tickerlight.sessionToken';
 
-/** Stores the token unencrypted in the browser preview, which has no expo-secure-store. */
+/** Keeps the token for the lifetime of the preview's tab: browsers have no expo-secure-store. */
 export const browserTokenStorage: TokenStorage = {
-  getToken: () => AsyncStorage.getItem(TOKEN_KEY),
-  setToken: (token) => AsyncStorage.setItem(TOKEN_KEY, token),
-  removeToken: () => AsyncStorage.removeItem(TOKEN_KEY),
+  getToken: () => Promise.resolve(sessionStorage.getItem(TOKEN_KEY)),
+  setToken: (token) => Promise.resolve(sessionStorage.setItem(TOKEN_KEY, token)),
+  removeToken: () => Promise.resolve(sessionStorage.removeItem(TOKEN_KEY)),
 };

@@ -1,18 +1,17 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { useDeviceStateMonitoring } from '@/hooks/useDeviceStateMonitoring';
 import { useRequestFailureHandling } from '@/hooks/useRequestFailureHandling';
+import { useSessionLifecycle } from '@/hooks/useSessionLifecycle';
 import { SignedInNavigator } from '@/navigation/SignedInNavigator';
 import { SignedOutNavigator } from '@/navigation/SignedOutNavigator';
 import type { AppServices } from '@/services/AppServices';
 import { queryPersister } from '@/services/offline/queryPersistence';
 import { SessionQueryProvider } from '@/services/offline/SessionQueryProvider';
-import { useServices } from '@/services/ServicesContext';
-import { restoreSession } from '@/services/session';
 import { useAuthStore } from '@/store/authStore';
 import { fontAssets } from '@/theme';
 
@@ -44,16 +43,12 @@ export function App({ services, children }: AppProps): ReactElement {
 }
 
 function AppContent(): ReactElement | null {
-  const { crashReporter, tokenStorage } = useServices();
   const { isRestored, session } = useAuthStore();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
 
   useDeviceStateMonitoring();
   useRequestFailureHandling();
-  useEffect(() => {
-    if (isRestored) return;
-    restoreSession(tokenStorage).catch((error: Error) => crashReporter.reportError(error));
-  }, [isRestored, crashReporter, tokenStorage]);
+  useSessionLifecycle();
 
   if (!isRestored || (!areFontsLoaded && !fontError)) return null;
   return (

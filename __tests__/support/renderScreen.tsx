@@ -16,6 +16,7 @@ import { AppProviders } from '@/AppProviders';
 import { useDeviceStateMonitoring } from '@/hooks/useDeviceStateMonitoring';
 import { useEditReplay } from '@/hooks/useEditReplay';
 import { useRequestFailureHandling } from '@/hooks/useRequestFailureHandling';
+import { useSessionLifecycle } from '@/hooks/useSessionLifecycle';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { RootStackParamList, TabParamList } from '@/navigation/types';
 import { createQueryClient } from '@/services/offline/queryClient';
@@ -124,6 +125,7 @@ function TestNavigator({ screen, name, params }: TestNavigatorProps) {
 function AppEffects() {
   useDeviceStateMonitoring();
   useRequestFailureHandling();
+  useSessionLifecycle();
   useEditReplay();
   return null;
 }

@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import type { AxiosInstance } from 'axios';
 import type { Page, Request, Route } from 'playwright-core';
 
@@ -15,6 +17,7 @@ type ServerUrls = { previewUrl: string; apiUrl: string };
 
 /** Outlasts a sheet's spring and the search field's debounce. */
 const QUIET_PERIOD_MS = 600;
+const POLL_INTERVAL_MS = 20;
 const SETTLE_TIMEOUT_MS = 30_000;
 
 /** Brings the development preview into the state that a scene shows. */
@@ -42,7 +45,7 @@ export class SceneDriver {
     this.user = await createTestUser(this.urls.apiUrl, options);
     await this.page.addInitScript(
       ({ token, userId }) => {
-        localStorage.setItem('tickerlight.sessionToken', token);
+        sessionStorage.setItem('tickerlight.sessionToken', token);
         localStorage.setItem('tickerlight.userId', userId);
       },
       { token: this.user.token, userId: this.user.userId },
@@ -101,8 +104,10 @@ export class SceneDriver {
     transform: (body: TBody) => TBody,
   ): Promise<void> {
     await this.intercept(method, path, async (route) => {
-      const response = await route.fetch();
-      await route.fulfill({ json: transform(await response.json()) });
+      const response = await route.fetch({ maxRetries: 3 }).catch(() => null);
+      // An aborted request fails the scene, whereas a rejection here would end the whole run.
+      if (response?.ok()) await route.fulfill({ json: transform(await response.json()) });
+      else await route.abort();
     });
   }
 
@@ -127,7 +132,7 @@ export class SceneDriver {
     const deadline = Date.now() + SETTLE_TIMEOUT_MS;
     let lastActiveAt = Date.now();
     while (Date.now() - lastActiveAt < QUIET_PERIOD_MS) {
-      await this.page.evaluate(() => new Promise(requestAnimationFrame));
+      await setTimeout(POLL_INTERVAL_MS);
       const [request] = this.pendingRequests;
       if (!request) continue;
       lastActiveAt = Date.now();

@@ -12,7 +12,8 @@ const ACTION_TIMEOUT_MS = 20_000;
 /** The first page load waits for Metro to bundle the app. */
 const NAVIGATION_TIMEOUT_MS = 180_000;
 /** Chromium's own log of the failed requests that error and offline scenes cause. */
-const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+const NETWORK_LOG_PATTERN =
+  /^WebSocket connection to|^Failed to load resource.*(status of|ERR_INTERNET_DISCONNECTED)/;
 
 /** Captures `scene` at `size` in each theme. Throws if the scene fails or the app logs an error. */
 export async function captureScene(

@@ -10,7 +10,10 @@ async function main(): Promise<void> {
   const scenes = await loadScenes(options.scenePrefixes);
   if (scenes.length === 0) throw new Error(`No scene starts with: ${options.scenePrefixes}`);
 
-  const browser = await chromium.launch({ executablePath: options.chromiumPath });
+  const browser = await chromium.launch({
+    executablePath: options.chromiumPath,
+    args: ['--disable-gpu'],
+  });
   try {
     const screenshots = await captureScenes(browser, scenes, options);
     if (options.writesContactSheets) {

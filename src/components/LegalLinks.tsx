@@ -1,9 +1,9 @@
-import * as WebBrowser from 'expo-web-browser';
 import type { ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 
 import { AppText, PressableScale, Row } from '@/components/ui';
 import { appConfig } from '@/config';
+import { openWebPage } from '@/services/openWebPage';
 
 /** The Terms and Privacy links, which open in the in-app browser. */
 export function LegalLinks(): ReactElement {
@@ -20,7 +20,7 @@ export function LegalLinks(): ReactElement {
 
 function LegalLink({ label, url }: { label: string; url: string }): ReactElement {
   return (
-    <TouchTarget accessibilityRole="link" onPress={() => void WebBrowser.openBrowserAsync(url)}>
+    <TouchTarget accessibilityRole="link" onPress={() => openWebPage(url)}>
       <AppText variant="footnote" color="secondaryText" style={{ textDecorationLine: 'underline' }}>
         {label}
       </AppText>

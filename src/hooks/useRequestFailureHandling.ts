@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
-import { showToast, waitForSheetsToClose } from '@/components/ui';
+import { waitForSheetsToClose } from '@/components/ui';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { QuotaName } from '@/services/api/ApiError';
 import { subscribeToRequestFailures, type RequestFailure } from '@/services/api/requestFailures';
 import type { AppServices } from '@/services/AppServices';
 import { useServices } from '@/services/ServicesContext';
-import { endSession } from '@/services/session';
+import { expireSession } from '@/services/session';
 import { getAuthorizationHeader } from '@/store/authStore';
 
 /** Leaves a breadcrumb for each failed request, signs out on a 401 and opens the Paywall on a 402. */
@@ -28,10 +28,7 @@ function handleRequestFailure(
   // A refused sign-in, or a late response to an earlier session, does not concern this session.
   if (authorization === undefined || authorization !== getAuthorizationHeader()) return;
 
-  if (status === 401) {
-    void endSession(tokenStorage);
-    showToast({ message: 'You’ve been signed out. Sign in to continue.', tone: 'error' });
-  }
+  if (status === 401) void expireSession(tokenStorage);
   if (status === 402) void openPaywall(quota);
 }
 

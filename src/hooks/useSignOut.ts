@@ -1,11 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { revokeSession } from '@/services/api/auth';
+import { endSession } from '@/services/session';
 
-import { useClearSession } from './useClearSession';
-
-/** Revokes the session, and clears the device even if the API is unreachable. */
+/** Returns to Welcome and removes the user's cached data and unsent edits from the device. */
 export function useSignOut(): UseMutationResult<void, Error, void> {
-  const clearSession = useClearSession();
-  return useMutation({ mutationFn: revokeSession, onSettled: clearSession });
+  return useMutation({ mutationFn: endSession });
 }

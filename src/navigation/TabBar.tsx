@@ -3,11 +3,13 @@ import type { Route } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 
+import { useUnreadCount } from '@/hooks/queries/threads';
+
 import { TabBarButton } from './TabBarButton';
 import type { TabParamList } from './types';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const unreadCount = 0;
+  const unreadCount = useUnreadCount();
 
   function selectTab(route: Route<string>): void {
     // useScrollToTop listens for tabPress on the selected tab.

@@ -3,11 +3,13 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { QuotaName } from '@/services/api/ApiError';
+import type { ScreenDefinition } from '@/services/api/screener';
 
 export type TabParamList = {
   Home: undefined;
   Chat: undefined;
-  Screener: { query?: string } | undefined;
+  /** `query` prefills the text; `definition` replaces the whole form and runs. */
+  Screener: { query?: string; definition?: ScreenDefinition } | undefined;
 };
 
 export type RootStackParamList = {

@@ -3,6 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useAuthStore, type Session } from '@/store/authStore';
 import { useEditQueueStore } from '@/store/editQueueStore';
 
+import { ApiError } from './api/ApiError';
+import { revokeSession } from './api/auth';
 import type { TokenStorage } from './tokenStorage/TokenStorage';
 
 /** Holds the id of the user who owns the data on this device. */
@@ -16,7 +18,7 @@ export async function restoreSession(tokenStorage: TokenStorage): Promise<void> 
       AsyncStorage.getItem(USER_ID_KEY),
       useEditQueueStore.persist.rehydrate(),
     ]);
-    // The iOS keychain outlives an uninstall: a token without a userId is from an earlier install.
+    // A token without a userId is left from a sign-out, or by an earlier install in the iOS keychain.
     useAuthStore.setState({ session: token && userId ? { token, userId } : null });
   } finally {
     useAuthStore.setState({ isRestored: true });
@@ -30,17 +32,38 @@ export async function startSession(tokenStorage: TokenStorage, session: Session)
     await AsyncStorage.setItem(USER_ID_KEY, session.userId);
   }
   await tokenStorage.setToken(session.token);
-  useAuthStore.setState({ session });
+  useAuthStore.setState({ session, isExpired: false });
 }
 
-/** Signs out on this device. Queued edits remain for the same user's next session. */
-export async function endSession(tokenStorage: TokenStorage): Promise<void> {
-  useAuthStore.setState({ session: null });
+/** Ends a session that the server refused. Queued edits remain for the same user's next one. */
+export async function expireSession(tokenStorage: TokenStorage): Promise<void> {
+  useAuthStore.setState({ session: null, isExpired: true });
   await tokenStorage.removeToken();
 }
 
+/** Signs out at once, also offline. The token stays stored for `revokeStoredToken`. */
+export async function endSession(): Promise<void> {
+  await clearUserData();
+  useAuthStore.setState({ session: null });
+}
+
+/** Revokes the token of an ended session, which stops its pushes, and then removes it. */
+export async function revokeStoredToken(tokenStorage: TokenStorage): Promise<void> {
+  const token = await tokenStorage.getToken();
+  if (token === null) return;
+
+  try {
+    await revokeSession(token);
+  } catch (error) {
+    const isAlreadyRevoked = error instanceof ApiError && error.status === 401;
+    if (!isAlreadyRevoked) return;
+  }
+  // A sign-in may have stored a new token during the request.
+  if ((await tokenStorage.getToken()) === token) await tokenStorage.removeToken();
+}
+
 /** Removes the queued edits and everything else that the app stored for its user. */
-export async function clearUserData(): Promise<void> {
+async function clearUserData(): Promise<void> {
   useEditQueueStore.setState({ edits: [] });
   await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
 }

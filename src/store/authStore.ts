@@ -6,10 +6,16 @@ type AuthState = {
   /** False until the stored session has been read at launch. */
   isRestored: boolean;
   session: Session | null;
+  /** Whether the server, not the user, ended the last session. */
+  isExpired: boolean;
 };
 
 /** The current session. Only the functions in `services/session` write to it. */
-export const useAuthStore = create<AuthState>(() => ({ isRestored: false, session: null }));
+export const useAuthStore = create<AuthState>(() => ({
+  isRestored: false,
+  session: null,
+  isExpired: false,
+}));
 
 /** Returns the `Authorization` header of the current session. */
 export function getAuthorizationHeader(): string | undefined {

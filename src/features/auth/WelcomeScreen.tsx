@@ -5,11 +5,9 @@ import { LegalLinks } from '@/components/LegalLinks';
 import { Banner, Button, Disclaimer, Screen, Stack } from '@/components/ui';
 import { useGoogleSignIn } from '@/hooks/queries/auth';
 import type { RootStackScreenProps } from '@/navigation/types';
-import { ApiError } from '@/services/api/ApiError';
 
 import { ProductIntroduction } from './components/ProductIntroduction';
-
-const GOOGLE_ERROR_MESSAGE = 'Google sign-in didn’t work. Try again, or continue with e-mail.';
+import { SignInNotice } from './components/SignInNotice';
 
 export function WelcomeScreen({ navigation }: RootStackScreenProps<'Welcome'>): ReactElement {
   const { mutate: signInWithGoogle, reset: clearError, isPending, error } = useGoogleSignIn();
@@ -26,13 +24,7 @@ export function WelcomeScreen({ navigation }: RootStackScreenProps<'Welcome'>): 
       </ScrollView>
       <Stack paddingX="xl">
         <Stack gap="md" paddingY="md">
-          {error && (
-            <Banner
-              tone="loss"
-              icon="alert-circle-outline"
-              message={error instanceof ApiError ? error.message : GOOGLE_ERROR_MESSAGE}
-            />
-          )}
+          <SignInNotice googleError={error} />
           <Button
             label="Continue with e-mail"
             icon="mail"

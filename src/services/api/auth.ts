@@ -17,6 +17,8 @@ export async function verifyGoogleIdToken(idToken: string): Promise<TokenRespons
   return data;
 }
 
-export async function revokeSession(): Promise<void> {
-  await apiClient.post('/auth/sign-out');
+export async function revokeSession(token: string): Promise<void> {
+  await apiClient.post('/auth/sign-out', undefined, {
+    headers: { Authorization: `Bearer ${token}` },
+  });
 }

@@ -48,7 +48,7 @@ export function createPersistOptions(
 }
 
 /** Serializes the essential queries, then the most recent ones, up to `MAX_CACHE_BYTES`. */
-export function serializeQueryCache(client: PersistedClient): string {
+function serializeQueryCache(client: PersistedClient): string {
   const candidates = client.clientState.queries
     .filter(({ state }) => client.timestamp - state.dataUpdatedAt <= MAX_CACHE_AGE_MS)
     .map(compactQuery)

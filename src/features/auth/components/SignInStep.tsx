@@ -14,7 +14,7 @@ export function SignInStep({ title, description, children }: SignInStepProps): R
       <ScreenHeader onBack={() => navigation.goBack()} />
       <OfflineBar />
       <ScreenScrollView>
-        <Stack gap="xl" paddingX="sm">
+        <Stack gap="xl" paddingY="sm">
           <Stack gap="sm">
             <AppText variant="title" accessibilityRole="header">
               {title}

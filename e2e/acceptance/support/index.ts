@@ -1,0 +1,9 @@
+export { closeApp } from '@tests/support/closeApp';
+export { launchApp, navigateTo } from '@tests/support/launchApp';
+export { goOffline, goOnline } from '@tests/support/network';
+export { getCurrentRoute } from '@tests/support/renderScreen';
+
+export { createUniqueEmail } from '../../support/createTestUser';
+export { START_TIME } from './constants';
+export { openTab, pressButton, signInByEmail } from './interactions';
+export * from './server';

@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+
+import { useServices } from '@/services/ServicesContext';
+import { restoreSession, revokeStoredToken } from '@/services/session';
+import { useAuthStore } from '@/store/authStore';
+
+import { useIsOnline } from './useIsOnline';
+
+/** Restores the stored session at launch, and revokes an ended one once the API is reachable. */
+export function useSessionLifecycle(): void {
+  const { crashReporter, tokenStorage } = useServices();
+  const { isRestored, session } = useAuthStore();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (isRestored) return;
+    restoreSession(tokenStorage).catch((error: Error) => crashReporter.reportError(error));
+  }, [isRestored, crashReporter, tokenStorage]);
+
+  useEffect(() => {
+    if (!isRestored || session || !isOnline) return;
+    revokeStoredToken(tokenStorage).catch((error: Error) => crashReporter.reportError(error));
+  }, [isRestored, session, isOnline, crashReporter, tokenStorage]);
+}
