@@ -6,12 +6,14 @@ from dev.commands import commands as database_commands
 from dev.fake_google_token_verifier import FakeGoogleTokenVerifier
 from dev.fake_mailer import FakeMailer
 from dev.fake_push_sender import FakePushSender
+from dev.fake_receipt_verifier import FakeReceiptVerifier
 from dev.routes import create_development_blueprint
 from dev.settings import load_development_settings
 from dev.simulation.commands import commands as feed_commands
 from tickerlight import registry
 from tickerlight.app import create_app
 from tickerlight.assistant.language_model import create_language_model
+from tickerlight.billing.models import Store
 from tickerlight.core.api import Api
 from tickerlight.services import Services
 
@@ -25,6 +27,7 @@ def create_development_app() -> Api:
         clock=clock,
         mailer=mailer,
         google_token_verifier=FakeGoogleTokenVerifier(),
+        receipt_verifiers={store: FakeReceiptVerifier(store) for store in Store},
         push_sender=push_sender,
         language_model=create_language_model(settings),
     )

@@ -79,16 +79,22 @@ def google_token_verifier():
 
 
 @pytest.fixture
+def receipt_verifiers():
+    return {}
+
+
+@pytest.fixture
 def language_model():
     return None
 
 
 @pytest.fixture
-def services(clock, mailer, google_token_verifier, push_sender, language_model):
+def services(clock, mailer, google_token_verifier, receipt_verifiers, push_sender, language_model):
     return Services(
         clock=clock,
         mailer=mailer,
         google_token_verifier=google_token_verifier,
+        receipt_verifiers=receipt_verifiers,
         push_sender=push_sender,
         language_model=language_model,
     )

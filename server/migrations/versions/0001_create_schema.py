@@ -121,6 +121,23 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "subscriptions",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column(
+            "store",
+            sa.Enum("appStore", "playStore", name="store", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("store_id", sa.Text(), nullable=False),
+        sa.Column("product_id", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("purchased_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("needs_acknowledgement", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
+        sa.UniqueConstraint("store", "store_id", name=op.f("uq_subscriptions_store_store_id")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
@@ -497,8 +514,10 @@ def upgrade() -> None:
     op.create_table(
         "stock_metrics",
         sa.Column("security_id", sa.Integer(), nullable=False),
-        sa.Column("dollar_volume", sa.Double(), nullable=False),
         sa.Column("as_of", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dollar_volume", sa.Double(), nullable=False),
+        sa.Column("sector", sa.Text(), nullable=True),
+        sa.Column("industries", postgresql.ARRAY(sa.Text()), nullable=True),
         sa.Column("price", sa.Double(), nullable=True),
         sa.Column("return_1_d", sa.Double(), nullable=True),
         sa.Column("return_1_w", sa.Double(), nullable=True),
@@ -535,8 +554,6 @@ def upgrade() -> None:
         sa.Column("eps_surprise", sa.Double(), nullable=True),
         sa.Column("days_to_earnings", sa.Double(), nullable=True),
         sa.Column("news_sentiment", sa.Double(), nullable=True),
-        sa.Column("sector", sa.Text(), nullable=True),
-        sa.Column("industries", postgresql.ARRAY(sa.Text()), nullable=True),
         sa.ForeignKeyConstraint(
             ["security_id"],
             ["securities.id"],
@@ -546,6 +563,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("security_id", name=op.f("pk_stock_metrics")),
     )
     op.create_index(op.f("ix_stock_metrics_as_of"), "stock_metrics", ["as_of"], unique=False)
+    op.create_table(
+        "subscription_owners",
+        sa.Column("subscription_id", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["subscription_id"],
+            ["subscriptions.id"],
+            name=op.f("fk_subscription_owners_subscription_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_subscription_owners_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("subscription_id", name=op.f("pk_subscription_owners")),
+    )
+    op.create_index(
+        op.f("ix_subscription_owners_user_id"), "subscription_owners", ["user_id"], unique=False
+    )
     op.create_table(
         "threads",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -862,6 +900,8 @@ def downgrade() -> None:
     op.drop_table("watchlist_items")
     op.drop_table("trading_halts")
     op.drop_table("threads")
+    op.drop_index(op.f("ix_subscription_owners_user_id"), table_name="subscription_owners")
+    op.drop_table("subscription_owners")
     op.drop_index(op.f("ix_stock_metrics_as_of"), table_name="stock_metrics")
     op.drop_table("stock_metrics")
     op.drop_table("splits")
@@ -898,6 +938,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_alert_firings_security_id_trading_date"), table_name="alert_firings")
     op.drop_table("alert_firings")
     op.drop_table("users")
+    op.drop_table("subscriptions")
     op.drop_index(op.f("ix_sign_in_codes_email_created_at"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
     op.drop_table("securities")

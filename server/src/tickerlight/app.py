@@ -30,7 +30,7 @@ def create_app(
     app.extensions["settings"] = settings
     app.extensions["services"] = services
     init_database(app, settings.database_url)
-    init_celery(app, settings, registry.PERIODIC_TASKS)
+    init_celery(app, settings, registry.PERIODIC_TASKS, registry.REALTIME_TASKS)
 
     for blueprint in [*public_blueprints, *registry.AUTHENTICATED_BLUEPRINTS]:
         app.register_api(blueprint)

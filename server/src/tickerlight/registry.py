@@ -8,6 +8,7 @@ from tickerlight.alerts import routes as alert_routes
 from tickerlight.alerts import tasks as alert_tasks
 from tickerlight.assistant import routes as assistant_routes
 from tickerlight.assistant import tasks as assistant_tasks
+from tickerlight.billing import notification_routes as store_notification_routes
 from tickerlight.billing import routes as billing_routes
 from tickerlight.billing import tasks as billing_tasks
 from tickerlight.core import routes as health_routes
@@ -31,8 +32,14 @@ from tickerlight.summaries import tasks as summary_tasks
 from tickerlight.threads import routes as thread_routes
 from tickerlight.watchlist import routes as watchlist_routes
 
-# The only routes that need no user token. The ingestion blueprint checks INGEST_TOKEN instead.
-PUBLIC_BLUEPRINTS = [health_routes.blueprint, sign_in_routes.blueprint, ingestion_routes.blueprint]
+# The only routes that need no user token. Ingestion checks INGEST_TOKEN instead, and store
+# notifications carry the store's signature.
+PUBLIC_BLUEPRINTS = [
+    health_routes.blueprint,
+    sign_in_routes.blueprint,
+    ingestion_routes.blueprint,
+    store_notification_routes.blueprint,
+]
 
 AUTHENTICATED_BLUEPRINTS = [
     account_routes.blueprint,
@@ -62,6 +69,8 @@ PERIODIC_TASKS = [
     *screener_tasks.PERIODIC_TASKS,
     *summary_tasks.PERIODIC_TASKS,
 ]
+
+REALTIME_TASKS = [alert_tasks.evaluate_alerts, notification_tasks.deliver_pending_pushes]
 
 COMMAND_GROUPS = [ingestion_commands.commands, insight_commands.commands]
 

@@ -4,7 +4,13 @@ import uuid
 
 import pytest
 
-PUBLIC_PATHS = {"/health", "/auth/email/start", "/auth/email/verify", "/auth/google"}
+PUBLIC_PATHS = {
+    "/health",
+    "/auth/email/start",
+    "/auth/email/verify",
+    "/auth/google",
+    "/entitlements/app-store-notifications",
+}
 
 
 def post_raw_body(client, body):

@@ -24,3 +24,7 @@ def create_client(app, token):
     client = app.test_client()
     client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {token}"
     return client
+
+
+def get_entitlement(client):
+    return client.get("/account").json["entitlement"]

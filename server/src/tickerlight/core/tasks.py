@@ -34,7 +34,12 @@ class PeriodicTask:
     interval: timedelta
 
 
-def init_celery(app: Flask, settings: Settings, periodic_tasks: Iterable[PeriodicTask]) -> None:
+def init_celery(
+    app: Flask,
+    settings: Settings,
+    periodic_tasks: Iterable[PeriodicTask],
+    realtime_tasks: Iterable[AnyTask],
+) -> None:
     class AppContextTask(AnyTask):
         def __call__(self, *args: object, **kwargs: object) -> object:
             with app.app_context():
@@ -67,6 +72,7 @@ def init_celery(app: Flask, settings: Settings, periodic_tasks: Iterable[Periodi
         }
         for entry in periodic_tasks
     }
+    celery.conf.task_routes = {task.name: {"queue": REALTIME_QUEUE} for task in realtime_tasks}
     app.extensions["celery"] = celery
 
 
