@@ -1,6 +1,5 @@
 """What the verifiers of both stores have in common."""
 
-from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Protocol
@@ -49,8 +48,9 @@ class ReceiptVerifier(Protocol):
 
 def get_receipt_verifier(store: Store) -> ReceiptVerifier:
     """Return the verifier of `store`, or raise StoreUnavailableError if none is configured."""
-    verifiers: Mapping[Store, ReceiptVerifier]
-    verifiers = current_app.extensions["services"].receipt_verifiers
-    if store not in verifiers:
+    verifier: ReceiptVerifier | None = current_app.extensions["services"].receipt_verifiers.get(
+        store
+    )
+    if verifier is None:
         raise StoreUnavailableError
-    return verifiers[store]
+    return verifier
