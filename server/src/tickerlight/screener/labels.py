@@ -1,11 +1,14 @@
 """Words filters and sorts for the "How we read it" chips."""
 
+import math
+
 from tickerlight.core.formatting import format_compact, format_number, format_price, join_words
 from tickerlight.screener.criteria import Criteria, Filter, NumericFilter, SetFilter, Sort
 from tickerlight.screener.metrics.catalogue import NUMERIC_METRICS, SIGNAL_METRICS
 from tickerlight.screener.metrics.definitions import MetricKind, MetricUnit, NumericMetric
 
 SIGNED_KINDS = (MetricKind.CHANGE, MetricKind.OFFSET)
+EARNINGS_TODAY = "earnings today"
 _MIN_COMPACT_DOLLARS = 1e6
 _OPERATOR_WORDS = {"lt": "under", "lte": "at most", "gt": "over", "gte": "at least"}
 _UNIT_SUFFIXES = {MetricUnit.PERCENT: "%", MetricUnit.MULTIPLE: "×"}
@@ -70,6 +73,12 @@ def _format_numeric_label(screen_filter: NumericFilter) -> str:
     metric = NUMERIC_METRICS[screen_filter.metric]
     if metric.kind is MetricKind.DISTANCE and not screen_filter.is_lower_bound:
         return f"within {_format_threshold(screen_filter)} of {metric.name}"
+    if metric.kind is MetricKind.COUNTDOWN and screen_filter.operator == "lte":
+        return (
+            f"earnings within {_format_threshold(screen_filter)}"
+            if screen_filter.value
+            else EARNINGS_TODAY
+        )
     if metric.kind not in SIGNED_KINDS:
         return fill_template(metric, _format_comparison(screen_filter))
     if screen_filter.value == 0:
@@ -85,8 +94,20 @@ def _format_comparison(screen_filter: NumericFilter) -> str:
 
 def _format_threshold(screen_filter: NumericFilter) -> str:
     metric, value = NUMERIC_METRICS[screen_filter.metric], screen_filter.value
-    decimals = len(f"{value:.4f}".rstrip("0").partition(".")[2])
-    return format_metric_value(metric, value, decimals).removesuffix(".00")
+    if metric.unit in (MetricUnit.DOLLARS, MetricUnit.SHARES) and _is_rounded_when_compact(value):
+        text = format_price(value) if metric.unit is MetricUnit.DOLLARS else format_number(value, 0)
+    else:
+        text = format_metric_value(metric, value, _count_decimals(value))
+    return text.removesuffix(".00")
+
+
+def _count_decimals(value: float) -> int:
+    return len(f"{value:.4f}".rstrip("0").partition(".")[2])
+
+
+def _is_rounded_when_compact(value: float) -> bool:
+    """Whether a label would misquote the user's number, as "1.3M" does 1,250,000."""
+    return value >= 1000 and _count_decimals(value / 1000 ** (math.log10(value) // 3)) > 1
 
 
 def _format_set_label(screen_filter: SetFilter) -> str:

@@ -30,7 +30,7 @@ from tickerlight.screener.conditions import (
 )
 from tickerlight.screener.criteria import MAX_RESULT_COUNT, Criteria, Sort
 from tickerlight.screener.metrics.catalogue import EVENT_METRICS
-from tickerlight.screener.models import METRIC_COLUMNS
+from tickerlight.screener.models import METRIC_COLUMNS, StockMetrics
 from tickerlight.screener.reasons import format_reason
 
 MIN_RESULT_COUNT = 10
@@ -115,9 +115,10 @@ def _build_query(
     limit: int,
 ) -> _MatchQuery:
     figure_keys = _list_figure_keys(criteria)
-    column_keys = dict.fromkeys(["security_id", "price", "return1D", "marketCap", *figure_keys])
+    column_keys = dict.fromkeys(["price", "return1D", "marketCap", *figure_keys])
     best = (
-        select(*(METRIC_COLUMNS[key].label(key) for key in column_keys), *columns)
+        select(StockMetrics.security_id, *columns)
+        .add_columns(*(METRIC_COLUMNS[key].label(key) for key in column_keys))
         .where(*build_universe_conditions(criteria), *build_scope_conditions(criteria).values())
         .where(*conditions)
         .order_by(desc("fit"), desc("marketCap").nulls_last(), "security_id")

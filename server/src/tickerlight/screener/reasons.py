@@ -4,6 +4,7 @@ from collections.abc import Mapping
 
 from tickerlight.core.formatting import join_words
 from tickerlight.screener.labels import (
+    EARNINGS_TODAY,
     SIGNED_KINDS,
     capitalize_first,
     fill_template,
@@ -32,6 +33,8 @@ def _format_figure(key: str, value: float, *, as_clause: bool = False) -> str:
     if key in EVENT_METRICS:
         return EVENT_METRICS[key].describe(value)
     metric = NUMERIC_METRICS[key]
+    if metric.kind is MetricKind.COUNTDOWN and value == 0:
+        return EARNINGS_TODAY
     if metric.kind in SIGNED_KINDS:
         magnitude_text = format_metric_value(metric, abs(value), decimals=1)
         return fill_template(metric, magnitude_text, is_positive=value >= 0)

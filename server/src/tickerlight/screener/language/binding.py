@@ -1,5 +1,7 @@
 """Binds a clause to the catalogue. None means that the clause is unsupported."""
 
+from dataclasses import replace
+
 from tickerlight.screener.criteria import MAX_RESULT_COUNT, Filter, NumericFilter, Sort
 from tickerlight.screener.language.clauses import Clause, Reading
 from tickerlight.screener.language.comparisons import build_filters, get_level_sign, get_side_sign
@@ -12,7 +14,7 @@ from tickerlight.screener.language.meanings import (
     Superlative,
     Unsupported,
 )
-from tickerlight.screener.language.periods import TIMEFRAMES_BY_METRIC, find_return_metric
+from tickerlight.screener.language.periods import find_return_metric, find_timeframe
 from tickerlight.screener.metrics.catalogue import EVENT_METRICS, NUMERIC_METRICS
 from tickerlight.screener.metrics.definitions import MetricKind, MetricUnit, NumericMetric
 
@@ -20,16 +22,28 @@ _DEFAULT_RETURN_DAY_COUNT = 30
 _MAX_INCIDENTAL_DAY_COUNT = 366
 # A number without a subject belongs to the first of these that accepts its unit and size.
 _IMPLICIT_METRICS = ("price", "marketCap", "volume")
+_NON_COMPARING_SLOTS = ("subject", "level", "period", "negation", "superlative", "sort_marker")
 _DEFAULT_SUPERLATIVE = Superlative(1, "quality")
 
 
 def bind_clause(clause: Clause) -> Reading | None:
-    reading = _bind_subject(clause)
+    reading = _bind_subject(_attach_bound(clause))
     if reading is None or not clause.negation:
         return reading
     if len(reading.filters) != 1 or clause.slots[-1] == "negation":
         return None
-    return Reading(filters=(reading.filters[0].negate_operator(),))
+    return replace(reading, filters=(reading.filters[0].negate_operator(),))
+
+
+def _attach_bound(clause: Clause) -> Clause:
+    """Join a number and a bound that stand apart: "max price 75", "P/E 20 at most"."""
+    side, quantity = clause.side, clause.quantity
+    if not (side and quantity) or quantity.comparison or side.comparison not in ("lte", "gte"):
+        return clause
+    slots = tuple(slot for slot in clause.slots if slot != "side")
+    return clause._replace(
+        quantity=replace(quantity, comparison=side.comparison), side=None, slots=slots
+    )
 
 
 def _bind_subject(clause: Clause) -> Reading | None:
@@ -38,9 +52,7 @@ def _bind_subject(clause: Clause) -> Reading | None:
             return None
         case Preset() as preset:
             return _bind_preset(preset, clause)
-        case Measure(requires_comparison=True) if not (
-            clause.side or clause.quantity or clause.move
-        ):
+        case Measure(requires_comparison=True) if clause.has_only(*_NON_COMPARING_SLOTS):
             return None
         case Measure(requires_unit=True) if _has_unitless_threshold(clause):
             return None
@@ -59,14 +71,14 @@ def _has_unitless_threshold(clause: Clause) -> bool:
 
 def _bind_preset(preset: Preset, clause: Clause) -> Reading | None:
     first_filter = preset.filters[0]
-    if clause.period and not _is_incidental_period(first_filter.metric, clause.period):
+    period = clause.period
+    timeframe = find_timeframe(period) if period and first_filter.metric == "trend" else None
+    if period and not timeframe and not _is_incidental_period(first_filter.metric, period):
         return None
     if clause.superlative:
         return _sort_by_preset(first_filter, clause.superlative, clause)
-    is_weakened = clause.level and (clause.level.sign < 0 or not clause.precedes_subject("level"))
-    if is_weakened or not clause.has_only("subject", "period", "level", "negation"):
-        return None
-    return Reading(preset.filters)
+    is_complete = clause.has_only("subject", "period", "negation")
+    return Reading(preset.filters, timeframe=timeframe) if is_complete else None
 
 
 def _sort_by_preset(
@@ -85,7 +97,7 @@ def _bind_without_subject(clause: Clause) -> Reading | None:
     if clause.superlative:
         return _bind_lone_superlative(clause.superlative, clause)
     if period and clause.has_only("period"):
-        timeframe = TIMEFRAMES_BY_METRIC.get(find_return_metric(period))
+        timeframe = find_timeframe(period)
         return Reading(timeframe=timeframe) if timeframe else None
     if period or (quantity and quantity.is_signed):
         is_return = quantity is None or quantity.unit is MetricUnit.PERCENT
@@ -158,6 +170,8 @@ def _get_sort_sign(metric: NumericMetric, clause: Clause) -> int:
     superlative = clause.superlative or _DEFAULT_SUPERLATIVE
     # "Top losers" and "worst losers" both ask for the largest losses.
     magnitude_sign = 1 if superlative.kind == "quality" else superlative.sign
+    if clause.level and metric.high is None:
+        return 0
     if clause.level:
         return (
             superlative.sign * get_level_sign(metric, clause.level)

@@ -104,7 +104,8 @@ def _compare_plain(metric: NumericMetric, clause: Clause) -> list[NumericFilter]
 def _compare_multiple(metric: NumericMetric, clause: Clause) -> list[NumericFilter]:
     """Read "2x average", "50% above average" or "above average"."""
     quantity, level, move = clause.quantity, clause.level, clause.move
-    if clause.precedes_subject("move") or (clause.side and not clause.baseline):
+    # Only in "volume up 50%" does a move describe the volume and not the price.
+    if (move and clause.slots[:2] != ("subject", "move")) or (clause.side and not clause.baseline):
         return []
     sign = move.sign if move else get_side_sign(clause)
     if level and level.kind == "average":
@@ -156,6 +157,8 @@ def _compare_distance(metric: NumericMetric, clause: Clause) -> list[NumericFilt
     if quantity is None:
         is_far = bool(move) or comparison == "far"
         return _compare_level(metric, Level(1 if is_far else -1, "size"))
+    if quantity.is_count:
+        return []
     if quantity.comparison == "near":
         return [NumericFilter(metric.key, "lte", quantity.upper_value or quantity.value)]
     is_far = bool(move) or abs(quantity.value) > _MAX_NEAR_PERCENT

@@ -45,8 +45,11 @@ def _continue_previous(segment: Segment, previous: Segment) -> Segment:
 def _share_subject(segment: Segment, previous: Segment) -> Segment:
     """Complete "RSI above 40 and below 60", and "up 5% this week and 20% this year"."""
     clause, source = segment.clause, previous.clause
-    if clause.move or (clause.quantity and clause.quantity.is_count):
+    if clause.quantity and clause.quantity.is_count:
         return segment
+    if clause.move:
+        restates_move = source.move and source.move.sign == clause.move.sign and not source.subject
+        return _add_meanings(segment, [source.period]) if restates_move else segment
     if clause.period:
         is_signed = clause.quantity and clause.quantity.is_signed
         return _add_meanings(segment, [source.move]) if source.period and not is_signed else segment

@@ -43,7 +43,7 @@ class Group:
 
 @dataclass(frozen=True)
 class Unsupported:
-    """A measure or an unknown word keeps the number beside it; a topic takes none."""
+    """It keeps the number beside it, except that a topic leaves a share price or a move alone."""
 
     kind: Literal["measure", "topic", "unknown"]
 

@@ -65,8 +65,9 @@ def _are_alternatives(first: Segment, second: Segment) -> bool:
 def _select_timeframe(
     readings: Sequence[Reading], filters: Sequence[Filter], sort: Sort | None
 ) -> ScreenTimeframe:
-    """Return the stated timeframe or, unless a trend depends on it, that of the first return."""
-    timeframes = [reading.timeframe for reading in readings]
+    """Prefer the trend's period, then a period on its own, then, without a trend, a return's."""
+    timeframes = [reading.timeframe for reading in readings if reading.filters]
+    timeframes += [reading.timeframe for reading in readings]
     if all(item.metric != "trend" for item in filters):
         metric_keys = [sort.metric if sort else None, *(item.metric for item in filters)]
         timeframes += map(TIMEFRAMES_BY_METRIC.get, metric_keys)

@@ -27,3 +27,9 @@ def find_return_metric(period: Quantity) -> str | None:
         key for key, (low, high) in _RETURN_DAY_COUNTS.items() if low <= period.value <= high
     )
     return next(matches, None)
+
+
+def find_timeframe(period: Quantity) -> ScreenTimeframe | None:
+    if period.tense == "yearToDate":
+        return ScreenTimeframe.YEAR
+    return TIMEFRAMES_BY_METRIC.get(find_return_metric(period))

@@ -128,11 +128,10 @@ def _is_one_unsupported_criterion(clause: Clause) -> bool:
         return clause.slots == ("negation", "subject")
     if quantity and quantity.is_count and clause.precedes_subject("quantity"):
         return False
-    if subject == Unsupported("topic"):
-        return not (quantity or clause.move)
-    # "Low float under $5" and "high short interest up today" are two criteria each.
+    # "AI under $50", "low float under $5" and "high debt up today" are two criteria each.
+    is_complete = subject == Unsupported("topic") or (subject and clause.level)
     has_price = quantity and quantity.unit is MetricUnit.DOLLARS and quantity.factor == 1
-    return not (subject and clause.level and (has_price or clause.move))
+    return not (is_complete and (has_price or clause.move))
 
 
 def _compute_cost(segment: Segment) -> float:

@@ -1,4 +1,4 @@
-"""Matches the longest known phrase at each position of a query."""
+"""Covers a query with the fewest, and so the longest, known phrases."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
@@ -12,6 +12,7 @@ from tickerlight.screener.metrics.definitions import MetricUnit
 MeaningT = TypeVar("MeaningT", bound=Meaning)
 
 _UNKNOWN = Unsupported("unknown")
+_UNKNOWN_WORD_COST = 2
 
 
 @dataclass(frozen=True)
@@ -31,38 +32,42 @@ class Term:
 
 def match_terms(query: str) -> list[Term]:
     """Return the terms of `query` without its filler. Adjacent unknown words form one term."""
-    lexicon = get_lexicon()
-    tokens = tokenize_text(query)
-    words = tuple(_normalize_word(lexicon, token.text) for token in tokens)
     terms: list[Term] = []
-    index = 0
-    while index < len(tokens):
-        length, meanings = _match_longest_phrase(lexicon, words[index:])
-        term = Term(
-            meanings or (_get_literal_meaning(tokens[index]),),
-            start=tokens[index].start,
-            end=tokens[index + length - 1].end,
-        )
+    for term in _find_fewest_terms(tokenize_text(query)):
         continues_unknown = _UNKNOWN in term.meanings or term.has_marker(Marker.HEAD)
         if continues_unknown and terms and _UNKNOWN in terms[-1].meanings:
-            term = replace(terms.pop(), end=term.end)
-        terms.append(term)
-        index += length
+            terms[-1] = replace(terms[-1], end=term.end)
+        else:
+            terms.append(term)
     return [term for term in terms if term.meanings != (Marker.FILLER,)]
+
+
+def _find_fewest_terms(tokens: Sequence[Token]) -> tuple[Term, ...]:
+    """Of overlapping phrases, the later one wins a tie: "positive", "earnings growth"."""
+    lexicon = get_lexicon()
+    words = tuple(_normalize_word(lexicon, token.text) for token in tokens)
+    # fewest[index] holds the cost and the terms of tokens[index:].
+    fewest: dict[int, tuple[int, tuple[Term, ...]]] = {len(tokens): (0, ())}
+    for start in reversed(range(len(tokens))):
+        meanings_by_end = {start + 1: (_get_literal_meaning(tokens[start]),)} | {
+            end: meanings
+            for end in range(start + 1, min(start + lexicon.max_phrase_length, len(tokens)) + 1)
+            if (meanings := lexicon.meanings_by_phrase.get(words[start:end]))
+        }
+        options = [
+            (
+                fewest[end][0] + (_UNKNOWN_WORD_COST if _UNKNOWN in meanings else 1),
+                (Term(meanings, tokens[start].start, tokens[end - 1].end), *fewest[end][1]),
+            )
+            for end, meanings in meanings_by_end.items()
+        ]
+        fewest[start] = min(options, key=lambda option: option[0])
+    return fewest[0][1]
 
 
 def _normalize_word(lexicon: Lexicon, text: str) -> str:
     is_known = (strip_plural(text),) in lexicon.meanings_by_phrase
     return strip_plural(text if is_known else lexicon.spelling_corrector.correct_word(text))
-
-
-def _match_longest_phrase(
-    lexicon: Lexicon, words: Sequence[str]
-) -> tuple[int, tuple[Meaning, ...]]:
-    for length in range(min(lexicon.max_phrase_length, len(words)), 0, -1):
-        if meanings := lexicon.meanings_by_phrase.get(tuple(words[:length])):
-            return length, meanings
-    return 1, ()
 
 
 def _get_literal_meaning(token: Token) -> Meaning:

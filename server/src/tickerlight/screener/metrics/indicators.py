@@ -78,7 +78,7 @@ def _define_average_distance(period: int) -> NumericMetric:
     )
 
 
-INDICATOR_METRICS = (
+INDICATOR_METRICS: tuple[NumericMetric | EventMetric, ...] = (
     NumericMetric(
         key="rsi",
         name="RSI",

@@ -94,6 +94,7 @@ PRICE_METRICS = (
         kind=MetricKind.CHANGE,
         calculate=_compute_day_change,
         template="{direction} {value} today",
+        synonyms=("change|chg|mover",),
         scale=3,
         low=-3,
         high=3,
