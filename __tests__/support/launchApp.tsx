@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CommonActions } from '@react-navigation/native';
-import { act, render, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { RootStackParamList } from '@/navigation/types';
+import { QUERY_CACHE_KEY } from '@/services/offline/queryPersistence';
 import { USER_ID_KEY } from '@/services/session';
 import type { Session } from '@/store/authStore';
 
@@ -24,7 +25,7 @@ export async function launchApp({ session, services: overrides }: LaunchOptions 
     await AsyncStorage.setItem(USER_ID_KEY, session.userId);
   }
   render(<App services={services} />);
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  await screen.findAllByRole('header');
   return services;
 }
 
@@ -34,4 +35,9 @@ export function navigateTo<TName extends keyof RootStackParamList>(
   params?: RootStackParamList[TName],
 ) {
   act(() => navigationRef.dispatch(CommonActions.navigate(name, params, { pop: true })));
+}
+
+/** Waits until the query cache, whose writes are throttled, has stored `text` on the device. */
+export async function waitUntilCached(text: string) {
+  await waitFor(async () => expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).toContain(text));
 }

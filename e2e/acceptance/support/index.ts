@@ -1,5 +1,5 @@
 export { closeApp } from '@tests/support/closeApp';
-export { launchApp, navigateTo } from '@tests/support/launchApp';
+export { launchApp, navigateTo, waitUntilCached } from '@tests/support/launchApp';
 export { goOffline, goOnline } from '@tests/support/network';
 export { getCurrentRoute } from '@tests/support/renderScreen';
 

@@ -16,6 +16,7 @@ export function startCrashReporter(apiKey: string | undefined): CrashReporter {
 
   const client = Bugsnag.start({
     apiKey,
+    logger: null,
     // Omits `request` and `log`: they would record search text in URLs, and console output.
     enabledBreadcrumbTypes: ['error', 'state'],
   });

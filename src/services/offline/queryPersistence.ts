@@ -17,6 +17,7 @@ declare module '@tanstack/react-query' {
 
 type StoredQuery = DehydratedState['queries'][number];
 
+export const QUERY_CACHE_KEY = 'tickerlight.queryCache';
 /** Increment when the shape of any cached response changes. */
 const CACHE_FORMAT_VERSION = 1;
 /** Android cannot read an AsyncStorage value of more than 2 MB. */
@@ -26,7 +27,7 @@ const MAX_PAGE_COUNT = 2;
 
 export const queryPersister = createAsyncStoragePersister({
   storage: AsyncStorage,
-  key: 'tickerlight.queryCache',
+  key: QUERY_CACHE_KEY,
   serialize: serializeQueryCache,
 });
 
