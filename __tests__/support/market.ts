@@ -5,12 +5,13 @@ import type { Candle, Fundamentals, MarketStatus, Quote } from '@/services/api/m
 import type { NewsItem } from '@/services/api/news';
 
 import { mockApi } from './mockApi';
+import indicatorFixture from '../../server/tests/fixtures/indicators.json';
+
+/** The expected values that the server's indicators are also tested against. */
+export { indicatorFixture };
 
 /** TA-Lib gives RSI 46.6277, MACD 0.0354 and signal 0.8505 for these closes. */
-export const REFERENCE_CLOSES = Array.from(
-  { length: 300 },
-  (_, index) => 100 + ((37 * index) % 23) - 11 + index / 10,
-);
+export const REFERENCE_CLOSES = indicatorFixture.reference.closes;
 
 export function buildQuote(overrides: Partial<Quote> = {}): Quote {
   return {

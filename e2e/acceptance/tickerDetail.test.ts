@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/services/api/types';
-import { buildCandle, measurePriceChart, REFERENCE_CLOSES } from '@tests/support/market';
+import {
+  buildCandle,
+  indicatorFixture,
+  measurePriceChart,
+  REFERENCE_CLOSES,
+} from '@tests/support/market';
 
 import {
   createStock,
@@ -12,8 +17,6 @@ import {
   pressButton,
 } from './support';
 import type { TestUser } from '../support/createTestUser';
-
-const TA_LIB_RSI = 46.6277;
 
 /** Lists a stock with `REFERENCE_CLOSES`, on the trading days of SPY. The last is today's price. */
 async function createReferenceStock(user: TestUser) {
@@ -43,5 +46,5 @@ test('check 3: toggling MA50 draws it over a year of candles, and RSI matches TA
 
   expect(screen.getByTestId('MA50-line').props.d.match(/[ML]/g)).toHaveLength(yearCandleCount);
   const displayedRsi = Number(screen.getByText(/^4\d\.\d\d$/).props.children);
-  expect(Math.abs(displayedRsi - TA_LIB_RSI)).toBeLessThan(0.1);
+  expect(Math.abs(displayedRsi - indicatorFixture.reference.rsi)).toBeLessThan(0.1);
 });

@@ -21,7 +21,11 @@ test('a poll renders only the row whose quote changed', async () => {
       <QuotePoller />
       {SYMBOLS.map((symbol) => (
         <Profiler key={symbol} id={symbol} onRender={(id) => renderedSymbols.add(id)}>
-          <WatchlistRow stock={{ symbol, name: symbol, sparkline: [] }} staleDate={null} />
+          <WatchlistRow
+            stock={{ symbol, name: symbol, sparkline: [] }}
+            staleDate={null}
+            hasRefreshFailed={false}
+          />
         </Profiler>
       ))}
     </>,

@@ -74,3 +74,14 @@ test('quotes refresh at once when the screen is shown again', async () => {
 
   expect(requests).toHaveLength(1);
 });
+
+test('a symbol that the server stops returning loses its cached quote', async () => {
+  mockQuotes([buildQuote()]);
+  const { result } = renderHookWithProviders(() => useQuote('AAPL'));
+  await waitFor(() => expect(result.current.data).toBeDefined());
+  mockQuotes([]);
+
+  await advanceSeconds(16);
+
+  expect(result.current).toMatchObject({ data: undefined, isUnknownSymbol: true });
+});

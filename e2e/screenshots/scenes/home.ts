@@ -64,8 +64,8 @@ export const scenes: Scenes = {
     await fillWatchlist(app);
     await overrideQuotes(app);
     await app.open();
-    await app.page.getByText('Your stocks', { exact: true }).hover();
     await app.waitUntilSettled();
+    await app.page.getByText('Your stocks', { exact: true }).hover();
     await app.page.mouse.wheel(0, 20_000);
   },
   stale: async (app) => {

@@ -1,9 +1,12 @@
+import { addMinutes } from 'date-fns';
+
 import type { Schemas } from '@/services/api/types';
 
 import { LONG_COMPANY_NAME, overrideQuotes } from '../marketOverrides';
 import type { SceneDriver, Scenes } from '../SceneDriver';
 
 const DATA_PATHS = ['/quotes', '/candles', '/fundamentals', '/news'];
+const MINUTES_PER_SESSION = 390;
 const SHORT_HISTORY_LENGTH = 29;
 
 async function openTicker(app: SceneDriver, symbol = 'AAPL') {
@@ -22,7 +25,7 @@ async function scrollToText(app: SceneDriver, text: string) {
     .getByText(text, { exact: true })
     .last()
     .evaluate((element) => {
-      element.style.scrollMarginTop = '28px';
+      element.style.scrollMarginTop = '22px';
       element.scrollIntoView();
     });
 }
@@ -58,6 +61,18 @@ async function openRescaledTicker(app: SceneDriver, price: number) {
   await openTicker(app);
 }
 
+/** Imported daily files have no intraday prices, so this compresses a year's path into a day. */
+async function mockIntradayCandles(app: SceneDriver) {
+  const { data } = await app.api.get<Schemas['CandleSeries']>('/candles?symbol=AAPL&range=1Y');
+  const lastCandle = data.items.at(-1)!;
+  const items = data.items.slice(-MINUTES_PER_SESSION).map(({ c, v }, index) => {
+    const price = lastCandle.c + (lastCandle.c - c) / 30;
+    const t = addMinutes(`${lastCandle.t}T14:30:00Z`, index).toISOString();
+    return { t, o: price, h: price, l: price, c: price, v };
+  });
+  await app.mock('get', '/candles', { interval: '1m', warmupCount: 0, items });
+}
+
 export const scenes: Scenes = {
   populated: (app) => openFreshTicker(app),
   crosshair: async (app) => {
@@ -78,6 +93,11 @@ export const scenes: Scenes = {
     await openFreshTicker(app, 'BRK.B');
     await app.press('5 years', 'radio');
     for (const name of ['MA20', 'MA50', 'MA200']) await app.press(name);
+  },
+  intraday: async (app) => {
+    await openFreshTicker(app);
+    await mockIntradayCandles(app);
+    await app.press('1 day', 'radio');
   },
   noIntraday: async (app) => {
     await openFreshTicker(app);

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
+import { styled } from 'styled-components/native';
 
-import { Banner } from './Banner';
+import { AppText } from './AppText';
+import { Card } from './Card';
 import { EmptyState } from './EmptyState';
+import { Icon } from './Icon';
+import { Stack } from './Stack';
+import { TextLink } from './TextLink';
 
 type ErrorStateProps = {
   title?: string;
@@ -16,22 +21,33 @@ export function ErrorState({ title, message, onRetry, compact }: ErrorStateProps
 
   if (compact) {
     return (
-      <Banner
-        tone="neutral"
-        icon="alert-circle-outline"
-        title={title}
-        message={message}
-        action={action}
-      />
+      <Card direction="row" align="center" gap="md" paddingY="md">
+        <Icon name="alert-circle-outline" color="loss" />
+        <Stack flex accessible accessibilityRole="alert">
+          {title !== undefined && <AppText weight="semibold">{title}</AppText>}
+          <AppText variant="caption" color="secondaryText">
+            {message}
+          </AppText>
+        </Stack>
+        <TextLink {...action} />
+      </Card>
     );
   }
   return (
-    <EmptyState
-      tone="loss"
-      icon="alert-circle-outline"
-      title={title ?? 'Something went wrong'}
-      message={message}
-      action={action}
-    />
+    <Container>
+      <EmptyState
+        tone="loss"
+        icon="alert-circle-outline"
+        title={title ?? 'Something went wrong'}
+        message={message}
+        action={action}
+      />
+    </Container>
   );
 }
+
+const Container = styled.View`
+  max-height: 520px;
+  flex-grow: 1;
+  justify-content: center;
+`;

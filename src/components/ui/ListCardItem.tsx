@@ -20,12 +20,14 @@ export function ListCardItem({ isFirst, isLast, children }: ListCardItemProps): 
   );
 }
 
+// padding-top keeps the items equally tall: FlashList ignores a one-point difference, leaving gaps.
 const Container = styled.View<{ $isFirst: boolean; $isLast: boolean }>`
   overflow: hidden;
   background-color: ${({ theme }) => theme.colors.card};
   border-color: ${({ theme }) => theme.colors.border};
   border-left-width: 1px;
   border-right-width: 1px;
+  padding-top: ${({ $isFirst }) => ($isFirst ? 0 : 1)}px;
   border-top-width: ${({ $isFirst }) => ($isFirst ? 1 : 0)}px;
   border-top-left-radius: ${({ theme, $isFirst }) => ($isFirst ? theme.radii.card : 0)}px;
   border-top-right-radius: ${({ theme, $isFirst }) => ($isFirst ? theme.radii.card : 0)}px;

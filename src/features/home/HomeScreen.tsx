@@ -9,10 +9,10 @@ import {
   Screen,
   ScreenHeader,
   ScreenScrollView,
-  Skeleton,
-  SkeletonGroup,
+  SectionHeader,
   TOP_EDGES,
 } from '@/components/ui';
+import { SummarySkeleton } from '@/features/summary/SummarySkeleton';
 import { marketKeys, useMarketStatus, useQuotePolling } from '@/hooks/queries/market';
 import { summaryKeys } from '@/hooks/queries/summary';
 import { useWatchlist, watchlistKeys } from '@/hooks/queries/watchlist';
@@ -100,10 +100,8 @@ function HomeContent({ stocks, hasRefreshFailed }: HomeContentProps): ReactEleme
 function HomeSkeleton(): ReactElement {
   return (
     <ScreenScrollView scrollEnabled={false}>
-      <SkeletonGroup label="Loading summary" gap="xl">
-        <Skeleton height={200} radius="card" />
-        <Skeleton width={96} height={14} />
-      </SkeletonGroup>
+      <SummarySkeleton />
+      <SectionHeader title="Your stocks" />
       <ListSkeleton label="Loading watchlist" />
     </ScreenScrollView>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import type { RefreshControlProps, ViewStyle } from 'react-native';
@@ -5,23 +6,26 @@ import type { RefreshControlProps, ViewStyle } from 'react-native';
 import { QuoteTime } from '@/components/QuoteTime';
 import {
   AppText,
+  Button,
   Disclaimer,
   ListCardItem,
   Row,
   SectionHeader,
+  Skeleton,
   Stack,
   TextLink,
 } from '@/components/ui';
 import { DailySummaryCard } from '@/features/summary/DailySummaryCard';
 import { useNewestQuote } from '@/hooks/queries/market';
 import { useWatchlistActions } from '@/hooks/useWatchlistActions';
+import type { Quote } from '@/services/api/market';
 import type { WatchedStock } from '@/services/api/watchlist';
 import { sizes, spacing } from '@/theme';
 
 import { SwipeToRemove } from './SwipeToRemove';
 import { WatchlistRow } from './WatchlistRow';
 
-const CONTENT_STYLE: ViewStyle = { paddingHorizontal: sizes.gutter, paddingTop: spacing.sm };
+const CONTENT_STYLE: ViewStyle = { paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm };
 
 type WatchlistProps = {
   stocks: WatchedStock[];
@@ -45,11 +49,11 @@ export function Watchlist({
       <ListCardItem isFirst={index === 0} isLast={index === stocks.length - 1}>
         {/* The key keeps a recycled cell from inheriting the swipe offset of a removed row. */}
         <SwipeToRemove key={stock.symbol} onRemove={() => removeStock(stock.symbol)}>
-          <WatchlistRow stock={stock} staleDate={staleDate} />
+          <WatchlistRow stock={stock} staleDate={staleDate} hasRefreshFailed={hasRefreshFailed} />
         </SwipeToRemove>
       </ListCardItem>
     ),
-    [removeStock, staleDate, stocks.length],
+    [hasRefreshFailed, removeStock, staleDate, stocks.length],
   );
 
   return (
@@ -61,21 +65,7 @@ export function Watchlist({
       contentContainerStyle={CONTENT_STYLE}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
-        <>
-          <DailySummaryCard />
-          <Row paddingY="sm" gap="sm">
-            <Stack flex gap="xs">
-              <SectionHeader title="Your stocks" />
-              {newestQuote && (
-                <QuoteTime
-                  quote={{ ...newestQuote, tradingStatus: 'active' }}
-                  hasRefreshFailed={hasRefreshFailed}
-                />
-              )}
-            </Stack>
-            <TextLink label="Edit" accessibilityLabel="Edit watchlist" onPress={onEdit} />
-          </Row>
-        </>
+        <Header newestQuote={newestQuote} hasRefreshFailed={hasRefreshFailed} onEdit={onEdit} />
       }
       ListFooterComponent={Footer}
     />
@@ -86,11 +76,38 @@ function getSymbol({ symbol }: WatchedStock): string {
   return symbol;
 }
 
-function Footer(): ReactElement {
+type HeaderProps = Pick<WatchlistProps, 'hasRefreshFailed' | 'onEdit'> & { newestQuote?: Quote };
+
+function Header({ newestQuote, hasRefreshFailed, onEdit }: HeaderProps): ReactElement {
+  // A halt or a delisting concerns one stock, so only its row shows it.
+  const listQuote: Quote | undefined = newestQuote && { ...newestQuote, tradingStatus: 'active' };
   return (
-    <Stack gap="xs" paddingY="lg">
+    <>
+      <DailySummaryCard />
+      <Row paddingY="md" gap="sm">
+        <Stack flex gap="xs">
+          <SectionHeader title="Your stocks" />
+          {listQuote && <QuoteTime quote={listQuote} hasRefreshFailed={hasRefreshFailed} />}
+          {!listQuote && !hasRefreshFailed && <Skeleton width={180} height={18} />}
+        </Stack>
+        <TextLink label="Edit" accessibilityLabel="Edit watchlist" onPress={onEdit} />
+      </Row>
+    </>
+  );
+}
+
+function Footer(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Stack gap="sm" paddingY="sm">
+      <Button
+        variant="plain"
+        icon="add"
+        label="Add a stock"
+        onPress={() => navigation.navigate('Search')}
+      />
       <AppText variant="footnote" color="secondaryText" align="center">
-        Lines show 30 trading days. Percentages show the day’s change.
+        The small charts show the last 30 trading days.
       </AppText>
       <Disclaimer align="center" />
     </Stack>

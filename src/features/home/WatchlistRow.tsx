@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { Sparkline } from '@/components/charts';
 import { PriceColumn } from '@/components/PriceColumn';
 import { StockName } from '@/components/StockName';
-import { AppText, Badge, PressableRow, Stack } from '@/components/ui';
+import { AppText, Badge, PressableRow, Skeleton, Stack } from '@/components/ui';
 import { useCachedQuote } from '@/hooks/queries/market';
 import { getQuoteWarning } from '@/lib/describeQuote';
 import { formatEasternDate } from '@/lib/formatDate';
@@ -19,12 +19,14 @@ type WatchlistRowProps = {
   stock: WatchedStock;
   /** The trading date that the list already labels as stale, so that its rows need no badge. */
   staleDate: string | null;
+  hasRefreshFailed: boolean;
 };
 
 /** Subscribes to its own quote, so that a poll renders only the rows whose quote changed. */
 export const WatchlistRow = memo(function WatchlistRow({
   stock,
   staleDate,
+  hasRefreshFailed,
 }: WatchlistRowProps): ReactElement {
   const navigation = useNavigation();
   const sparklineWidth = useSparklineWidth();
@@ -48,11 +50,16 @@ export const WatchlistRow = memo(function WatchlistRow({
         )
       )}
       <Stack align="end" style={{ minWidth: PRICE_COLUMN_WIDTH }}>
-        {quote ? <PriceColumn {...quote} /> : <AppText color="mutedText">{MISSING_VALUE}</AppText>}
+        {quote ? <PriceColumn {...quote} /> : <MissingPrice isLoading={!hasRefreshFailed} />}
       </Stack>
     </PressableRow>
   );
 });
+
+function MissingPrice({ isLoading }: { isLoading: boolean }): ReactElement {
+  if (isLoading) return <Skeleton width={64} height={16} />;
+  return <AppText color="mutedText">{MISSING_VALUE}</AppText>;
+}
 
 /** The sparkline yields its space to the text on narrow screens and at large text sizes. */
 function useSparklineWidth(): number {

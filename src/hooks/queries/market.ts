@@ -66,6 +66,11 @@ async function refreshQuotes(
       : { items: [], market: await fetchMarketStatus(signal) };
   items.forEach((quote) => client.setQueryData(marketKeys.quote(quote.symbol), quote));
   client.setQueryData(marketKeys.status, market);
+
+  // The server omits a symbol that it no longer knows, whose old quote must not pass for current.
+  symbols
+    .filter((symbol) => !items.some((quote) => quote.symbol === symbol))
+    .forEach((symbol) => void client.resetQueries({ queryKey: marketKeys.quote(symbol) }));
   return market;
 }
 
@@ -134,11 +139,12 @@ export function useSymbolSearch(query: string): UseQueryResult<SymbolMatch[]> {
 export function useCandles(params: CandleParams): UseQueryResult<CandleSeries> {
   const isFocused = useIsFocused();
   const isMarketOpen = useMarketStatus().data?.state === 'open';
+  const interval = params.range === '1D' ? QUOTE_REFRESH_INTERVAL_MS : CANDLE_REFRESH_INTERVAL_MS;
   return useQuery({
     queryKey: marketKeys.candles(params),
     queryFn: ({ signal }) => fetchCandles(params, signal),
     placeholderData: keepPreviousData,
-    refetchInterval: isFocused && isMarketOpen && CANDLE_REFRESH_INTERVAL_MS,
+    refetchInterval: isFocused && isMarketOpen && interval,
   });
 }
 

@@ -15,14 +15,18 @@ type BottomSheetProps = SheetContent & {
 /** A modal sheet. Keep it mounted and toggle `visible`; its children mount only while it shows. */
 export function BottomSheet({ onClosed, ...sheetProps }: BottomSheetProps): ReactElement | null {
   const [isPresented, setIsPresented] = useState(sheetProps.visible);
+  // As a key, it gives a new Modal to a sheet that was reopened during its dismissal.
+  const [dismissalCount, setDismissalCount] = useState(0);
   if (sheetProps.visible && !isPresented) setIsPresented(true);
 
   function handleDismiss(): void {
     setIsPresented(false);
+    setDismissalCount(dismissalCount + 1);
     onClosed?.();
   }
 
-  return isPresented ? <SheetModal {...sheetProps} onDismiss={handleDismiss} /> : null;
+  if (!isPresented) return null;
+  return <SheetModal key={dismissalCount} {...sheetProps} onDismiss={handleDismiss} />;
 }
 
 type SheetModalProps = Omit<BottomSheetProps, 'onClosed'> & { onDismiss: () => void };

@@ -4,7 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import { styled } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 
 import { motion, sizes, spacing } from '@/theme';
 
@@ -42,6 +42,7 @@ export function ToastHost(): ReactElement | null {
 }
 
 function ToastView({ message, tone, action }: Toast): ReactElement {
+  const { colors } = useTheme();
   const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   const isError = tone === 'error';
 
@@ -56,7 +57,7 @@ function ToastView({ message, tone, action }: Toast): ReactElement {
       style={{ position: 'absolute', left: sizes.gutter, right: sizes.gutter, bottom }}
     >
       <Animated.View entering={FadeInDown.duration(motion.transitionDuration)}>
-        <Container gap="md" paddingX="lg">
+        <Container gap="md" paddingX="lg" style={{ boxShadow: `0 8px 24px ${colors.shadow}` }}>
           <Icon
             name={isError ? 'alert-circle' : 'checkmark-circle'}
             color={isError ? 'loss' : 'gain'}
@@ -75,5 +76,4 @@ const Container = styled(Row)`
   border-radius: ${({ theme }) => theme.radii.card}px;
   border: 1px solid ${({ theme }) => theme.colors.border};
   background-color: ${({ theme }) => theme.colors.elevated};
-  box-shadow: 0 8px 24px ${({ theme }) => theme.colors.shadow};
 `;

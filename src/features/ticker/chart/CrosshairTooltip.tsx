@@ -12,7 +12,7 @@ import { AppText, Row } from '@/components/ui';
 import { clamp } from '@/lib/clamp';
 import { formatCompactNumber, formatPrice, formatSignedPercent } from '@/lib/formatNumber';
 import type { Candle } from '@/services/api/market';
-import { getChangeColor } from '@/theme';
+import { getChangeColor, spacing } from '@/theme';
 
 import { getRangeChangePercent, type ChartData } from './chartData';
 import type { ChartPoint } from './chartGeometry';
@@ -64,20 +64,21 @@ function CandleDetails({ data, candle }: { data: ChartData; candle: Candle }): R
   const changePercent = getRangeChangePercent(data, candle.c);
   return (
     <Container>
-      <Row gap="sm">
+      <Row wrap justify="center" style={{ columnGap: spacing.sm }}>
         <AppText variant="caption" weight="bold" tabular>
           {formatPrice(candle.c)}
         </AppText>
         <AppText variant="caption" weight="semibold" color={getChangeColor(changePercent)} tabular>
           {formatSignedPercent(changePercent)}
         </AppText>
+        <AppText variant="caption" color="secondaryText" tabular>
+          {formatCandleTime(candle, data.interval)}
+        </AppText>
       </Row>
-      <AppText variant="footnote" color="secondaryText" align="center" tabular>
-        {formatCandleTime(candle, data.interval)} · Vol {formatCompactNumber(candle.v)}
-      </AppText>
       {data.showsCandlesticks && (
         <AppText variant="footnote" color="secondaryText" align="center" tabular>
-          Open {formatPrice(candle.o)} · High {formatPrice(candle.h)} · Low {formatPrice(candle.l)}
+          O {formatPrice(candle.o)} · H {formatPrice(candle.h)} · L {formatPrice(candle.l)} · Vol{' '}
+          {formatCompactNumber(candle.v)}
         </AppText>
       )}
     </Container>

@@ -13,7 +13,7 @@ import type { ChartData } from './chartData';
 import { buildPriceAxis, type AxisMark } from './priceAxis';
 
 export const PLOT_HEIGHT = 252;
-const PRICE_TOP = 12;
+const PRICE_TOP = 16;
 const PRICE_BOTTOM = 204;
 const VOLUME_TOP = 218;
 

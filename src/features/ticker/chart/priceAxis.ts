@@ -2,7 +2,7 @@ import type { Extent, Scale } from '@/components/charts/scales';
 import { formatNumber } from '@/lib/formatNumber';
 import type { PriceLevels } from '@/lib/indicators';
 
-const MAX_TICK_INTERVAL_COUNT = 5;
+const MAX_TICK_INTERVAL_COUNT = 7;
 const TICK_STEP_MULTIPLES = [1, 2, 5];
 
 export type AxisMark = {
@@ -61,7 +61,7 @@ function getTicks({ min, max }: Extent): { prices: number[]; digitCount: number 
   const tickCount = Math.floor(max / step) - firstIndex + 1;
   return {
     prices: Array.from({ length: tickCount }, (_, index) => (firstIndex + index) * step),
-    digitCount: step >= 1 ? 0 : Math.max(2, Math.ceil(-Math.log10(step))),
+    digitCount: step >= 1 ? 0 : Math.max(max < 1 ? 4 : 2, Math.ceil(-Math.log10(step))),
   };
 }
 
