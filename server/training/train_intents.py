@@ -1,18 +1,35 @@
 """Trains the assistant's intent classifier on intent_questions.txt and writes its weights."""
 
+import random
+from collections.abc import Iterator, Mapping
 from pathlib import Path
+from typing import NamedTuple
 
 import click
 import numpy as np
 from sklearn.feature_extraction.text import CountVectorizer
 from sklearn.linear_model import LogisticRegression
 
-from tickerlight.assistant.understanding.classifier import WEIGHTS_PATH
-from tickerlight.assistant.understanding.features import extract_features
+from tickerlight.assistant.intents import Intent
+from tickerlight.assistant.understanding.classifier import WEIGHTS_PATH, IntentClassifier
+from tickerlight.assistant.understanding.features import COMPANY_MASK, extract_features
+from tickerlight.assistant.understanding.interpretation import Interpretation
 
 QUESTIONS_PATH = Path(__file__).with_name("intent_questions.txt")
-INVERSE_REGULARIZATION = 10
+INVERSE_REGULARIZATION = 1
+# Each example is repeated with some features removed, so that no single word decides an intent.
+DROPOUT_COPY_COUNT = 8
+DROPOUT_RATE = 0.4
+# The weight of a question in the less likely kind of thread for it.
+UNLIKELY_THREAD_WEIGHT = 0.15
+PRONOUN_COPY_WEIGHT = 0.4
 WEIGHT_DECIMALS = 2
+
+
+class Example(NamedTuple):
+    features: list[str]
+    label: str
+    weight: float
 
 
 def read_training_questions() -> dict[str, str]:
@@ -27,18 +44,53 @@ def read_training_questions() -> dict[str, str]:
     return labels_by_question
 
 
+def train_classifier(labels_by_question: Mapping[str, str]) -> IntentClassifier:
+    generator = random.Random(0)
+    examples = [
+        example._replace(
+            features=[name for name in example.features if generator.random() >= DROPOUT_RATE]
+        )
+        for text, label in labels_by_question.items()
+        for example in _build_examples(text, label)
+        for _ in range(DROPOUT_COPY_COUNT)
+    ]
+    features, labels, weights = zip(*examples, strict=True)
+    vectorizer = CountVectorizer(analyzer=list)
+    model = LogisticRegression(C=INVERSE_REGULARIZATION, fit_intercept=False, max_iter=1000)
+    model.fit(vectorizer.fit_transform(features), labels, sample_weight=weights)
+    # A real question has all of its features, so the weights are scaled to keep the same sums.
+    scaled_weights = (model.coef_.T * (1 - DROPOUT_RATE)).round(WEIGHT_DECIMALS)
+    return IntentClassifier(model.classes_.tolist(), vectorizer.vocabulary_, scaled_weights)
+
+
+def _build_examples(text: str, label: str) -> Iterator[Example]:
+    """Yield `text` as asked in the general thread and in a stock's thread."""
+
+    def build_example(wording: str, weight: float, *, has_implied_stock: bool) -> Example:
+        features = extract_features(wording, has_implied_stock=has_implied_stock)
+        return Example(sorted(features), label, weight)
+
+    intent, _, variant = label.partition(".")
+    is_about_stock = Interpretation(intent=Intent(intent), variant=variant).accepts_stock
+    yield build_example(text, 1, has_implied_stock=is_about_stock)
+    if COMPANY_MASK not in text:
+        fits_any_thread = intent in (Intent.INSIGHT_STATISTICS, Intent.OUT_OF_SCOPE)
+        weight = 0.5 if fits_any_thread else UNLIKELY_THREAD_WEIGHT
+        yield build_example(text, weight, has_implied_stock=not is_about_stock)
+    elif is_about_stock:
+        wording = text.replace(COMPANY_MASK, "it", 1)
+        yield build_example(wording, PRONOUN_COPY_WEIGHT, has_implied_stock=True)
+
+
 @click.command(help=__doc__)
 def train_intents() -> None:
     labels_by_question = read_training_questions()
-    vectorizer = CountVectorizer(analyzer=extract_features)
-    # The company count is a feature of every question, and serves as the intercept.
-    classifier = LogisticRegression(C=INVERSE_REGULARIZATION, fit_intercept=False, max_iter=1000)
-    classifier.fit(vectorizer.fit_transform(labels_by_question), list(labels_by_question.values()))
+    classifier = train_classifier(labels_by_question)
     np.savez_compressed(
         WEIGHTS_PATH,
-        labels=classifier.classes_.astype(str),
-        features=vectorizer.get_feature_names_out().astype(str),
-        weights=classifier.coef_.T.round(WEIGHT_DECIMALS).astype(np.float16),
+        labels=classifier.labels,
+        features=sorted(classifier.feature_indices, key=classifier.feature_indices.__getitem__),
+        weights=classifier.weights.astype(np.float16),
     )
     click.echo(f"Trained on {len(labels_by_question)} questions; wrote {WEIGHTS_PATH.name}")
 

@@ -66,13 +66,14 @@ class AnswerDraft:
 
     def add_sentence(self, sentence: str) -> None:
         verify_numbers(sentence, self.data_cards, self.labels)
+        sentence = re.sub(r"^it(?=s? )", "It", sentence)
         if sentence not in self.sentences:
             self.sentences.append(sentence)
 
     def add_caveat(self, sentence: str) -> None:
-        if sentence not in self.sentences:
-            self.caveats.append(sentence)
+        sentence_count = len(self.sentences)
         self.add_sentence(sentence)
+        self.caveats += self.sentences[sentence_count:]
 
     def add_label(self, label: str) -> str:
         self.labels.add(label)
@@ -83,8 +84,8 @@ class AnswerDraft:
         return self.add_label(f"“{text.replace('[', '(').replace(']', ')')}”")
 
     def format_date(self, day: date) -> str:
-        """Format `day`, with its year unless it is within two months or in the current year."""
-        is_near = day.year == self.current_date.year or abs(day - self.current_date).days <= 60
+        """Format `day`, with its year unless it is within a month or in the current year."""
+        is_near = day.year == self.current_date.year or abs(day - self.current_date).days <= 31
         return self.add_label(format_date(day, with_year=not is_near))
 
     def describe_day(self, day: date) -> str:

@@ -17,6 +17,10 @@ def build_dollars(label: str, amount: Number | None) -> Figure:
     return _build_figure(label, amount, formatting.format_dollars)
 
 
+def build_whole_dollars(label: str, amount: Number) -> Figure:
+    return _build_figure(label, amount, lambda item: f"${formatting.format_number(item, 0)}")
+
+
 def build_compact(label: str, value: Number | None, prefix: str = "") -> Figure:
     return _build_figure(label, value, lambda item: formatting.format_compact(item, prefix=prefix))
 

@@ -8,6 +8,7 @@ from contextlib import closing
 from tickerlight.assistant.drafts import AnswerDraft
 from tickerlight.assistant.intents import Intent
 from tickerlight.assistant.language_model import LanguageModel
+from tickerlight.assistant.recommendations import contains_recommendation
 from tickerlight.assistant.verification import (
     CITATION_PATTERN,
     UnverifiedSentenceError,
@@ -40,18 +41,6 @@ _INSTRUCTIONS = (
 )
 # A sentence ends at its punctuation and any citation after it, but not inside "U.S. Steel".
 _SENTENCE_END = re.compile(r"(?<!\b[A-Z]\.[A-Z])[.!?][”\"]?(?: ?\[\d+\])*\s+(?=[^\sa-z\[])")
-_RECOMMENDATION_PATTERN = re.compile(
-    r"\b(?:buy(?:s|ing)?|sell(?:s|ing)?(?!-off)|hold(?:ing)?|short(?:ing)?(?![- ](?:term|of))"
-    r"|should\w*|ought|must|recommend\w*|advis\w+|advice|consider(?:ing)?|avoid|accumulat\w+"
-    r"|purchas\w+|invest(?:ing)?|own(?:ing)? (?:it|this|the stock|shares)|trim|dump|exit|entry"
-    r"|get (?:in|out)|load up|stay away|take profits?|add(?:ing)? (?:to|more|shares)|pick up"
-    r"|opportunity|bargain|attractive|(?:over|under)weight|(?:price )?target of|price target"
-    r"|(?:good|great|right|best|bad) (?:time|investment|pick|bet)|your (?:position|portfolio|money)"
-    r"|you (?:could|might|may|can|need)|i(?:['’]d| would| suggest)"
-    r"|will|won['’]t|going to|(?:likely|poised|set|bound|expected|about) to|guarantee\w*"
-    r"|(?:could|may|might) (?:\w+ )?(?:rise|fall|climb|drop|rebound|recover|reach|hit|go)|upside)\b",
-    re.IGNORECASE,
-)
 _NUMBER_WORD_PATTERN = re.compile(
     r"\b(?:two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|twenty|thirty|forty"
     r"|fifty|sixty|seventy|eighty|ninety|hundred|thousand|[mb]illion|trillion|dozen|half|third"
@@ -83,9 +72,10 @@ def reword_answer(
 
 def verify_sentence(sentence: str, draft: AnswerDraft) -> None:
     verify_numbers(sentence, draft.data_cards, draft.labels)
-    if _RECOMMENDATION_PATTERN.search(_remove_quoted_facts(sentence, draft)):
+    own_words = _remove_quoted_facts(sentence, draft)
+    if contains_recommendation(own_words):
         raise UnverifiedSentenceError("the sentence recommends or predicts")
-    if _NUMBER_WORD_PATTERN.search(_remove_quoted_facts(sentence, draft)):
+    if _NUMBER_WORD_PATTERN.search(own_words):
         raise UnverifiedSentenceError("a number is spelled out")
     if _MARKUP_PATTERN.search(sentence) or not sentence.isprintable():
         raise UnverifiedSentenceError("the sentence is not plain text")

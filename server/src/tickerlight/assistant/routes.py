@@ -41,4 +41,6 @@ def get_explanation(query: ExplanationQuery) -> Explanation:
     """Explain a term with a stock's current value. This uses no quota."""
     session = get_session()
     security = require_security(session, query.symbol)
-    return explain_term(session, get_current_user(), query.term, security.symbol, get_current_time())
+    return explain_term(
+        session, get_current_user(), query.term, security.symbol, get_current_time()
+    )

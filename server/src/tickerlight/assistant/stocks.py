@@ -53,7 +53,8 @@ class Stock:
 
     @property
     def name(self) -> str:
-        return self.company.name
+        """The name in a sentence. A fund goes by its symbol, because its name is too long."""
+        return self.symbol if self.company.is_etf else self.company.name.partition(", ")[0]
 
     @property
     def possessive_name(self) -> str:

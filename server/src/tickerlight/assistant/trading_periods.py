@@ -35,7 +35,7 @@ def describe_covered_period(draft: AnswerDraft, period: Period, base_date: date)
         return describe_period(draft, period)
     first_day = draft.format_date(base_date)
     draft.add_caveat(f"My prices only go back to {first_day}, so I’ll start there.")
-    return "since then" if period.end >= draft.current_date else "from then on"
+    return "after that date"
 
 
 def write_missing_prices(draft: AnswerDraft, stock: Stock, period: Period) -> None:

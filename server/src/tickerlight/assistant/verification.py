@@ -62,7 +62,15 @@ def list_card_texts(card: cards.DataCard) -> Iterator[str]:
             yield from (f"Matches: {card.match_count:,}", *card.filter_labels)
             yield from (f"{result.name}: {result.reason}" for result in card.results)
         case cards.AlertProposalCard():
-            yield from (card.title, f"Price: {format_price(card.current_price)}")
+            yield f"Price: {format_price(card.current_price)}"
+            yield from _list_alert_values(card)
+
+
+def _list_alert_values(card: cards.AlertProposalCard) -> list[str]:
+    if card.value is None:
+        return []
+    is_percent = card.alert_type == "dayMovePct"
+    return [f"{card.value.normalize():f}%" if is_percent else format_price(card.value)]
 
 
 def _describe_figure(figure: cards.Figure) -> str:

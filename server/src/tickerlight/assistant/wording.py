@@ -20,6 +20,15 @@ def add_figures_card(
     return draft.add_card(card)
 
 
+def get_subject(draft: AnswerDraft, stock: Stock) -> str:
+    """Return the stock's name, or "it" once the answer has named it."""
+    return "it" if stock.name in draft.text else stock.name
+
+
+def get_possessive(draft: AnswerDraft, stock: Stock) -> str:
+    return "its" if stock.name in draft.text else stock.possessive_name
+
+
 def describe_change(card: CitedCard, change: Figure, *, is_ongoing: bool = False) -> str:
     """Return a predicate: "rose 3.1% [1]", or "is up 3.1% [1]" if `is_ongoing`."""
     if is_ongoing:
@@ -34,10 +43,6 @@ def describe_direction(card: CitedCard, change: Figure) -> str:
     if change.tone == "neutral":
         return "flat"
     return f"{'up' if change.tone == 'gain' else 'down'} {card.cite_magnitude(change)}"
-
-
-def capitalize_first(text: str) -> str:
-    return text[:1].upper() + text[1:]
 
 
 def compute_distance(price: float, reference_price: float) -> float:

@@ -43,7 +43,7 @@ def _write_general_guidance(draft: AnswerDraft) -> None:
 
 def _write_stock_facts(context: AnswerContext, draft: AnswerDraft) -> None:
     stock = context.stock
-    draft.add_sentence("I can’t make that decision for you, but here is what investors look at.")
+    draft.add_sentence("I can’t make that decision for you, but I can give you the main facts.")
     write_trend(context, draft)
     if stock.valuation.trailing_eps is not None:
         write_pe(context, draft)
@@ -54,17 +54,17 @@ def _write_stock_facts(context: AnswerContext, draft: AnswerDraft) -> None:
     if not draft.data_cards:
         write_price(draft, stock, stock.history)
     draft.add_sentence(
-        "They weigh facts like these against how long they can wait, how big a loss they could "
-        "bear, and how much already rides on one stock."
+        "Investors weigh facts like these against how long they can wait, how big a loss they "
+        "could bear, and how much already rides on one stock."
     )
 
 
 def _write_level_facts(context: AnswerContext, draft: AnswerDraft) -> None:
-    draft.add_sentence("I can’t pick a price for you, but here is what traders look at.")
+    draft.add_sentence("I can’t pick a price for you, but I can show you the levels.")
     write_levels(context, draft)
     write_volatility(context, draft)
     draft.add_sentence(
-        "They weigh the loss that they could bear against the chance that an ordinary swing "
+        "Traders weigh the loss that they could bear against the chance that an ordinary swing "
         "reaches their level."
     )
 

@@ -4,7 +4,12 @@ from tickerlight.assistant import figures
 from tickerlight.assistant.context import AnswerContext
 from tickerlight.assistant.drafts import AnswerDraft, CitedCard
 from tickerlight.assistant.stocks import Stock
-from tickerlight.assistant.wording import add_figures_card, describe_direction
+from tickerlight.assistant.wording import (
+    add_figures_card,
+    describe_direction,
+    get_possessive,
+    get_subject,
+)
 
 # Year-over-year sales growth, in percent, from which growth is described as fast or as steady.
 FAST_GROWTH_PERCENT = 15
@@ -33,7 +38,7 @@ def write_sales(context: AnswerContext, draft: AnswerDraft) -> None:
         return
     card = add_fundamentals_card(draft, stock)
     sales = card.cite_figure(figures.build_compact("Quarterly sales", quarter.revenue, "$"))
-    subject = "It" if stock.name in draft.text else stock.name
+    subject = get_subject(draft, stock)
     quarter_end = draft.format_date(quarter.quarter_end)
     sentence = f"{subject} had sales of {sales} in the quarter that ended {quarter_end}"
     if quarter.revenue_growth is None:
@@ -66,7 +71,7 @@ def write_profit(context: AnswerContext, draft: AnswerDraft) -> None:
     card = add_fundamentals_card(draft, stock)
     amount = card.cite_magnitude(figures.build_compact("Quarterly profit", quarter.net_income, "$"))
     outcome = "made a profit of" if quarter.net_income >= 0 else "lost"
-    subject = "It" if stock.name in draft.text else stock.name
+    subject = get_subject(draft, stock)
     quarter_end = draft.format_date(quarter.quarter_end)
     period = (
         "that quarter" if quarter_end in draft.text else f"the quarter that ended {quarter_end}"
@@ -91,7 +96,7 @@ def write_net_margin(context: AnswerContext, draft: AnswerDraft) -> None:
         return
     card = add_fundamentals_card(draft, stock)
     margin = card.cite_figure(figures.build_percent("Profit margin", quarter.net_margin))
-    owner = "Its" if stock.name in draft.text else stock.possessive_name
+    owner = get_possessive(draft, stock)
     draft.add_sentence(
         f"{owner} profit margin, the share of sales left after every cost, was {margin} in the "
         "latest quarter."

@@ -38,6 +38,8 @@ def write_comparison(context: AnswerContext, draft: AnswerDraft) -> None:
     for measure in [] if asked else DEFAULT_MEASURES:
         if sum(measure.get_value(stock) is not None for stock in stocks) > 1:
             _write_measure(draft, table, stocks, measure)
+    if len(draft.sentences) == 1:
+        draft.add_sentence("The chart starts each at zero, so that you can compare their paths.")
 
 
 def _add_counterparts(context: AnswerContext, draft: AnswerDraft) -> list[Stock]:
@@ -98,8 +100,12 @@ def _write_measure(
         value = table.cite_figure(cells[0])
         draft.add_caveat(f"{known[0].possessive_name} {label} is {value}, but {gap}.")
     else:
+        degree = ("low" if measure.is_lowest_first else "high") + (
+            "er" if len(known) == 2 else "est"
+        )
+        phrase = f"has the {degree} {measure.description}"
         ranking = _describe_ranking(
-            table, known, cells, measure.leader_phrase, is_lowest_first=measure.is_lowest_first
+            table, known, cells, phrase, is_lowest_first=measure.is_lowest_first
         )
         draft.add_sentence(f"{ranking}; {gap}." if missing_names else f"{ranking}.")
 

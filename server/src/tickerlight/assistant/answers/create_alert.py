@@ -59,7 +59,7 @@ def write_alert_proposal(context: AnswerContext, draft: AnswerDraft) -> None:
         return
     card = draft.add_card(
         AlertProposalCard(
-            title=f"{stock.symbol} {_describe_event(condition)}",
+            title="Alert",
             alert_id=uuid.uuid4(),
             symbol=stock.symbol,
             alert_type=condition.type.value,
@@ -69,9 +69,7 @@ def write_alert_proposal(context: AnswerContext, draft: AnswerDraft) -> None:
         )
     )
     event = card.cite_numbers(_describe_event(condition))
-    draft.add_sentence(
-        f"Tap the card to save this alert, and I’ll tell you when {stock.name} {event}."
-    )
+    draft.add_sentence(f"Tap “Set alert” below, and I’ll tell you when {stock.name} {event}.")
     _write_behaviour(draft, card, stock, condition)
 
 

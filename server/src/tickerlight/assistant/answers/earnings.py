@@ -11,7 +11,12 @@ from tickerlight.assistant.context import AnswerContext
 from tickerlight.assistant.drafts import AnswerDraft, CitedCard
 from tickerlight.assistant.stocks import Stock
 from tickerlight.assistant.suggestions import format_subject
-from tickerlight.assistant.wording import add_figures_card, compute_distance, describe_change
+from tickerlight.assistant.wording import (
+    add_figures_card,
+    compute_distance,
+    describe_change,
+    get_subject,
+)
 from tickerlight.core.formatting import format_dollars
 from tickerlight.market.earnings import (
     ReportTiming,
@@ -32,6 +37,11 @@ _TIMINGS = {
     ReportTiming.DURING_MARKET: ", during market hours",
     ReportTiming.AFTER_CLOSE: ", after the market closes",
     None: "",
+}
+_VERDICTS = {
+    "gain": "beat expectations when it last reported,",
+    "loss": "missed expectations when it last reported,",
+    "neutral": "last reported",
 }
 _NEXT_REPORT_PATTERN = (
     r"when(?! did| was| were)|next|upcoming|date|what day|soon|coming|until|till|due|expecting"
@@ -109,7 +119,7 @@ def describe_result(card: CitedCard, report: EarningsReport) -> str:
     surprise = compute_eps_surprise(report)
     if surprise is None or report.eps_estimate is None:
         return clause
-    comparison = "beating" if surprise > 0 else "missing" if surprise < 0 else "matching"
+    comparison = "better than" if surprise > 0 else "worse than" if surprise < 0 else "matching"
     estimate = card.cite_text(format_dollars(abs(report.eps_estimate)))
     noun = " loss" if report.eps_estimate < 0 else " profit" if report.eps_actual < 0 else ""
     return f"{clause}, {comparison} the {estimate}{noun} that analysts expected"
@@ -159,7 +169,7 @@ def _build_outcome(stock: Stock, report: EarningsReport) -> Figure:
 
 def _write_latest_result(draft: AnswerDraft, stock: Stock, card: CitedCard) -> None:
     missing, known = stock.earnings.missing_result, stock.earnings.last_result
-    subject = "It" if stock.name in draft.text else stock.name
+    subject = get_subject(draft, stock)
     if missing:
         day = draft.describe_day(missing.report_date)
         draft.add_caveat(f"{subject} last reported {day} (result not available in my data).")
@@ -168,7 +178,8 @@ def _write_latest_result(draft: AnswerDraft, stock: Stock, card: CitedCard) -> N
         if missing:
             draft.add_sentence(f"In the latest result that I have, reported {day}, {result}.")
         else:
-            draft.add_sentence(f"{subject} last reported {day}: {result}.")
+            verdict = _VERDICTS[_build_outcome(stock, known).tone]
+            draft.add_sentence(f"{subject} {verdict} {day}: {result}.")
 
 
 def _write_next_report(draft: AnswerDraft, stock: Stock, card: CitedCard) -> None:
@@ -179,7 +190,7 @@ def _write_next_report(draft: AnswerDraft, stock: Stock, card: CitedCard) -> Non
             "companies report about every three months."
         )
         return
-    subject = "It" if stock.name in draft.text else stock.name
+    subject = get_subject(draft, stock)
     day = card.cite_text(draft.describe_day(report.report_date))
     draft.add_sentence(f"{subject} reports next {day}{_TIMINGS[get_report_timing(report)]}.")
     if report.eps_estimate is not None:
@@ -208,6 +219,7 @@ def _write_reaction(draft: AnswerDraft, stock: Stock, report: EarningsReport) ->
     history = load_days_until(stock, day)
     if history is None or len(history) < 2 or history.last_date != day:
         return
+    determiner = "its most recent" if report is stock.earnings.missing_result else "that"
     before, after = history.closes[-2:]
     card = add_figures_card(draft, stock, "reaction")
     change = figures.build_change("Change", compute_distance(after, before))
@@ -218,5 +230,5 @@ def _write_reaction(draft: AnswerDraft, stock: Stock, report: EarningsReport) ->
     )
     draft.add_sentence(
         f"The stock {describe_change(card, change)} {draft.describe_day(day)}, "
-        f"the first session after the {draft.format_date(report.report_date)} report."
+        f"in the first session after {determiner} report."
     )

@@ -2,7 +2,7 @@
 
 from tickerlight.assistant import figures
 from tickerlight.assistant.answers.earnings import add_earnings_card, describe_result
-from tickerlight.assistant.answers.news import add_headlines_card, quote_headline
+from tickerlight.assistant.answers.news import add_headlines_card, find_quotable_headline
 from tickerlight.assistant.charts import (
     build_move_chart,
     load_period_histories,
@@ -10,6 +10,7 @@ from tickerlight.assistant.charts import (
 from tickerlight.assistant.context import AnswerContext
 from tickerlight.assistant.drafts import AnswerDraft
 from tickerlight.assistant.stocks import Stock
+from tickerlight.assistant.suggestions import format_subject
 from tickerlight.assistant.trading_periods import (
     describe_covered_period,
     resolve_period,
@@ -19,18 +20,21 @@ from tickerlight.assistant.understanding.directions import find_direction
 from tickerlight.assistant.understanding.periods import Period, parse_period
 from tickerlight.assistant.wording import (
     add_figures_card,
-    capitalize_first,
     compute_distance,
     describe_change,
 )
-from tickerlight.core.formatting import join_words
-from tickerlight.market.attribution import MoveAttribution, MoveDriver
+from tickerlight.core.formatting import format_date
+from tickerlight.market.attribution import MARKET_SYMBOL, MoveAttribution, MoveDriver
+from tickerlight.market.benchmarks import compute_returns
+from tickerlight.market.history import PriceHistory
 from tickerlight.news.move_reasons import MoveExplanation, explain_moves
 from tickerlight.news.move_wording import FLAT_MOVE_PERCENT, SECTOR_STOCK_NAMES
 from tickerlight.threads.cards import BarsCard
 
 # The smallest move over a week or a month, in percent, that a question can be taken to mean.
 MIN_NOTICEABLE_MOVE_PERCENT = 2
+# Over more trading days than this, the biggest day says more than the latest news does.
+MAX_SHORT_MOVE_DAY_COUNT = 25
 
 
 def write_move_explanation(context: AnswerContext, draft: AnswerDraft) -> None:
@@ -50,10 +54,18 @@ def write_move_explanation(context: AnswerContext, draft: AnswerDraft) -> None:
     movement = describe_change(chart, change, is_ongoing=is_ongoing and not stock.quote.stale)
     is_contrary = find_direction(context.question.text) * move.change_pct < 0
     subject = f"Actually, {stock.name}" if is_contrary else stock.name
+    if stock.symbol == MARKET_SYMBOL:
+        draft.add_sentence(f"{subject} {movement} {label}.")
+        draft.add_sentence("It tracks the S&P 500, so its move is simply that of the whole market.")
+        draft.follow_ups.append("How are the sectors doing?")
+        return
     draft.add_sentence(f"{subject} {movement} {label}{describe_driver(move)}.")
     _write_parts(draft, stock, move)
     _write_unusualness(draft, stock, move, is_ongoing=is_ongoing)
-    _write_events(draft, stock, explanation)
+    if len(history) > MAX_SHORT_MOVE_DAY_COUNT:
+        _write_biggest_day(context, draft, history)
+    else:
+        _write_events(draft, stock, explanation)
 
 
 def describe_driver(move: MoveAttribution) -> str:
@@ -94,19 +106,16 @@ def _write_parts(draft: AnswerDraft, stock: Stock, move: MoveAttribution) -> Non
         draft.add_caveat("I have no market prices for that time, so I can’t split the move up.")
         return
     market_part, sector_part, company_part = move.round_parts()
-    parts = [("Whole market", "the market", market_part)]
+    provenance = stock.get_provenance()
+    card = draft.add_card(BarsCard(title="What drove the move", figures=[], **provenance))
+    market = card.cite_figure(figures.build_change("Whole market", market_part))
+    shared_parts = f"the market’s pull on it accounts for {market}"
     if move.sector and move.sector_change_pct is not None:
         peers = SECTOR_STOCK_NAMES[move.sector]
-        parts.append((capitalize_first(peers), peers, sector_part))
-    parts.append((f"{stock.symbol} itself", f"{stock.name} itself", company_part))
-    card = draft.add_card(
-        BarsCard(title="What drove the move", figures=[], **stock.get_provenance())
-    )
-    phrases = [
-        f"{card.cite_figure(figures.build_change(label, part))} from {source}"
-        for label, source, part in parts
-    ]
-    draft.add_sentence(f"The move breaks down into {join_words(phrases)}.")
+        sector = card.cite_figure(figures.build_change(peers.capitalize(), sector_part))
+        shared_parts += f" and other {peers} for {sector}" if sector_part else ""
+    own = card.cite_figure(figures.build_change(f"{stock.symbol} itself", company_part))
+    draft.add_sentence(f"By my estimate {shared_parts}, which leaves {own} as its own move.")
 
 
 def _write_unusualness(
@@ -116,7 +125,7 @@ def _write_unusualness(
         draft.add_caveat("There isn’t enough history to say whether that is unusual for it.")
         return
     size = "unusually large" if move.is_company_part_unusual else "within the normal range"
-    sentence = f"Its own part is {size} for this stock"
+    sentence = f"That is {size} for this stock"
     conjunction = "and" if move.is_volume_unusual == move.is_company_part_unusual else "but"
     if move.is_volume_unusual:
         ratio = figures.build_number("Volume against usual", move.relative_volume, unit="×")
@@ -130,6 +139,19 @@ def _write_unusualness(
     draft.add_sentence(f"{sentence}.")
 
 
+def _write_biggest_day(context: AnswerContext, draft: AnswerDraft, history: PriceHistory) -> None:
+    stock, returns = context.stock, compute_returns(history.closes) * 100
+    has_risen = history.closes[-1] > history.closes[0]
+    index = int(returns.argmax() if has_risen else returns.argmin())
+    day, adjective = history.dates[index + 1].item(), "best" if has_risen else "worst"
+    change = figures.build_change(f"{adjective.capitalize()} day", returns[index])
+    movement = describe_change(add_figures_card(draft, stock, "trading"), change)
+    draft.add_sentence(f"Its {adjective} day was {draft.format_date(day)}, when it {movement}.")
+    _write_events(draft, stock, explain_moves(context.session, [stock.id], day, day)[stock.id])
+    subject = format_subject(context, stock.symbol)
+    draft.follow_ups.append(f"Why did {subject} move on {format_date(day, with_year=True)}?")
+
+
 def _write_events(draft: AnswerDraft, stock: Stock, explanation: MoveExplanation) -> None:
     move, report, headlines = explanation.attribution, explanation.earnings, explanation.headlines
     if report:
@@ -138,9 +160,10 @@ def _write_events(draft: AnswerDraft, stock: Stock, explanation: MoveExplanation
         day = draft.describe_day(report.report_date)
         draft.add_sentence(f"{opening} its earnings report {day}: {result}.")
     if headlines:
-        headline = quote_headline(add_headlines_card(draft, stock, headlines), headlines[0])
-        draft.add_sentence(
-            f"Headlines at the time included {headline}, though timing alone doesn’t prove a cause."
-        )
+        card = add_headlines_card(draft, stock, headlines)
+        news = card.cite_text("The headlines from that time are below")
+        if headline := find_quotable_headline(headlines):
+            news = card.cite_text(f"One headline at the time read “{headline.text}”")
+        draft.add_sentence(f"{news}, though timing alone doesn’t prove a cause.")
     if not report and not headlines and not stock.company.is_etf:
         draft.add_sentence("No company news found for that time.")

@@ -8,7 +8,13 @@ from tickerlight.assistant.answers.business import add_fundamentals_card
 from tickerlight.assistant.answers.quote import write_price
 from tickerlight.assistant.context import AnswerContext
 from tickerlight.assistant.drafts import AnswerDraft
-from tickerlight.assistant.wording import Writer, describe_change, select_writers
+from tickerlight.assistant.wording import (
+    Writer,
+    describe_change,
+    get_possessive,
+    get_subject,
+    select_writers,
+)
 from tickerlight.market.fundamentals import get_sector_median_pe
 from tickerlight.news.move_wording import SECTOR_STOCK_NAMES
 
@@ -35,7 +41,7 @@ def write_fundamentals(context: AnswerContext, draft: AnswerDraft) -> None:
     else:
         for write_aspect in _select_aspects(context):
             write_aspect(context, draft)
-    if not draft.data_cards and not context.is_term_defined:
+    if draft.caveats and not draft.data_cards and not context.is_term_defined:
         write_price(draft, stock, stock.history)
 
 
@@ -47,7 +53,7 @@ def write_pe(context: AnswerContext, draft: AnswerDraft) -> None:
         return
     card = add_fundamentals_card(draft, stock)
     ratio = card.cite_figure(figures.build_number("P/E ratio", pe))
-    owner = "Its" if stock.name in draft.text else stock.possessive_name
+    owner = get_possessive(draft, stock)
     sentence = f"{owner} shares cost {ratio} times a year’s profit (the P/E ratio)"
     median = get_sector_median_pe(context.session, sector)
     if sector and median:
@@ -122,9 +128,9 @@ def _write_price_ratio(
         return
     figure = figures.build_number(name.capitalize(), ratio)
     value = add_fundamentals_card(draft, stock).cite_figure(figure)
-    owner = "Its" if stock.name in draft.text else stock.possessive_name
+    owner = get_possessive(draft, stock)
     draft.add_sentence(f"{owner} {name} is {value}.")
-    draft.add_sentence(f"That means the market values the company at {value} times {basis}.")
+    draft.add_sentence(f"That ratio compares the company’s market value with {basis}.")
 
 
 def _write_market_cap(context: AnswerContext, draft: AnswerDraft) -> None:
@@ -135,7 +141,7 @@ def _write_market_cap(context: AnswerContext, draft: AnswerDraft) -> None:
     card = add_fundamentals_card(draft, stock)
     value = card.cite_figure(figures.build_compact("Market cap", market_cap, "$"))
     size = next(text for limit, text in _SIZE_CLASSES.items() if market_cap >= limit)
-    subject = "It" if stock.name in draft.text else stock.name
+    subject = get_subject(draft, stock)
     draft.add_sentence(f"{subject} is worth {value} on the stock market, which makes it {size}.")
     shares = card.cite_figure(figures.build_compact("Shares", market_cap / stock.quote.price))
     price = card.cite_figure(figures.build_price("Price", stock.quote.price))
@@ -152,14 +158,15 @@ def _write_dividend(context: AnswerContext, draft: AnswerDraft) -> None:
             draft.add_sentence("So any return to its shareholders comes from the share price.")
         return
     card = add_fundamentals_card(draft, stock)
+    reply = "Yes, " if context.question.matches_pattern(r"^do(es)? .* pay|^is there") else ""
     fraction = valuation.dividend_yield / 100
     per_share = figures.build_dollars("Yearly dividend per share", fraction * stock.quote.price)
     percent = figures.build_percent("Dividend yield", valuation.dividend_yield, decimals=2)
     draft.add_sentence(
-        f"{stock.name} pays about {card.cite_figure(per_share)} a share in dividends each year, "
-        f"a yield of {card.cite_figure(percent)} at the current price."
+        f"{reply}{stock.name} pays about {card.cite_figure(per_share)} a share in dividends "
+        f"each year, a yield of {card.cite_figure(percent)} at the current price."
     )
-    holding = figures.build_compact("Example holding", EXAMPLE_INVESTMENT, "$")
+    holding = figures.build_whole_dollars("Example holding", EXAMPLE_INVESTMENT)
     income = figures.build_dollars("Its yearly dividends", fraction * EXAMPLE_INVESTMENT)
     draft.add_sentence(
         f"In other words, {card.cite_figure(holding)} of the stock brings in about "

@@ -134,9 +134,10 @@ def _write_sectors(
         moves = [f"in the {key} sector {describe_change(card, bars[key])}" for key in asked]
         draft.add_sentence(f"The average stock {join_words(moves)} {label}.")
     suffix = "" if draft.sentences else f" {label}"
+    lead = "was the strongest sector" if best.tone == "gain" else "held up best of the sectors"
     draft.add_sentence(
-        f"{best.label} was the strongest sector{suffix}, {describe_direction(card, best)} on "
-        f"average, and {worst.label} the weakest, {describe_direction(card, worst)}."
+        f"{best.label} {lead}{suffix}, {describe_direction(card, best)} on average, "
+        f"while {worst.label} was the weakest, {describe_direction(card, worst)}."
     )
 
 

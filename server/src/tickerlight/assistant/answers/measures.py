@@ -17,28 +17,26 @@ class Measure:
     label: str
     get_value: Callable[[Stock], Number | None]
     build_figure: Callable[[str, Number | None], Figure]
-    # Completes "<the leading stock> ...".
-    leader_phrase: str
+    # Completes "Apple has the higher ...".
+    description: str
     # The glossary keys that ask for this measure.
     terms: tuple[str, ...] = ()
     is_lowest_first: bool = False
 
 
-_PRICE = Measure(
-    "Price", lambda stock: stock.quote.price, figures.build_price, "costs more a share"
-)
+_PRICE = Measure("Price", lambda stock: stock.quote.price, figures.build_price, "share price")
 _MARKET_CAP = Measure(
     "Market cap",
     lambda stock: stock.valuation.market_cap,
     partial(figures.build_compact, prefix="$"),
-    "is worth more on the stock market",
+    "market cap (the value of the whole company)",
     ("marketCap",),
 )
 _PE = Measure(
     "P/E",
     lambda stock: stock.valuation.pe,
     figures.build_number,
-    "is cheaper on P/E (price divided by a year’s profit)",
+    "price for each dollar of yearly profit (P/E)",
     ("pe", "valuation", "eps"),
     is_lowest_first=True,
 )
@@ -46,28 +44,28 @@ _GROWTH = Measure(
     "Sales growth",
     lambda stock: stock.quarter.revenue_growth if stock.quarter else None,
     figures.build_change,
-    "has stronger sales growth over the past year",
+    "sales growth from a year earlier",
     ("revenueGrowth",),
 )
 _MARGIN = Measure(
     "Profit margin",
     lambda stock: stock.quarter.net_margin if stock.quarter else None,
     figures.build_percent,
-    "keeps more of its sales as profit",
+    "profit margin (the share of sales kept as profit)",
     ("netMargin", "netIncome", "earnings"),
 )
 _YIELD = Measure(
     "Dividend yield",
     lambda stock: stock.valuation.dividend_yield,
     partial(figures.build_percent, decimals=2),
-    "pays more in yearly dividends relative to its price",
+    "dividend yield (a year’s payouts as a share of the price)",
     ("dividend", "dividendYield"),
 )
 _TYPICAL_MOVE = Measure(
     "Typical daily move",
     lambda stock: stock.typical_change,
     figures.build_percent,
-    "swings more on a typical day",
+    "volatility, going by a typical day’s move",
     ("volatility", "beta"),
 )
 DEFAULT_MEASURES = [_PE, _GROWTH]
@@ -79,21 +77,21 @@ _MEASURES = [
         "Quarterly sales",
         lambda stock: stock.quarter.revenue if stock.quarter else None,
         partial(figures.build_compact, prefix="$"),
-        "had higher sales in its latest quarter",
+        "sales in the latest quarter",
         ("revenue",),
     ),
     Measure(
         "Gross margin",
         lambda stock: stock.quarter.gross_margin if stock.quarter else None,
         figures.build_percent,
-        "keeps more of its sales after direct costs",
+        "gross margin (the share of sales left after direct costs)",
         ("grossMargin",),
     ),
     Measure(
         "Price to sales",
         lambda stock: stock.valuation.price_to_sales,
         figures.build_number,
-        "is cheaper relative to its sales",
+        "price for each dollar of yearly sales",
         ("priceToSales",),
         is_lowest_first=True,
     ),
@@ -101,7 +99,7 @@ _MEASURES = [
         "Price to book",
         lambda stock: stock.valuation.price_to_book,
         figures.build_number,
-        "is cheaper relative to its book value",
+        "price for each dollar of book value",
         ("priceToBook",),
         is_lowest_first=True,
     ),
@@ -109,7 +107,7 @@ _MEASURES = [
         "RSI",
         lambda stock: stock.rsi,
         figures.build_number,
-        "has stronger recent momentum by RSI (lower is closer to oversold)",
+        "RSI, a momentum score on which lower is closer to oversold",
         ("rsi", "oversold", "overbought", "momentum", "macd", "technicalAnalysis"),
     ),
 ]

@@ -1,13 +1,13 @@
 """Recent headlines and their tone."""
 
 import re
-import textwrap
 from collections.abc import Sequence
 from datetime import UTC, datetime, time
 
 from tickerlight.assistant import figures
 from tickerlight.assistant.context import AnswerContext
 from tickerlight.assistant.drafts import AnswerDraft, CitedCard
+from tickerlight.assistant.recommendations import contains_recommendation
 from tickerlight.assistant.stocks import Stock
 from tickerlight.assistant.trading_periods import describe_period
 from tickerlight.core.clock import EASTERN_TIME
@@ -17,9 +17,10 @@ from tickerlight.news.queries import ScoredHeadline, list_named_headlines
 from tickerlight.news.sentiment.labels import Sentiment
 from tickerlight.threads.cards import CardHeadline, FiguresCard, HeadlinesCard
 
-SHOWN_HEADLINE_COUNT = 4
+SHOWN_HEADLINE_COUNT = 5
 SEARCHED_HEADLINE_COUNT = 100
 MAX_QUOTED_LENGTH = 120
+_UNQUOTABLE_PATTERN = re.compile(r"[\d?\[\]]|\b(I|[Mm]y|[Yy]our?|Prediction|Could)\b")
 _SOURCE = "News feeds"
 _TONES = {
     Sentiment.POSITIVE: "leans positive",
@@ -49,10 +50,7 @@ def write_news(context: AnswerContext, draft: AnswerDraft) -> None:
     asks_for_tone = context.question.matches_pattern(r"sentiment|tone|mood|vibe|or (bad|negative)")
     if asks_for_tone or context.question.has_term("newsSentiment"):
         _write_tone(context, draft, headlines[0].published_at)
-    headline = quote_headline(add_headlines_card(draft, stock, headlines), headlines[0])
-    day = draft.describe_day(get_eastern_date(headlines[0].published_at))
-    source = draft.add_label(headlines[0].source)
-    draft.add_sentence(f"The top headline on {stock.name} is {headline}, from {source} {day}.")
+    _write_headlines(draft, stock, headlines)
     if len(draft.data_cards) == 1:
         _write_tone(context, draft, headlines[0].published_at)
 
@@ -75,12 +73,27 @@ def add_headlines_card(
     return draft.add_card(HeadlinesCard(title=title, source=_SOURCE, as_of=as_of, headlines=items))
 
 
-def quote_headline(card: CitedCard, headline: ScoredHeadline) -> str:
-    text = textwrap.shorten(
-        headline.text, MAX_QUOTED_LENGTH, placeholder="…", break_on_hyphens=False
+def find_quotable_headline(headlines: Sequence[ScoredHeadline]) -> ScoredHeadline | None:
+    """Return the first headline that brings no opinion or unverified number into an answer."""
+    quotable = (
+        headline
+        for headline in headlines
+        if len(headline.text) <= MAX_QUOTED_LENGTH
+        and not _UNQUOTABLE_PATTERN.search(headline.text)
+        and not contains_recommendation(headline.text)
     )
-    # Square brackets would read as a citation.
-    return card.cite_text(f"“{text.replace('[', '(').replace(']', ')')}”")
+    return next(quotable, None)
+
+
+def _write_headlines(draft: AnswerDraft, stock: Stock, headlines: Sequence[ScoredHeadline]) -> None:
+    card = add_headlines_card(draft, stock, headlines)
+    if headline := find_quotable_headline(headlines):
+        day = draft.describe_day(get_eastern_date(headline.published_at))
+        quotation = card.cite_text(f"“{headline.text}”")
+        draft.add_sentence(f"{stock.name} was in the news {day}: {quotation}.")
+    else:
+        day = card.cite_text(draft.describe_day(get_eastern_date(headlines[0].published_at)))
+        draft.add_sentence(f"The headlines on {stock.name} are below; the newest came out {day}.")
 
 
 def _load_headlines(context: AnswerContext, draft: AnswerDraft) -> list[ScoredHeadline]:
@@ -122,7 +135,7 @@ def _filter_headlines(
         return headlines
     matching = [item for item in headlines if item.sentiment is tones[0]]
     if matching:
-        draft.add_sentence(f"Here are the recent stories that read as {tones[0]}.")
+        draft.add_sentence(f"I picked out the recent stories that read as {tones[0]}.")
     else:
         draft.add_caveat(f"None of the recent headlines read as {tones[0]}.")
     return matching or headlines

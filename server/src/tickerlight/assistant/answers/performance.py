@@ -68,10 +68,10 @@ def _write_requested_detail(
         digits, unit = match[1] or match[3], match[2] or match[4] or ""
         amount = int(digits.replace(",", "")) * (1000 if unit.lower() == "k" else 1)
         final_amount = amount * history.closes[-1] / history.closes[0]
+        invested = card.cite_figure(figures.build_whole_dollars("Invested", amount))
+        value = card.cite_figure(figures.build_whole_dollars("Final value", final_amount))
         draft.add_sentence(
-            f"{card.cite_figure(figures.build_dollars('Invested', amount))} in {stock.name} would "
-            f"have become {card.cite_figure(figures.build_dollars('Final value', final_amount))}, "
-            "not counting dividends."
+            f"{invested} in {stock.name} would have become {value}, not counting dividends."
         )
     elif question.matches_pattern("(best|worst) days?"):
         returns = compute_returns(history.closes) * 100

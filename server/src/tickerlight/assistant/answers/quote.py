@@ -10,7 +10,12 @@ from tickerlight.assistant.context import AnswerContext
 from tickerlight.assistant.drafts import AnswerDraft
 from tickerlight.assistant.stocks import Stock
 from tickerlight.assistant.trading_periods import resolve_period, write_missing_prices
-from tickerlight.assistant.wording import add_figures_card, compute_distance, describe_direction
+from tickerlight.assistant.wording import (
+    add_figures_card,
+    compute_distance,
+    describe_direction,
+    get_subject,
+)
 from tickerlight.core.formatting import round_price
 from tickerlight.market.attribution import attribute_moves
 from tickerlight.market.calendar import MarketState
@@ -57,7 +62,7 @@ def write_price(draft: AnswerDraft, stock: Stock, history: PriceHistory) -> None
     if is_latest and not quote.is_close:
         verb = "last traded at" if quote.stale else "is trading at"
     movement = "" if change.value is None else f", {describe_direction(card, change)} on the day"
-    subject = "It" if stock.name in draft.text else stock.name
+    subject = get_subject(draft, stock)
     draft.add_sentence(
         f"{subject} {verb} {price} {draft.describe_day(history.last_date)}{movement}."
     )
@@ -79,7 +84,7 @@ def write_year_range(context: AnswerContext, draft: AnswerDraft) -> None:
     if stock.price - low < RANGE_END_FRACTION * (high - low):
         position += ", near the bottom of the range"
     span = "Over the past year" if has_full_year else f"Since {draft.format_date(first_date)}"
-    subject = "it" if stock.name in draft.text else stock.name
+    subject = get_subject(draft, stock)
     draft.add_sentence(
         f"{span} {subject} has ranged from a low of {low_text} to a high of {high_text}, "
         f"and it now sits {position}."
@@ -112,10 +117,11 @@ def _write_requested_detail(
 
 def _write_day_range(draft: AnswerDraft, stock: Stock, history: PriceHistory) -> None:
     card = add_figures_card(draft, stock, _CARD_TITLE)
+    subject = get_subject(draft, stock)
     opening = card.cite_figure(figures.build_price("Open", history.opens[-1]))
     low = card.cite_figure(figures.build_price("Day low", history.lows[-1]))
     high = card.cite_figure(figures.build_price("Day high", history.highs[-1]))
-    draft.add_sentence(f"{stock.name} opened at {opening} and traded between {low} and {high}.")
+    draft.add_sentence(f"{subject} opened at {opening} and traded between {low} and {high}.")
 
 
 def _write_volume(draft: AnswerDraft, stock: Stock, history: PriceHistory) -> None:

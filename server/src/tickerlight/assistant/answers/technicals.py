@@ -7,7 +7,12 @@ from tickerlight.assistant.answers import trend
 from tickerlight.assistant.answers.quote import write_price, write_year_range
 from tickerlight.assistant.context import AnswerContext
 from tickerlight.assistant.drafts import AnswerDraft
-from tickerlight.assistant.wording import Writer, add_figures_card, select_writers
+from tickerlight.assistant.wording import (
+    Writer,
+    add_figures_card,
+    get_subject,
+    select_writers,
+)
 from tickerlight.market.attribution import MARKET_SYMBOL, attribute_moves
 from tickerlight.market.indicators import (
     MIN_CANDLE_COUNT,
@@ -48,7 +53,7 @@ def write_volatility(context: AnswerContext, draft: AnswerDraft) -> None:
         return
     card = add_figures_card(draft, stock, trend.CARD_TITLE)
     size = card.cite_figure(figures.build_percent("Typical daily move", typical_change))
-    subject = "it" if stock.name in draft.text else stock.name
+    subject = get_subject(draft, stock)
     sentence = f"On a typical day {subject} moves about {size} up or down"
     for market_change in filter(None, typical_changes.values()):
         market_size = card.cite_figure(figures.build_percent("S&P 500 daily move", market_change))

@@ -10,7 +10,12 @@ from tickerlight.assistant.context import AnswerContext
 from tickerlight.assistant.drafts import AnswerDraft, CitedCard
 from tickerlight.assistant.stocks import Stock
 from tickerlight.assistant.suggestions import format_subject
-from tickerlight.assistant.wording import add_figures_card, compute_distance
+from tickerlight.assistant.wording import (
+    add_figures_card,
+    compute_distance,
+    get_possessive,
+    get_subject,
+)
 from tickerlight.core.formatting import format_price, join_words
 from tickerlight.market.history import FloatArray, PriceHistory
 from tickerlight.market.indicators import compute_moving_average
@@ -55,7 +60,7 @@ def write_moving_averages(context: AnswerContext, draft: AnswerDraft) -> None:
     selected = {count: averages[count] for count in asked if count in averages} or averages
     card = add_figures_card(draft, stock, CARD_TITLE)
     price = card.cite_figure(figures.build_price("Price", stock.quote.price))
-    subject = "it" if stock.name in draft.text else stock.name
+    subject = get_subject(draft, stock)
     draft.add_sentence(f"At {price}, {subject} is {_describe_positions(card, stock, selected)}.")
     if not context.is_term_defined:
         draft.add_sentence(_AVERAGE_DEFINITION)
@@ -95,7 +100,7 @@ def write_levels(context: AnswerContext, draft: AnswerDraft) -> None:
     if context.question.has_term("resistance", "breakout"):
         sides.reverse()
     for name, motion, side, levels in sides:
-        owner = "Its" if stock.name in draft.text else stock.possessive_name
+        owner = get_possessive(draft, stock)
         if levels:
             draft.add_sentence(
                 f"{owner} nearest {name}, a price where it stopped {motion} before, is "

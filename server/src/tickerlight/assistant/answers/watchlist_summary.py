@@ -76,7 +76,9 @@ def _write_breadth(draft: AnswerDraft, movers: Sequence[Mover], period: Period) 
     card = draft.add_card(FiguresCard(title="Your watchlist", figures=[], **provenance))
     rising = figures.build_count("Stocks up", sum(change > 0 for change in changes))
     falling = figures.build_count("Stocks down", sum(change < 0 for change in changes))
-    outcome = f"{card.cite_figure(rising)} of your stocks rose and {card.cite_figure(falling)} fell"
+    outcome = (
+        f"Of your stocks, {card.cite_figure(rising)} rose and {card.cite_figure(falling)} fell"
+    )
     if len(changes) in (rising.value, falling.value):
         outcome = f"All of your stocks {'rose' if rising.value else 'fell'}"
     average = card.cite_figure(figures.build_change("Average move", fmean(changes)))

@@ -35,9 +35,10 @@ class IntentClassifier:
     # One row for each feature and one column for each label.
     weights: NDArray[np.float32]
 
-    def rank_intents(self, masked_text: str) -> list[IntentScore]:
+    def rank_intents(self, masked_text: str, *, has_implied_stock: bool) -> list[IntentScore]:
         """Score every intent, most likely first."""
-        known_features = extract_features(masked_text) & self.feature_indices.keys()
+        features = extract_features(masked_text, has_implied_stock=has_implied_stock)
+        known_features = features & self.feature_indices.keys()
         rows = sorted(self.feature_indices[feature] for feature in known_features)
         probabilities = softmax(self.weights[rows].sum(axis=0))
         variants: defaultdict[Intent, dict[str, float]] = defaultdict(dict)

@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 
-from tickerlight.assistant.understanding.features import COMPANY_MASK
+from tickerlight.assistant.understanding.features import COMPANY_MASK, remove_possessives
 from tickerlight.assistant.understanding.spelling import correct_spelling, load_vocabulary
 from tickerlight.market.directory import CompanyDirectory
 from tickerlight.market.mention_context import MODERATE, STRONG, WEAK, score_context
@@ -29,7 +29,7 @@ def find_companies(directory: CompanyDirectory, text: str) -> NamedCompanies:
     for mention in reversed(mentions):
         before, after = masked_text[: mention.start], masked_text[mention.end :]
         masked_text = f"{before.removesuffix('$')}{COMPANY_MASK}{after}"
-    masked_text = correct_spelling(masked_text)
+    masked_text = correct_spelling(remove_possessives(masked_text))
     return NamedCompanies(
         symbols=list(dict.fromkeys(mention.company.symbol for mention in mentions)),
         unknown_names=_find_unknown_names(directory, masked_text),

@@ -15,7 +15,13 @@ from tickerlight.assistant.understanding.periods import find_period_text
 COMPANY_MASK = "<company>"
 _WORD_CLASSES_PATH = Path(__file__).with_name("word_classes.toml")
 _STEM_LENGTH = 5
-_LATEST_DAY_TEXTS = {"today", "this morning", "this afternoon", "yesterday"}
+_SHORT_QUESTION_LENGTH = 4
+_PERIOD_MASKS = {
+    "<today>": "today|this morning|this afternoon",
+    "<day>": r"(last )?[a-z]+day|[a-z]{3,9}\.? \d\d?[a-z]{0,2}(,? \d{4})?|\d+[/-]\d[\d/-]*",
+    "<quarter>": r"(the )?(last|this|previous) quarter|.* quarters|q\d.*",
+    "<recently>": "lately|recently|these days",
+}
 
 
 @cache
@@ -28,32 +34,42 @@ def load_word_classes() -> PhraseIndex:
         return PhraseIndex(phrases_by_topic | tomllib.load(file))
 
 
+def remove_possessives(text: str) -> str:
+    return re.sub(rf"{COMPANY_MASK}['’]?[sS]\b", COMPANY_MASK, text)
+
+
 def mask_values(text: str) -> list[str]:
     """Tokenize `text`, with a mask in place of its period."""
-    text = re.sub(rf"{COMPANY_MASK}['’]?s\b", COMPANY_MASK, text.lower())
+    text = remove_possessives(text.lower())
     if period_text := find_period_text(text):
-        mask = "<day>" if period_text in _LATEST_DAY_TEXTS else "<period>"
-        text = text.replace(period_text, mask, 1)
+        text = text.replace(period_text, _select_period_mask(period_text), 1)
     return tokenize_text(text)
 
 
-def extract_features(text: str) -> set[str]:
+def extract_features(text: str, *, has_implied_stock: bool) -> set[str]:
+    """`has_implied_stock` is whether the thread or the previous question supplies a stock."""
     tokens = mask_values(text)
     words = _mask_numbers(tokens)
     masked_terms = _mask_numbers(load_term_index().mask_phrases(tokens, "term"))
     masked_classes = _mask_numbers(load_word_classes().mask_phrases(tokens))
     classes = {token for token in masked_classes if token.startswith("<")} - {COMPANY_MASK}
-    company_count = f"companies={min(tokens.count(COMPANY_MASK), 2)}"
+    company_count = min(tokens.count(COMPANY_MASK), 2)
+    subject = f"stocks={company_count or ('implied' if has_implied_stock else 0)}"
     return {
-        company_count,
-        f"classes={min(len(classes), 2)} & {company_count}",
-        f"first={words[0] if words else ''} & {company_count}",
+        subject,
+        f"classes={min(len(classes), 2)} & long={len(words) > _SHORT_QUESTION_LENGTH} & {subject}",
+        *(f"first={word} & {name}" for word in words[:1] for name in (subject, *classes)),
         *_list_ngrams(words),
         *_list_ngrams(masked_terms),
         *_list_ngrams(masked_classes),
         *(f"{word[:_STEM_LENGTH]}*" for word in words if word.isalpha() and len(word) > 3),
-        *(" & ".join(pair) for pair in combinations(sorted({*classes, company_count}), 2)),
+        *(" & ".join(pair) for pair in combinations(sorted({*classes, subject}), 2)),
     }
+
+
+def _select_period_mask(period_text: str) -> str:
+    masks = (mask for mask, pattern in _PERIOD_MASKS.items() if re.fullmatch(pattern, period_text))
+    return next(masks, "<period>")
 
 
 def _mask_numbers(tokens: Sequence[str]) -> list[str]:

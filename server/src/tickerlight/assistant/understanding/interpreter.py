@@ -1,6 +1,7 @@
 """Combines the classifier with the thread's stock and the previous question."""
 
 from collections.abc import Sequence
+from functools import partial
 
 from tickerlight.assistant.glossary import load_glossary, load_term_index
 from tickerlight.assistant.intents import Intent
@@ -13,7 +14,7 @@ from tickerlight.assistant.understanding.periods import find_period_text
 from tickerlight.market.directory import CompanyDirectory
 
 # Below this probability the assistant offers choices instead of answering.
-MIN_INTENT_PROBABILITY = 0.35
+MIN_INTENT_PROBABILITY = 0.3
 ALTERNATIVE_COUNT = 3
 
 # With several stocks, the answer to these is a comparison.
@@ -28,13 +29,15 @@ def interpret_question(
     thread_symbol: str | None = None,
     previous: Interpretation | None = None,
 ) -> Interpretation:
-    question = _classify_question(find_companies(directory, " ".join(text.split())))
+    previous_symbols = previous.symbols if previous else []
+    implied_symbols = [thread_symbol] if thread_symbol else previous_symbols
+    companies = find_companies(directory, " ".join(text.split()))
+    question = _classify_question(companies, has_implied_stock=bool(implied_symbols))
     continued = continue_question(question, previous) if previous else None
     if continued:
         question = continued.model_copy(update={"alternatives": [], "unknown_names": []})
-    else:
-        previous_symbols = previous.symbols if previous else []
-        _resolve_symbols(question, [thread_symbol] if thread_symbol else previous_symbols)
+    elif thread_symbol or question.intent is not Intent.INSIGHT_STATISTICS:
+        _resolve_symbols(question, implied_symbols)
     question.symbols = [key for key in question.symbols if key in directory.companies_by_symbol]
     if len(question.symbols) > 1 and question.intent in _COMPARABLE_INTENTS:
         question.intent = Intent.COMPARE
@@ -45,8 +48,8 @@ def interpret_question(
     return question
 
 
-def _classify_question(companies: NamedCompanies) -> Interpretation:
-    scores = _rank_intents(companies)
+def _classify_question(companies: NamedCompanies, *, has_implied_stock: bool) -> Interpretation:
+    scores = _rank_intents(companies, has_implied_stock=has_implied_stock)
     best = scores[0]
     is_unsure = best.probability < MIN_INTENT_PROBABILITY * sum(item.probability for item in scores)
     is_general = best.variant == GENERAL_VARIANT
@@ -63,11 +66,12 @@ def _classify_question(companies: NamedCompanies) -> Interpretation:
     )
 
 
-def _rank_intents(companies: NamedCompanies) -> list[IntentScore]:
-    scores = load_classifier().rank_intents(companies.masked_text)
+def _rank_intents(companies: NamedCompanies, *, has_implied_stock: bool) -> list[IntentScore]:
+    rank_intents = partial(load_classifier().rank_intents, has_implied_stock=has_implied_stock)
+    scores = rank_intents(companies.masked_text)
     if companies.unknown_names:
         # An unknown name may be a company or not; the more confident reading wins.
-        as_company = load_classifier().rank_intents(companies.mask_unknown_names())
+        as_company = rank_intents(companies.mask_unknown_names())
         scores = max(scores, as_company, key=lambda ranking: ranking[0].probability)
     if companies.symbols:
         return [score for score in scores if score.intent not in _STOCKLESS_INTENTS]

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, timedelta
 
 import pandas as pd
@@ -139,7 +139,11 @@ def _parse_year(match: re.Match[str], _dates: ReferenceDates) -> Period:
 
 def _parse_current_unit(match: re.Match[str], dates: ReferenceDates) -> Period:
     unit = _UNITS[next(filter(None, match.groups()))[0]]
-    return _create_calendar_period(dates.latest_trading_date, unit, f"this {unit}")
+    latest = dates.latest_trading_date
+    period = _create_calendar_period(latest, unit, f"this {unit}")
+    if period.end >= dates.current_date:
+        return period
+    return replace(period, label=f"in the {unit} to {format_date(latest, with_year=True)}")
 
 
 def _parse_previous_unit(match: re.Match[str], dates: ReferenceDates) -> Period:
