@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from tickerlight.accounts.models import User
 from tickerlight.core.formatting import round_price
+from tickerlight.core.sql import equals_any
 from tickerlight.insights.explanations import explain_insight
 from tickerlight.insights.models import Insight, InsightState, VoidReason
 from tickerlight.insights.splits import has_unapplied_split
@@ -39,7 +40,10 @@ def list_due_outcomes(session: Session, now: datetime) -> list[tuple[uuid.UUID, 
         .where(~has_unapplied_split(Insight.security_id, get_eastern_date(now)))
         .group_by(*window_columns)
     )
-    insight_ids_by_window = {Window(*columns): insight_ids for insight_ids, *columns in rows}
+    insight_ids_by_window = {
+        Window(security_id, signal_date, end): insight_ids
+        for insight_ids, security_id, signal_date, end in rows
+    }
     return [
         (insight_id, outcome)
         for window, outcome in find_window_outcomes(session, insight_ids_by_window).items()
@@ -55,7 +59,7 @@ def resolve_insights(
         select(Insight, Security, Thread.user_id, _IS_WATCHED)
         .join(Security, Security.id == Insight.security_id)
         .join(Thread, Thread.id == Insight.thread_id)
-        .where(Insight.id.in_(outcomes), Insight.state == InsightState.OPEN)
+        .where(equals_any(Insight.id, outcomes), Insight.state == InsightState.OPEN)
         .with_for_update(of=Insight, skip_locked=True)
     )
     drafts, events = [], []

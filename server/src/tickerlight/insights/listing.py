@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from tickerlight.insights.explanations import explain_insight
 from tickerlight.insights.models import Insight, InsightState
 from tickerlight.insights.schemas import InsightResponse
+from tickerlight.insights.setups import SETUPS
 from tickerlight.market.changes import compute_change_percent
 from tickerlight.market.quotes import load_quotes
 from tickerlight.market.schemas import QuoteResponse
@@ -35,6 +36,7 @@ def _build_response(insight: Insight, quote: QuoteResponse, now: datetime) -> In
         symbol=quote.symbol,
         direction=insight.direction,
         reason=insight.reason,
+        setup_description=SETUPS[insight.setup_name].description,
         created_at=insight.created_at,
         price_at_call=price_at_call,
         threshold=insight.threshold,

@@ -5,9 +5,9 @@ from dataclasses import asdict, fields
 from datetime import date
 
 from sqlalchemy import exists, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from tickerlight.core.sql import build_bulk_insert
 from tickerlight.insights.models import SignalScan
 from tickerlight.insights.signals import MAX_SIGNAL_CANDLE_COUNT, Signal, detect_signal
 from tickerlight.insights.splits import has_unapplied_split
@@ -42,8 +42,8 @@ def scan_securities(session: Session, security_ids: Sequence[int], trading_date:
         signal = detect_signal(histories[security_id])
         signal_columns = asdict(signal) if signal else _NO_SIGNAL_COLUMNS
         rows.append({"security_id": security_id, "trading_date": trading_date, **signal_columns})
-    statement = insert(SignalScan)
+    statement = build_bulk_insert(SignalScan, rows)
     updates = {name: statement.excluded[name] for name in ("trading_date", *_NO_SIGNAL_COLUMNS)}
     session.execute(
-        statement.on_conflict_do_update(index_elements=[SignalScan.security_id], set_=updates), rows
+        statement.on_conflict_do_update(index_elements=[SignalScan.security_id], set_=updates)
     )

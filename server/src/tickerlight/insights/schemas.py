@@ -14,6 +14,7 @@ class InsightResponse(Schema):
     symbol: str
     direction: InsightDirection
     reason: str
+    setup_description: str
     created_at: datetime
     price_at_call: JsonDecimal
     threshold: JsonDecimal

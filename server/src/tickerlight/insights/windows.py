@@ -9,6 +9,7 @@ from typing import NamedTuple
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from tickerlight.core.sql import equals_any
 from tickerlight.insights.models import VoidReason
 from tickerlight.market.calendar import get_calendar
 from tickerlight.market.models import DailyCandle, Security, TradingHalt
@@ -76,16 +77,18 @@ def _load_trading_records(
     session: Session, windows: Collection[Window]
 ) -> dict[int, _TradingRecord]:
     security_ids = {window.security_id for window in windows}
-    securities = select(Security.id, Security.delisted_on).where(Security.id.in_(security_ids))
+    securities = select(Security.id, Security.delisted_on).where(
+        equals_any(Security.id, security_ids)
+    )
     records = {row.id: _TradingRecord(row.delisted_on) for row in session.execute(securities)}
     for security_id, trading_date, close in session.execute(
         select(DailyCandle.security_id, DailyCandle.trading_date, DailyCandle.close)
-        .where(DailyCandle.security_id.in_(security_ids), DailyCandle.is_final)
+        .where(equals_any(DailyCandle.security_id, security_ids), DailyCandle.is_final)
         .where(DailyCandle.trading_date > min(window.signal_date for window in windows))
     ):
         records[security_id].closes[trading_date] = close
     for halt in session.scalars(
-        select(TradingHalt).where(TradingHalt.security_id.in_(security_ids))
+        select(TradingHalt).where(equals_any(TradingHalt.security_id, security_ids))
     ):
         records[halt.security_id].halts.append(halt)
     return records

@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import Float, cast, extract, func, select
 from sqlalchemy.orm import Session
 
+from tickerlight.core.sql import equals_any
 from tickerlight.news.models import Headline, HeadlineLink
 from tickerlight.news.schemas import AggregateSentiment
 from tickerlight.news.sentiment.labels import Sentiment
@@ -44,7 +45,7 @@ def aggregate_sentiment(
         .group_by(HeadlineLink.security_id)
     )
     if security_ids is not None:
-        statement = statement.where(HeadlineLink.security_id.in_(security_ids))
+        statement = statement.where(equals_any(HeadlineLink.security_id, security_ids))
     return {
         row.security_id: AggregateSentiment(
             sentiment=_classify_score(row.score),

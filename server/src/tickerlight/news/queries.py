@@ -7,6 +7,7 @@ from datetime import datetime
 from sqlalchemy import select, true
 from sqlalchemy.orm import Session
 
+from tickerlight.core.sql import equals_any
 from tickerlight.market.models import Security
 from tickerlight.news.models import Headline, HeadlineLink
 from tickerlight.news.sentiment.labels import Sentiment
@@ -47,7 +48,7 @@ def list_named_headlines(
         .select_from(Security)
         .join(links, true())
         .join(Headline, Headline.id == links.c.headline_id)
-        .where(Security.id.in_(security_ids))
+        .where(equals_any(Security.id, security_ids))
         .order_by(Headline.published_at.desc(), Headline.id.desc())
     )
     headlines: dict[int, list[ScoredHeadline]] = {}

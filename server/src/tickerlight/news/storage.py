@@ -5,14 +5,14 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from tickerlight.core.sql import build_bulk_insert, equals_any
 from tickerlight.market.directory import get_directory
 from tickerlight.market.symbols import normalize_symbol
 from tickerlight.news.deduplication import compute_text_key, compute_url_key
-from tickerlight.news.linking import link_headline
+from tickerlight.news.linking import HeadlineLinker
 from tickerlight.news.models import Headline, HeadlineLink
 from tickerlight.news.schemas import HeadlineRecord
 
@@ -74,17 +74,16 @@ def _insert_headlines(session: Session, items: Sequence[_KeyedRecord]) -> int:
         }
         for item in ordered_items
     ]
-    statement = insert(Headline).on_conflict_do_nothing().returning(Headline.id)
-    return len(session.scalars(statement, rows).all())
+    statement = build_bulk_insert(Headline, rows).on_conflict_do_nothing().returning(Headline.id)
+    return len(session.scalars(statement).all())
 
 
 def _group_symbols_by_headline(
     session: Session, items: Sequence[_KeyedRecord]
 ) -> dict[Headline, set[str]]:
     """Return the stored headline of each item, with the symbols that the items tag it with."""
-    url_keys = literal([item.url_key for item in items], ARRAY(Uuid))
-    text_keys = literal([item.text_key for item in items], ARRAY(Uuid))
-    has_key = (Headline.url_key == any_(url_keys)) | (Headline.text_key == any_(text_keys))
+    url_keys, text_keys = {item.url_key for item in items}, {item.text_key for item in items}
+    has_key = equals_any(Headline.url_key, url_keys) | equals_any(Headline.text_key, text_keys)
     headlines = session.scalars(select(Headline).where(has_key).order_by(Headline.id)).all()
     headlines_by_key = {
         key: headline for headline in headlines for key in (headline.url_key, headline.text_key)
@@ -99,7 +98,7 @@ def _group_symbols_by_headline(
 
 
 def _upsert_links(session: Session, symbols_by_headline: Mapping[Headline, set[str]]) -> None:
-    directory = get_directory(session)
+    linker = HeadlineLinker(get_directory(session))
     rows = [
         {
             "headline_id": headline.id,
@@ -110,11 +109,11 @@ def _upsert_links(session: Session, symbols_by_headline: Mapping[Headline, set[s
             "sentiment_score": link.prediction.score,
         }
         for headline, symbols in symbols_by_headline.items()
-        for link in link_headline(directory, headline.text, sorted(symbols))
+        for link in linker.link_headline(headline.text, sorted(symbols))
     ]
     if not rows:
         return
-    statement = insert(HeadlineLink)
+    statement = build_bulk_insert(HeadlineLink, rows)
     updated_columns = ("is_named", "sentiment", "sentiment_score")
     session.execute(
         statement.on_conflict_do_update(
@@ -122,6 +121,5 @@ def _upsert_links(session: Session, symbols_by_headline: Mapping[Headline, set[s
             set_={name: statement.excluded[name] for name in updated_columns},
             # A company's name can reach the directory after its headlines were stored.
             where=statement.excluded.is_named & ~HeadlineLink.is_named,
-        ),
-        rows,
+        )
     )

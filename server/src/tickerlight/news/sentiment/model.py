@@ -37,10 +37,9 @@ class SentimentModel:
         known_weights = [self.weights[feature] for feature in features if feature in self.weights]
         margins = np.sum(known_weights, axis=0) / np.sqrt(len(features)) + self.weights[INTERCEPT]
         sentiment = list(Sentiment)[margins.argmax()]
-        if sentiment is Sentiment.NEUTRAL:
-            return SentimentPrediction(sentiment, 0.0)
         negative, _, positive = softmax(margins * _MARGIN_SCALE / WEIGHT_SCALE)
-        return SentimentPrediction(sentiment, round(float(positive - negative), 3))
+        score = 0.0 if sentiment is Sentiment.NEUTRAL else round(float(positive - negative), 3)
+        return SentimentPrediction(sentiment, score)
 
 
 @cache

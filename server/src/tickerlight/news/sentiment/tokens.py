@@ -3,7 +3,7 @@
 import re
 import tomllib
 from collections.abc import Sequence
-from functools import cache
+from functools import cache, lru_cache
 from importlib.resources import files
 
 # Start and end offsets of a company name in a headline.
@@ -12,7 +12,7 @@ Span = tuple[int, int]
 TARGET = "<target>"
 OTHER_COMPANY = "<other>"
 
-_URL = re.compile(r"https?://\S+")
+_IGNORED_TEXT = re.compile(r"https?://\S+|'s\b|,? \b(?:inc|corp|corporation|ltd)\b\.?")
 _TOKEN = re.compile(
     r"""
     (?P<gain>\+\d[\d.]*%)
@@ -22,7 +22,8 @@ _TOKEN = re.compile(
     | (?P<amount>\$\d(?:[\d.,]*\d)?)
     | (?P<quarter>\bq[1-4]\b)
     | (?P<number>\d(?:[\d.,]*\d)?)
-    | (?P<stop>(?<!\bvs)(?<!\binc)(?<!\bcorp)(?<!\b[a-z])\.(?=\s)|\s[-–]+\s|[—|])
+    | (?P<stop>(?<!\bvs)(?<!\b[a-z])\.(?=\s\D)|\s[-–]+\s|[—|])
+    | (?P<treatment>weight[- ]loss|heart\ failure)
     | [^\W\d_]+
     | [,;:?!]
     """,
@@ -39,11 +40,15 @@ def tokenize_headline(
     tokens: list[str] = []
     offset = 0
     for (start, end), placeholder in sorted(placeholders.items()):
-        tokens += [*_split_text(text[offset:start]), placeholder]
+        tokens += _split_text(text[offset:start])
+        # "Apple Inc. (AAPL)" is one placeholder.
+        if tokens[-1:] != [placeholder]:
+            tokens.append(placeholder)
         offset = max(offset, end)
     return tokens + _split_text(text[offset:])
 
 
+@lru_cache(maxsize=50_000)
 def stem_word(word: str) -> str:
     return _DOUBLED_CONSONANT.sub(r"\1", _INFLECTION.sub("", word))
 
@@ -54,10 +59,10 @@ def get_word_class(word: str) -> str | None:
 
 
 def _split_text(text: str) -> list[str]:
-    normalized = _URL.sub("", text).lower().replace("’", "'").replace("n't", " not")
+    normalized = text.lower().replace("’", "'").replace("n't", " not")
     return [
         f"<{match.lastgroup}>" if match.lastgroup else match.group()
-        for match in _TOKEN.finditer(normalized)
+        for match in _TOKEN.finditer(_IGNORED_TEXT.sub("", normalized))
     ]
 
 
