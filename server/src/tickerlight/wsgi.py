@@ -1,7 +1,11 @@
 """Production entry point of the API and of the `flask` commands."""
 
+import gc
+
 from tickerlight.core.logs import configure_logging
 from tickerlight.production import create_production_app
 
 configure_logging()
 app = create_production_app()
+# Exempts the start-up heap from garbage collection, whose full passes would otherwise scan it.
+gc.freeze()
