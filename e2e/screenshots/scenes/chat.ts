@@ -187,6 +187,16 @@ export const scenes: Scenes = {
     await app.page.getByText('Show earlier messages').scrollIntoViewIfNeeded();
   },
 
+  explanation: openExplanation,
+  'explanation-loading': async (app) => {
+    await app.stall('get', '/explanations');
+    await openExplanation(app);
+  },
+  'explanation-error': async (app) => {
+    await app.fail('get', '/explanations');
+    await openExplanation(app);
+  },
+
   'composer-too-long': async (app) => {
     await app.signIn();
     await app.open('Thread', { symbol: 'NVDA', question: LONG_QUESTION });

@@ -1,7 +1,10 @@
 import pytest
+from sqlalchemy import delete, text
 
 from tests.support.accounts import create_client, create_token
-from tests.support.threads import deliver_pushes, post_message
+from tests.support.threads import create_device, deliver_pushes, post_message
+from tickerlight.core.database import get_engine
+from tickerlight.notifications.models import Device
 
 
 def register_device(client, push_token="phone", platform="ios"):
@@ -71,3 +74,15 @@ def test_revoked_sign_in_gets_no_pending_or_new_push(
 )
 def test_invalid_device_is_rejected(client, push_token, platform):
     assert register_device(client, push_token, platform).status_code == 422
+
+
+def test_device_that_is_being_deleted_does_not_block_a_post(session, user, push_sender):
+    create_device(session, user, "phone")
+    deleted_device = create_device(session, user, "tablet")
+    session.execute(text("SET LOCAL lock_timeout = '5s'"))
+
+    with get_engine().begin() as connection:
+        connection.execute(delete(Device).where(Device.id == deleted_device.id))
+        post_message(session, user)
+
+    assert list_recipients(push_sender) == ["phone"]

@@ -79,7 +79,7 @@ function FirstSteps(): ReactElement {
       <ListCard>
         <ListRow
           title="Watch a stock"
-          subtitle="It gets its own chat, with alerts and calls."
+          subtitle="Each one gets its own chat"
           leading={<IconCircle icon="add" />}
           onPress={() => navigation.navigate('Search')}
         />

@@ -6,6 +6,8 @@ import { AppText, Dot, Icon, PressableRow, Row, Stack } from '@/components/ui';
 import { formatAge } from '@/lib/formatDate';
 import type { Thread } from '@/services/api/threads';
 
+import { InlineStockName } from './InlineStockName';
+
 export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
   const navigation = useNavigation();
   const { symbol, name, lastMessageAt, unreadCount, muted } = thread;
@@ -38,12 +40,7 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
       </Avatar>
       <Stack flex>
         <Row gap="sm">
-          <AppText variant="caption" color="secondaryText" numberOfLines={1} flex>
-            <AppText variant="rowTitle" color="text">
-              {title}
-            </AppText>
-            {name && `  ${name}`}
-          </AppText>
+          <InlineStockName symbol={title} name={name} />
           {muted && <Icon name="volume-mute" size={14} color="mutedText" />}
           <AppText variant="footnote" color={isUnread ? 'accent' : 'mutedText'}>
             {age}

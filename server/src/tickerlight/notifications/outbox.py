@@ -60,10 +60,14 @@ def _get_device_ids_by_user(
     session: Session, user_ids: Collection[uuid.UUID]
 ) -> dict[uuid.UUID, list[uuid.UUID]]:
     device_ids = defaultdict(list)
-    statement = select(Device.user_id, Device.id).join(User)
-    for user_id, device_id in session.execute(
-        statement.where(equals_any(Device.user_id, user_ids), User.push_enabled)
-    ):
+    statement = (
+        select(Device.user_id, Device.id)
+        .join(User)
+        .where(equals_any(Device.user_id, user_ids), User.push_enabled)
+        # FOR KEY SHARE keeps a concurrent sign-out from failing the insert of the whole batch.
+        .with_for_update(read=True, key_share=True, of=Device, skip_locked=True)
+    )
+    for user_id, device_id in session.execute(statement):
         device_ids[user_id].append(device_id)
     return device_ids
 

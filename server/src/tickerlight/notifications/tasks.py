@@ -4,12 +4,12 @@ from celery import shared_task
 
 from tickerlight.core.clock import get_current_time
 from tickerlight.core.database import get_session
-from tickerlight.core.tasks import REALTIME_QUEUE, PeriodicTask
+from tickerlight.core.tasks import PeriodicTask
 from tickerlight.notifications.delivery import BATCH_SIZE, deliver_due_pushes
 from tickerlight.notifications.push_sender import get_push_sender
 
 
-@shared_task(queue=REALTIME_QUEUE)
+@shared_task
 def deliver_pending_pushes() -> None:
     push_count = BATCH_SIZE
     while push_count == BATCH_SIZE:

@@ -11,7 +11,6 @@ from sqlalchemy.orm import Session
 
 from tickerlight.core.sql import build_bulk_insert, build_row_source
 from tickerlight.notifications.outbox import Notification, queue_notifications
-from tickerlight.threads.cards import DataCard
 from tickerlight.threads.live_events import LiveEvent, LiveEventName, emit_after_commit
 from tickerlight.threads.models import Message, MessageKind, MessageRole, MessageStatus, Thread
 from tickerlight.threads.schemas import MessageResponse
@@ -30,7 +29,6 @@ class MessageDraft:
     title: str
     text: str
     deduplication_key: str
-    data_cards: Sequence[DataCard] = ()
     sends_push: bool = True
 
     @property
@@ -82,7 +80,7 @@ def _insert_messages(
             "kind": draft.kind,
             "title": draft.title,
             "text": draft.text,
-            "data_cards": [card.model_dump(mode="json") for card in draft.data_cards],
+            "data_cards": [],
             "deduplication_key": draft.deduplication_key,
             "created_at": now,
         }

@@ -5,6 +5,7 @@ import { AppText, Badge, Button, PressableRow, Row, Stack } from '@/components/u
 import { formatCount } from '@/lib/formatNumber';
 import type { Schemas } from '@/services/api/types';
 
+import { InlineStockName } from '../InlineStockName';
 import { FullWidthRows } from './FullWidthRows';
 
 export function ScreenResults({ card }: { card: Schemas['ScreenCard'] }): ReactElement {
@@ -30,12 +31,7 @@ export function ScreenResults({ card }: { card: Schemas['ScreenCard'] }): ReactE
               {rank}
             </AppText>
             <Stack flex>
-              <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-                <AppText variant="rowTitle" color="text">
-                  {symbol}
-                </AppText>
-                {`  ${name}`}
-              </AppText>
+              <InlineStockName symbol={symbol} name={name} />
               <AppText variant="caption" color="secondaryText">
                 {reason}
               </AppText>

@@ -5,7 +5,6 @@ import type { Message } from '@/services/api/threads';
 import type { Schemas } from '@/services/api/types';
 import type { Tone } from '@/theme';
 
-import { DataCardView } from '../cards/DataCardView';
 import { formatTimestamp } from '../formatTimestamp';
 
 type KindDisplay = { label: string; icon: IconName; tone: Tone };
@@ -23,22 +22,17 @@ const DISPLAYS_BY_KIND: Record<Schemas['MessageKind'], KindDisplay> = {
 export function AlertMessage({ message }: { message: Message }): ReactElement {
   const { label, icon, tone } = DISPLAYS_BY_KIND[message.kind ?? 'userAlert'];
   return (
-    <Stack gap="md">
-      <Card gap="md" accessible>
-        <Row gap="md">
-          <IconCircle icon={icon} tone={tone} />
-          <Stack flex>
-            <AppText weight="semibold">{message.title}</AppText>
-            <AppText variant="caption" color="secondaryText">
-              {label} · {formatTimestamp(message.createdAt)}
-            </AppText>
-          </Stack>
-        </Row>
-        {message.text !== '' && <AppText>{message.text}</AppText>}
-      </Card>
-      {message.dataCards.map((card, index) => (
-        <DataCardView key={index} card={card} cardNumber={index + 1} isSelected={false} />
-      ))}
-    </Stack>
+    <Card gap="md" accessible>
+      <Row gap="md">
+        <IconCircle icon={icon} tone={tone} />
+        <Stack flex>
+          <AppText weight="semibold">{message.title}</AppText>
+          <AppText variant="caption" color="secondaryText">
+            {label} · {formatTimestamp(message.createdAt)}
+          </AppText>
+        </Stack>
+      </Row>
+      {message.text !== '' && <AppText>{message.text}</AppText>}
+    </Card>
   );
 }

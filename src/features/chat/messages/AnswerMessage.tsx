@@ -39,7 +39,7 @@ export function AnswerMessage({
         tone="loss"
         icon="alert-circle"
         title="Couldn’t finish this answer"
-        message="Retrying won’t use up an extra question."
+        message="Retrying is free."
         action={{ label: 'Retry', onPress: () => onRetry(message) }}
       />
     );

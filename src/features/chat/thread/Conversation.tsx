@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBar } from '@/components/OfflineBar';
@@ -24,6 +24,7 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
   const query = useMessages(thread.id);
   const sender = useQuestionSender(thread.id, query.data);
   useReadReceipt(thread, query.data?.at(-1)?.sequence);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   // The keyboard covers the home indicator, so the composer's padding for it may go underneath.
   const keyboardOverlap = Math.max(useSafeAreaInsets().bottom - spacing.md, 0);
 
@@ -34,7 +35,7 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
       style={{ flex: 1 }}
     >
       <OfflineBar updatedAt={query.dataUpdatedAt} />
-      {thread.symbol !== null && (
+      {thread.symbol !== null && !isKeyboardVisible && (
         <Stack paddingX="lg" paddingY="xs">
           <CallsSummary threadId={thread.id} />
         </Stack>

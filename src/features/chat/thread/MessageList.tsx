@@ -12,7 +12,7 @@ import { useMessageScrolling } from './useMessageScrolling';
 import type { QuestionSender } from './useQuestionSender';
 import { MessageView } from '../messages/MessageView';
 
-const ANCHOR_AT_BOTTOM = { startRenderingFromBottom: true };
+const CONTENT_STYLE = { paddingBottom: spacing.sm };
 
 type MessageListProps = {
   messages: Message[];
@@ -49,7 +49,7 @@ export function MessageList({ messages, query, sender }: MessageListProps): Reac
         ListHeaderComponent={query.hasNextPage ? <OlderPageStatus query={query} /> : null}
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={0.5}
-        maintainVisibleContentPosition={ANCHOR_AT_BOTTOM}
+        contentContainerStyle={CONTENT_STYLE}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
@@ -57,6 +57,7 @@ export function MessageList({ messages, query, sender }: MessageListProps): Reac
         <FloatingSlot>
           <IconButton
             icon="arrow-down"
+            color="accent"
             label="Jump to the latest message"
             onPress={scrollToLatest}
           />

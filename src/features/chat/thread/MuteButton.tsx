@@ -32,5 +32,5 @@ export function MuteButton({ thread }: { thread: Thread }): ReactElement {
 
 function describeMuteChange({ symbol, muted }: Thread): string {
   if (symbol === null) return `Daily summary ${muted ? 'muted' : 'unmuted'}`;
-  return muted ? `${symbol} muted. Your own alerts still notify you.` : `${symbol} unmuted`;
+  return muted ? 'Muted, except for your own alerts' : `${symbol} unmuted`;
 }

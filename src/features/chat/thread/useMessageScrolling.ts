@@ -9,9 +9,7 @@ import { spacing } from '@/theme';
 const NEAR_END_DISTANCE = 80;
 
 type MessageScrolling = {
-  listProps: Pick<FlashListProps<Message>, 'onScroll' | 'onContentSizeChange' | 'onLayout'> & {
-    ref: RefObject<FlashListRef<Message> | null>;
-  };
+  listProps: Partial<FlashListProps<Message>> & { ref: RefObject<FlashListRef<Message> | null> };
   /** The view that has the bounds of the list. */
   viewportRef: RefObject<View | null>;
   isLatestHidden: boolean;
@@ -29,8 +27,9 @@ export function useMessageScrolling(messages: Message[]): MessageScrolling {
   const positionRef = useRef({ offset: 0, isNearEnd: true, isFollowing: true });
   const [isLatestHidden, setIsLatestHidden] = useState(false);
   const animated = !useReducedMotion();
-  const turnIndex = messages.findLastIndex(({ role }) => role !== 'assistant');
+  const turnIndex = findLatestTurnIndex(messages);
   const turnStart = messages[turnIndex];
+  const [initialScrollIndex] = useState(turnIndex);
 
   function getTurnOffset(): number {
     return listRef.current?.getLayout(turnIndex)?.y ?? 0;
@@ -91,6 +90,7 @@ export function useMessageScrolling(messages: Message[]): MessageScrolling {
   return {
     listProps: {
       ref: listRef,
+      initialScrollIndex,
       onScroll: trackPosition,
       onContentSizeChange: followLatestTurn,
       onLayout: followLatestTurn,
@@ -100,4 +100,10 @@ export function useMessageScrolling(messages: Message[]): MessageScrolling {
     scrollToLatest,
     revealView,
   };
+}
+
+/** A turn is a posted message, or a question with its answer. */
+function findLatestTurnIndex(messages: Message[]): number {
+  const index = messages.findLastIndex(({ role }) => role !== 'assistant');
+  return Math.max(index, 0);
 }
