@@ -3,7 +3,6 @@
 import hashlib
 import uuid
 from datetime import datetime, timedelta
-from typing import NamedTuple
 
 from sqlalchemy import bindparam, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
@@ -30,18 +29,13 @@ LATEST_RUN_RETENTION = timedelta(days=30)
 _SELECT_STORED_RUN = select(ScreenRun.definition_json, ScreenRun.response_json).filter_by(
     user_id=bindparam("user_id"), request_id=bindparam("request_id")
 )
-_SELECT_PREVIOUS_RUN = (
-    select(ScreenRun.security_ids, ScreenRun.created_at)
+_SELECT_PREVIOUS_MATCH_IDS = (
+    select(ScreenRun.security_ids)
     .filter_by(user_id=bindparam("user_id"), criteria_hash=bindparam("criteria_hash"))
     .order_by(ScreenRun.sequence.desc())
     .limit(1)
 )
 _INSERT_RUN = insert(ScreenRun).on_conflict_do_nothing().returning(ScreenRun.sequence)
-
-
-class PreviousRun(NamedTuple):
-    security_ids: frozenset[int]
-    created_at: datetime
 
 
 def hash_criteria(criteria: Criteria) -> str:
@@ -63,12 +57,12 @@ def find_stored_response(
     return ScreenRunResponse.model_validate_json(run.response_json)
 
 
-def find_previous_run(
+def find_previous_match_ids(
     session: Session, user_id: uuid.UUID, criteria: Criteria
-) -> PreviousRun | None:
+) -> list[int] | None:
+    """Return the exact matches that the last run of `criteria` listed, or None if it never ran."""
     parameters = {"user_id": user_id, "criteria_hash": hash_criteria(criteria)}
-    run = session.execute(_SELECT_PREVIOUS_RUN, parameters).first()
-    return PreviousRun(frozenset(run.security_ids), run.created_at) if run else None
+    return session.scalar(_SELECT_PREVIOUS_MATCH_IDS, parameters)
 
 
 def store_run(

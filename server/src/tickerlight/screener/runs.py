@@ -14,8 +14,7 @@ from tickerlight.quotas.models import Quota
 from tickerlight.screener.conditions import excludes_thinly_traded
 from tickerlight.screener.criteria import Criteria
 from tickerlight.screener.history import (
-    PreviousRun,
-    find_previous_run,
+    find_previous_match_ids,
     find_stored_response,
     store_run,
 )
@@ -47,24 +46,23 @@ def run_screen(
 
     consume_daily_quota(session, user, Quota.SCREENS, request.request_id, now)
     match_count, matches = rank_stocks(session, user.id, criteria)
-    previous_run = find_previous_run(session, user.id, criteria)
+    previous_ids = find_previous_match_ids(session, user.id, criteria)
     response = ScreenRunResponse(
         **dict(interpretation),
         match_count=match_count,
-        results=[_build_result(rank, match, previous_run) for rank, match in enumerate(matches, 1)],
+        results=[_build_result(rank, match, previous_ids) for rank, match in enumerate(matches, 1)],
         relaxation=None if match_count else _build_relaxation(session, user.id, criteria),
         excludes_thinly_traded=excludes_thinly_traded(criteria),
         trading_date=get_eastern_date(as_of),
         as_of=as_of,
         stale=as_of < get_stale_cutoff(now),
-        previous_run_at=previous_run.created_at if previous_run else None,
     )
     security_ids = [match.security_id for match in matches if match.is_exact]
     return store_run(session, user.id, request, criteria, response, security_ids, now)
 
 
-def _build_result(rank: int, match: Match, previous_run: PreviousRun | None) -> ScreenResult:
-    was_absent = previous_run is not None and match.security_id not in previous_run.security_ids
+def _build_result(rank: int, match: Match, previous_ids: list[int] | None) -> ScreenResult:
+    was_absent = previous_ids is not None and match.security_id not in previous_ids
     return ScreenResult(
         rank=rank,
         symbol=match.symbol,

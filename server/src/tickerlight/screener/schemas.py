@@ -151,7 +151,6 @@ class ScreenRunResponse(ScreenInterpretation):
     trading_date: date | None = None
     as_of: datetime | None = None
     stale: bool = False
-    previous_run_at: datetime | None = None
 
 
 class RecentScreen(Schema):

@@ -7,6 +7,7 @@ from tickerlight.screener.language.clauses import Clause, Reading
 from tickerlight.screener.language.comparisons import build_filters, get_level_sign, get_side_sign
 from tickerlight.screener.language.meanings import (
     ANY_RETURN,
+    Comparator,
     Level,
     Measure,
     Preset,
@@ -22,7 +23,6 @@ _DEFAULT_RETURN_DAY_COUNT = 30
 _MAX_INCIDENTAL_DAY_COUNT = 366
 # A number without a subject belongs to the first of these that accepts its unit and size.
 _IMPLICIT_METRICS = ("price", "marketCap", "volume")
-_NON_COMPARING_SLOTS = ("subject", "level", "period", "negation", "superlative", "sort_marker")
 _DEFAULT_SUPERLATIVE = Superlative(1, "quality")
 
 
@@ -52,7 +52,7 @@ def _bind_subject(clause: Clause) -> Reading | None:
             return None
         case Preset() as preset:
             return _bind_preset(preset, clause)
-        case Measure(requires_comparison=True) if clause.has_only(*_NON_COMPARING_SLOTS):
+        case Measure(requires_comparison=True) if not _has_comparison(clause):
             return None
         case Measure(requires_unit=True) if _has_unitless_threshold(clause):
             return None
@@ -62,6 +62,10 @@ def _bind_subject(clause: Clause) -> Reading | None:
             filters = [item for key in keys for item in build_filters(NUMERIC_METRICS[key], clause)]
             return Reading(tuple(filters)) if filters and not clause.superlative else None
     return _bind_without_subject(clause)
+
+
+def _has_comparison(clause: Clause) -> bool:
+    return bool(clause.side or clause.move or (clause.quantity and not clause.quantity.is_count))
 
 
 def _has_unitless_threshold(clause: Clause) -> bool:
@@ -127,8 +131,8 @@ def _bind_metric(key: str, clause: Clause) -> Reading | None:
     metric = _resolve_metric(key, clause)
     if metric is None:
         return None
-    has_comparison = clause.quantity or clause.level or clause.side
-    if clause.superlative or (clause.slots[0] == "sort_marker" and not has_comparison):
+    is_filter = clause.quantity or clause.level or clause.side
+    if clause.superlative or (clause.slots[0] == "sort_marker" and not is_filter):
         return _bind_sort(metric, clause)
     # The number in "10 dividend stocks" is a limit.
     if clause.quantity and clause.quantity.is_count and clause.slots[0] == "quantity":
@@ -180,14 +184,15 @@ def _get_sort_sign(metric: NumericMetric, clause: Clause) -> int:
         )
     if clause.move and metric.kind is MetricKind.CHANGE:
         return magnitude_sign * clause.move.sign
+    # "Top 10 above the 200-day" limits the matches of a filter.
+    is_position = metric.kind in (MetricKind.OFFSET, MetricKind.DISTANCE)
+    if is_position and superlative.kind == "quality" and not clause.sort_marker:
+        return 0
     if metric.kind is MetricKind.OFFSET:
         return magnitude_sign * get_side_sign(clause)
     if clause.move or clause.side:
-        return (
-            magnitude_sign
-            if metric.kind is MetricKind.DISTANCE and superlative.kind == "degree"
-            else 0
-        )
+        is_near = clause.side == Comparator("near")
+        return magnitude_sign if metric.kind is MetricKind.DISTANCE and not is_near else 0
     return (
         -superlative.sign
         if superlative.kind == "quality" and metric.prefers_low

@@ -41,7 +41,7 @@ def _apply_rule(original_terms: list[Term], rule: MergeRule) -> list[Term]:
     index = 0
     while index < len(terms):
         window = terms[index : index + _MAX_RULE_LENGTH]
-        merges = list(filter(None, map(rule, product(*(term.meanings for term in window)))))
+        merges = _list_merges(window, rule)
         if not merges:
             index += 1
             continue
@@ -49,6 +49,12 @@ def _apply_rule(original_terms: list[Term], rule: MergeRule) -> list[Term]:
         meanings = tuple(dict.fromkeys(meaning for count, meaning in merges if count == length))
         terms[index : index + length] = [Term(meanings, window[0].start, window[length - 1].end)]
     return terms
+
+
+def _list_merges(window: Sequence[Term], rule: MergeRule) -> list[tuple[int, Meaning]]:
+    if not any(term.find_meaning(Quantity) or term.find_meaning(Unit) for term in window):
+        return []
+    return list(filter(None, map(rule, product(*(term.meanings for term in window)))))
 
 
 def _merge_amount(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:

@@ -6,7 +6,7 @@ from dataclasses import dataclass, replace
 from tickerlight.screener.criteria import Filter
 from tickerlight.screener.language.binding import bind_clause
 from tickerlight.screener.language.clauses import Clause, Reading
-from tickerlight.screener.language.meanings import Marker, Preset, Unsupported
+from tickerlight.screener.language.meanings import Comparator, Level, Marker, Preset, Unsupported
 from tickerlight.screener.language.terms import Term
 from tickerlight.screener.metrics.definitions import MetricUnit
 
@@ -18,7 +18,10 @@ _UNSUPPORTED_COST = 5.0
 _UNSUPPORTED_TERM_COST = 0.2
 _LEADING_TERM_COST = 0.4
 _IGNORED_TERM_COST = 0.3
-_INCOMPLETE_COST = 0.1
+_IGNORED_ADJECTIVE_COST = 1.5
+_WEAKNESS_COST = 0.1
+
+_MAX_CLAUSE_LENGTH = 12
 
 _SEPARATORS = (Marker.SEPARATOR, Marker.COMMA, Marker.AND, Marker.OR, Marker.PLUS)
 
@@ -66,7 +69,7 @@ def _find_cheapest_segments(terms: Sequence[Term]) -> tuple[Segment, ...]:
         ]
         if terms[start].has_marker(Marker.BOUNDARY, Marker.FILLER):
             cost, segments = cheapest[start + 1]
-            options.append((cost + _IGNORED_TERM_COST, segments))
+            options.append((cost + _get_ignoring_cost(terms[start]), segments))
         cheapest[start] = min(options, key=lambda option: option[0])
     return cheapest[0][1]
 
@@ -80,7 +83,7 @@ def _list_candidates(terms: Sequence[Term], start: int) -> Iterator[tuple[int, f
         Segment(Clause(), None, first_term.start, first_term.end),
     )
     gap_costs = {Clause(): 0.0}
-    for end, term in enumerate(terms[start:], start + 1):
+    for end, term in enumerate(terms[start : start + _MAX_CLAUSE_LENGTH], start + 1):
         extended_costs = {
             extended: gap_cost
             for clause, gap_cost in gap_costs.items()
@@ -103,7 +106,7 @@ def _skip_term(gap_costs: dict[Clause, float], term: Term) -> dict[Clause, float
         return {}
     minimum_cost = _BOUNDARY_COST if term.has_marker(Marker.BOUNDARY) else 0
     return {
-        clause: max(gap_cost, minimum_cost) + _IGNORED_TERM_COST
+        clause: max(gap_cost, minimum_cost) + _get_ignoring_cost(term)
         for clause, gap_cost in gap_costs.items()
         if clause.slots
     }
@@ -137,10 +140,23 @@ def _is_one_unsupported_criterion(clause: Clause) -> bool:
 def _compute_cost(segment: Segment) -> float:
     clause = segment.clause
     leading_count = sum(map(clause.precedes_subject, ("quantity", "move", "period")))
-    if segment.reading is None:
-        term_cost = _UNSUPPORTED_TERM_COST * len(clause.slots)
-        return _UNSUPPORTED_COST + term_cost + _LEADING_TERM_COST * leading_count
-    is_bare = len(clause.slots) == 1
-    return _CLAUSE_COST + _INCOMPLETE_COST * (
-        2 * is_bare + (clause.subject is None) + leading_count
-    )
+    if segment.reading:
+        return _CLAUSE_COST + _WEAKNESS_COST * (leading_count + _count_weaknesses(clause))
+    # The adjective before an unsupported subject and the number after it belong to no other.
+    is_described = clause.precedes_subject("level") or clause.slots[-1] == "quantity"
+    discount = _CLAUSE_COST if isinstance(clause.subject, Unsupported) and is_described else 0
+    term_cost = _UNSUPPORTED_TERM_COST * len(clause.slots) + _LEADING_TERM_COST * leading_count
+    return _UNSUPPORTED_COST + term_cost - discount
+
+
+def _count_weaknesses(clause: Clause) -> int:
+    """Weigh the signs that a bound clause lacks a term, or has taken one from another."""
+    lacks_distance = clause.side == Comparator("far") and not clause.quantity
+    is_bare = len(clause.slots) == 1 and not isinstance(clause.subject, Preset)
+    is_inverted = clause.slots[:2] == ("quantity", "move")
+    return 4 * lacks_distance + 2 * is_inverted + is_bare + (clause.subject is None)
+
+
+def _get_ignoring_cost(term: Term) -> float:
+    # "Strong" is filler in "strong uptrend" only because it has nothing to describe.
+    return _IGNORED_ADJECTIVE_COST if term.find_meaning(Level) else _IGNORED_TERM_COST

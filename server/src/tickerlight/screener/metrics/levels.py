@@ -14,7 +14,7 @@ from tickerlight.screener.metrics.definitions import (
 from tickerlight.screener.metrics.stock_data import StockData
 
 BREAKOUT_DAY_COUNT = 20
-_YEARLY = "(52 (week|wk|w)|52|(1|one) year|12 month|yearly|year|annual|all time|record)"
+_YEARLY = "((52|fifty two) [week|wk|w]|(1|one) year|12 month|yearly|year|annual|all time|record)"
 
 
 def _define_distance(
