@@ -1,5 +1,9 @@
 """One short question with choices, for when the stock or the intent is unclear."""
 
+from collections.abc import Iterator
+
+from rapidfuzz import fuzz, process
+
 from tickerlight.assistant.context import AnswerContext
 from tickerlight.assistant.drafts import AnswerDraft
 from tickerlight.assistant.suggestions import (
@@ -11,14 +15,38 @@ from tickerlight.assistant.suggestions import (
 )
 from tickerlight.watchlist.items import list_watched_securities
 
+# A name at least this similar, out of 100, to an unknown one is offered as a choice.
+MIN_SIMILARITY = 70
+
 
 def ask_for_stock(context: AnswerContext, draft: AnswerDraft) -> None:
     draft.add_caveat("Which stock do you mean?")
     draft.add_sentence("Pick one below, or type its name or ticker.")
     watched = [item.symbol for item in list_watched_securities(context.session, context.user.id)]
     largest = [company.symbol for company in context.directory.stocks[:FOLLOW_UP_COUNT]]
-    symbols = filter(None, [context.thread_symbol, *watched[:FOLLOW_UP_COUNT], *largest])
+    symbols = filter(
+        None,
+        [
+            *_find_similar_symbols(context),
+            context.thread_symbol,
+            *watched[:FOLLOW_UP_COUNT],
+            *largest,
+        ],
+    )
     draft.follow_ups += map(format_symbol, symbols)
+
+
+def _find_similar_symbols(context: AnswerContext) -> Iterator[str]:
+    directory = context.directory
+    for name in context.question.unknown_names[:FOLLOW_UP_COUNT]:
+        match = process.extractOne(
+            name.lower(),
+            directory.prominent_name_keys,
+            scorer=fuzz.ratio,
+            score_cutoff=MIN_SIMILARITY,
+        )
+        if match:
+            yield directory.companies_by_name_key[match[0]].symbol
 
 
 def ask_for_intent(context: AnswerContext, draft: AnswerDraft) -> None:

@@ -13,6 +13,7 @@ from tickerlight.assistant.phrases import PhraseIndex, tokenize_text
 from tickerlight.assistant.understanding.periods import find_period_text
 
 COMPANY_MASK = "<company>"
+START_TOKEN, END_TOKEN = "^", "."
 _WORD_CLASSES_PATH = Path(__file__).with_name("word_classes.toml")
 _STEM_LENGTH = 5
 _SHORT_QUESTION_LENGTH = 4
@@ -77,4 +78,4 @@ def _mask_numbers(tokens: Sequence[str]) -> list[str]:
 
 
 def _list_ngrams(tokens: Sequence[str]) -> list[str]:
-    return [*tokens, *(" ".join(pair) for pair in pairwise(["^", *tokens, "."]))]
+    return [*tokens, *(" ".join(pair) for pair in pairwise([START_TOKEN, *tokens, END_TOKEN]))]
