@@ -7,10 +7,10 @@ from tickerlight.alerts.due_events import announce_due_events
 from tickerlight.alerts.evaluation import evaluate_pending_updates
 from tickerlight.core.clock import get_current_time
 from tickerlight.core.database import get_session
-from tickerlight.core.tasks import REALTIME_QUEUE, PeriodicTask
+from tickerlight.core.tasks import PeriodicTask
 
 
-@shared_task(queue=REALTIME_QUEUE)
+@shared_task
 def evaluate_alerts() -> None:
     session = get_session()
     evaluate_pending_updates(session, get_current_time())

@@ -14,7 +14,7 @@ from sqlalchemy import (
     text,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session
 
 from tickerlight.market.calendar import get_calendar
@@ -98,10 +98,12 @@ def _aggregate_candles(
     return (
         select(
             time.label("time"),
-            array_agg(aggregate_order_by(columns.open, columns.time))[1].label("open"),
+            func.array_agg(aggregate_order_by(columns.open, columns.time))[1].label("open"),
             func.max(columns.high).label("high"),
             func.min(columns.low).label("low"),
-            array_agg(aggregate_order_by(columns.close, columns.time.desc()))[1].label("close"),
+            func.array_agg(aggregate_order_by(columns.close, columns.time.desc()))[1].label(
+                "close"
+            ),
             func.sum(columns.volume).label("volume"),
         )
         .group_by(group_key)

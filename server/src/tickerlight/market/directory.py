@@ -56,9 +56,11 @@ class CompanyDirectory:
             for key, company in self.companies_by_name_key.items()
             if company in self.prominent_companies and key not in ORDINARY_WORDS
         ]
-        # With these, "Apple Hospitality REIT" is not Apple, and "Roku" is not a typo.
+        # With these, "Apple Hospitality" is not Apple, and "Roku" is not a typo.
         self.unpriced_keys = frozenset(
-            build_name_key(text) for listing in unpriced_listings for text in listing
+            key
+            for symbol, name in unpriced_listings
+            for key in (symbol.lower(), *_list_short_keys(name, is_prominent=False))
         )
 
     @cached_property
@@ -77,7 +79,9 @@ class CompanyDirectory:
         entries += [
             (key, company)
             for company in self.stocks
-            for key in _list_short_keys(company, company in self.prominent_companies)
+            for key in _list_short_keys(
+                company.name, is_prominent=company in self.prominent_companies
+            )
         ]
         companies_by_key: dict[str, Company] = {}
         for key, company in entries:
@@ -123,15 +127,15 @@ def _load_directory(session: Session) -> CompanyDirectory:
     return CompanyDirectory([Company(*row) for row in companies], unpriced_listings)
 
 
-def _list_short_keys(company: Company, is_prominent: bool) -> Iterator[str]:
-    words = split_name_words(remove_legal_suffixes(company.name))
+def _list_short_keys(name: str, *, is_prominent: bool) -> Iterator[str]:
+    """Yield the key of `name` without its legal form, and of each usual shortening."""
+    words = split_name_words(remove_legal_suffixes(name))
     yield "".join(words)
-    if "." in company.symbol:
-        yield build_name_key(company.symbol)
     for word_count in range(1, len(words)):
         kept_words, dropped_words = words[:word_count], words[word_count:]
         is_distinctive = any(len(word) > 2 and word not in ORDINARY_WORDS for word in kept_words)
         drops_descriptors = NAME_DESCRIPTORS.issuperset(dropped_words)
         is_recognizable = is_distinctive or (drops_descriptors and word_count > 1)
-        if is_recognizable and (is_prominent or drops_descriptors):
-            yield "".join(kept_words)
+        key = "".join(kept_words)
+        if is_recognizable and len(key) > 2 and (is_prominent or drops_descriptors):
+            yield key

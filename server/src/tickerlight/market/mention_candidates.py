@@ -9,6 +9,7 @@ from itertools import pairwise
 from tickerlight.market.directory import Company, CompanyDirectory
 from tickerlight.market.names import build_name_key
 from tickerlight.market.symbols import normalize_symbol
+from tickerlight.market.vocabulary import IDIOMS
 
 _MAX_NAME_TOKEN_COUNT = 7
 _MIN_SPLIT_NAME_LENGTH = 6
@@ -25,7 +26,8 @@ class Spelling(Enum):
     TICKER = auto()
     NAME = auto()
     TYPO = auto()
-    UNPRICED = auto()
+    # An idiom, or a security without prices.
+    EXCLUDED = auto()
     UNKNOWN = auto()
 
 
@@ -81,18 +83,20 @@ def _match_long_name(
         company = directory.companies_by_name_key.get(key)
         if token.key and company and _is_split_plausible(text[start : token.end], company):
             longest = Candidate(start, token.end, key, Spelling.NAME, company)
-        elif token.key and _extends_known_name(directory, key, longest or tokens[0]):
-            longest = Candidate(start, token.end, key, Spelling.UNPRICED)
+        elif key in IDIOMS or (token.key and _extends_name(directory, key, longest or tokens[0])):
+            longest = Candidate(start, token.end, key, Spelling.EXCLUDED)
     return longest
 
 
 def _is_split_plausible(written_name: str, company: Company) -> bool:
-    """Accept "pay pal" for PayPal, but not "a on" for Aon."""
+    """Accept "pay pal" for PayPal, but not "for d" for Ford or "a very" for Avery."""
     words = written_name.lower().split()
-    return len(words) == 1 or " " in company.name or len("".join(words)) >= _MIN_SPLIT_NAME_LENGTH
+    if len(words) == 1 or company.name.lower().startswith(written_name.lower()) or "&" in words:
+        return True
+    return words[0] != "a" and len("".join(words)) >= _MIN_SPLIT_NAME_LENGTH
 
 
-def _extends_known_name(directory: CompanyDirectory, key: str, shorter: Candidate) -> bool:
+def _extends_name(directory: CompanyDirectory, key: str, shorter: Candidate) -> bool:
     is_longer_name = key in directory.unpriced_keys and len(key) > _MIN_SPLIT_NAME_LENGTH
     return is_longer_name and shorter.key in directory.companies_by_name_key
 
@@ -102,12 +106,13 @@ def _match_token(directory: CompanyDirectory, text: str, token: Candidate) -> Ca
         return None
     by_name = directory.companies_by_name_key.get(token.key)
     by_symbol = directory.companies_by_symbol.get(token.key.upper())
-    if by_symbol and (by_name is None or text[token.start : token.end].isupper()):
+    is_upper_case = text[token.start : token.end].isupper() and not text.isupper()
+    if by_symbol and (by_name is None or is_upper_case or token.key.upper() == text):
         return replace(token, spelling=Spelling.TICKER, company=by_symbol)
     if by_name:
         # A security that was imported without a name has its symbol as its name.
         spelling = Spelling.TICKER if by_name.name == token.key.upper() else Spelling.NAME
         return replace(token, spelling=spelling, company=by_name)
     if token.key in directory.unpriced_keys:
-        return replace(token, spelling=Spelling.UNPRICED)
+        return replace(token, spelling=Spelling.EXCLUDED)
     return token

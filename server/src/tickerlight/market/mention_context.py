@@ -26,15 +26,16 @@ _QUESTION_VERB = _compile(
 )
 _OBJECT_CUE = _compile(
     r"""\b(about|of|for|on|with|in|if|when|than|compare|analy[sz]e|buy|sell|own|add|remove|watch
-    |unwatch|track|follow|check|show\ me|how['’]?s|how\ is)\ $"""
+    |unwatch|(watch|track|follow|buy|sell)ing|track|follow|check|show\ me|how['’]?s|how\ is
+    |happen(ed|ing)\ to)\ $"""
 )
 _MODIFIER = _compile(
     r"""\b(a|an|the|my|your|its|their|this|that|price|analyst|day|week|good|best|new|growth
     |investment|investing|trading|ai)[\ -]$|\w{5}['’]s\ $"""
 )
 _PREDICATE = _compile(rf"\ ({_PREDICATES})\b")
-_TOPIC = _compile(rf"\ ({_TOPICS}|vs|versus|(to|from)\ my)\b")
-_COMPANY_SUFFIX = _compile(r"['’]s\b|,?\ (stock|shares|inc|corp|corporation)\b")
+_TOPIC = _compile(rf"\ ({_TOPICS}|vs|versus)\b")
+_COMPANY_SUFFIX = _compile(r"['’]s\b|,?\ (stock|shares|inc|corp|corporation|(to|from)\ my)\b")
 _CLAUSE_END = _compile(r"(\ (today|now|right\ now))?\s*([?.!,]|$)")
 _CONJUNCTION = _compile(r"(['’]s)?\s*([,/&]|,?\ (and|or|vs\.?|versus|against|with|to)\ )\s*")
 
@@ -72,4 +73,4 @@ def score_context(text: str, start: int, end: int) -> int:
     has_right_cue = has_predicate or _TOPIC.match(after) is not None
     if has_left_cue and (has_right_cue or ends_clause(text, end)):
         return MODERATE
-    return WEAK if has_right_cue or _OBJECT_CUE.search(before) else 0
+    return WEAK if has_left_cue or has_right_cue or _QUESTION_VERB.search(before) else 0

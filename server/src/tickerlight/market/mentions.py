@@ -50,7 +50,12 @@ def find_question_mentions(
         for candidate in find_candidates(directory, text)
     ]
     required_scores = {
-        candidate: _get_question_requirement(text, candidate, reserved_words)
+        candidate: _get_question_requirement(
+            text,
+            candidate,
+            is_word=_is_word(candidate.key, reserved_words),
+            is_prominent=candidate.company in directory.prominent_companies,
+        )
         for candidate in candidates
         if candidate.company
     }
@@ -81,7 +86,7 @@ def find_unknown_symbols(
     symbols = []
     for candidate in find_candidates(directory, text):
         written = text[candidate.start : candidate.end]
-        is_emphasized = written.isupper() and not text.isupper()
+        is_emphasized = _is_emphasized(text, candidate)
         is_subject = score_context(text, candidate.start, candidate.end) >= STRONG
         looks_like_ticker = has_ticker_prefix(text, candidate.start) or (
             (is_emphasized or is_subject) and not _is_word(candidate.key, reserved_words)
@@ -96,6 +101,14 @@ def _is_word(key: str, reserved_words: Collection[str] = ()) -> bool:
     return len(key) == 1 or any(key in words for words in word_lists)
 
 
+def _is_emphasized(text: str, candidate: Candidate) -> bool:
+    """Return whether `candidate` is in upper case where an ordinary word would not be."""
+    written = text[candidate.start : candidate.end]
+    starts_sentence = text[: candidate.start].rstrip()[-1:] in ("", ".", ":", "?", "!")
+    is_always_upper = written == "I" or (written == "A" and starts_sentence)
+    return written.isupper() and not text.isupper() and not is_always_upper
+
+
 def _correct_typo(directory: CompanyDirectory, candidate: Candidate) -> Candidate:
     if candidate.spelling is not Spelling.UNKNOWN:
         return candidate
@@ -107,22 +120,23 @@ def _correct_typo(directory: CompanyDirectory, candidate: Candidate) -> Candidat
 
 
 def _get_question_requirement(
-    text: str, candidate: Candidate, reserved_words: Collection[str]
+    text: str, candidate: Candidate, *, is_word: bool, is_prominent: bool
 ) -> int:
     if has_ticker_prefix(text, candidate.start):
         return 0
     if candidate.spelling is Spelling.TYPO:
         return WEAK
-    if not _is_word(candidate.key, reserved_words):
+    if not is_word:
         return 0
     if candidate.key in ABBREVIATIONS or is_modified(text, candidate.start):
         return _UNREACHABLE_SCORE
     written = text[candidate.start : candidate.end]
     if candidate.spelling is Spelling.NAME:
         has_reliable_case = candidate.start > 0 and not text.isupper() and not text.istitle()
-        return 0 if written[0].isupper() and has_reliable_case else MODERATE
-    if written.isupper() and not text.isupper() and written != "I":
-        return WEAK
+        required_score = 0 if written[0].isupper() and has_reliable_case else MODERATE
+        return required_score if is_prominent else required_score + WEAK
+    if _is_emphasized(text, candidate):
+        return MODERATE if written == "A" else WEAK
     return _UNREACHABLE_SCORE if candidate.key in GENERIC_SUBJECTS else STRONG
 
 
@@ -141,8 +155,10 @@ def _get_headline_requirement(
     if is_modified(text, candidate.start):
         return _UNREACHABLE_SCORE
     if is_ticker:
-        return STRONG if text.isupper() else MODERATE
-    return 0 if is_tagged else MODERATE
+        return MODERATE if _is_emphasized(text, candidate) else _UNREACHABLE_SCORE
+    if is_tagged:
+        return 0
+    return MODERATE if is_prominent else STRONG
 
 
 def _select_mentions(text: str, required_scores: Mapping[Candidate, int]) -> list[Mention]:

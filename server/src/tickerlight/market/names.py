@@ -20,7 +20,7 @@ _ANNOTATION = re.compile(r"\s*\((The|New|REIT|Delaware|DE|MD|Holding Company)\)"
 _LEGAL_SUFFIXES = re.compile(
     r"""(,?\s+(
         (&|and)\ (Co|Company) | Inc | Incorporated | Corp | Corporation | Co | Company | Companies
-        | Ltd | Limited | p\.?l\.?c | L\.?P | LLC | N\.?V | S\.?A | SE | AG | A/S | Holdings?
+        | Ltd | Limited | p\.?l\.?c | L\.?P | LLC | PBC | N\.?V | S\.?A | SE | AG | A/S | Holdings?
     )\.?)+$""",
     re.IGNORECASE | re.VERBOSE,
 )

@@ -38,7 +38,9 @@ class SearchIndex:
 
     def find_symbols(self, query: str) -> list[str]:
         """Return the symbols that match `query` or, failing that, its corrections, best first."""
-        query_key = build_name_key(remove_legal_suffixes(query.strip()))
+        query_key = build_name_key(
+            remove_legal_suffixes(query.strip().lower().removeprefix("the "))
+        )
         if not query_key:
             return []
         entries = self._find_by_prefix(query_key) or [

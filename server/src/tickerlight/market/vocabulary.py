@@ -11,23 +11,28 @@ def _split_words(text: str) -> frozenset[str]:
 ORDINARY_WORDS = _split_words(files(__package__).joinpath("ordinary_words.txt").read_text("utf-8"))
 
 # Company names of several tokens that are also ordinary phrases, as `build_name_key` spells them.
-ORDINARY_PHRASES = _split_words("3m bestbuy checkpoint goldfields newyorktimes quantumcomputing")
+ORDINARY_PHRASES = _split_words("3m bestbuy checkpoint goldfields newyorktimes nextdecade")
 
-# These never name a company by themselves; "$RSI" and "Dow Inc." do.
+# Expressions that contain a ticker or a company name but never refer to the company.
+IDIOMS = _split_words(
+    "applestoapples bigapple coinflip deadcat quantumcomputing spotprice sweetspot upsdowns"
+)
+
+# Abbreviations and market terms. They never name a company by themselves; "$RSI" and "Dow Inc." do.
 ABBREVIATIONS = _split_words(
     """
-    adr adx agi ai api apac arr asap ath atr bps btc btw cagr ceo cfo coo cpi cpu cto dca dcf djia
-    dma doj dow dram ebit ema eod eps esg est et etf eth eu ev faq fcc fcf fda fed fomc fps ftc fx
-    fy fyi gaap garp gdp glp gpu hbm idk ii iii imo ipo ira irs iv llm lng macd nasa nasdaq nav nyc
-    nyse obv omg opec otc pb pc pe peg ppi ps qoq reit roa roe roi roic rsi sec sma spac ssd tldr
-    ttm tv uk us usa usb usd vix vs vwap wtf wti xrp yoy ytd
+    adr adx agi ai apac api arr asap ath atr bitcoin bps btc btw bullish cagr ceo cfo coo cpi cpu
+    cto dca dcf djia dma doj dow dram ebit ema eod eps esg est et etf eth eu ev faq fcc fcf fda fed
+    fomc fps ftc fx fy fyi gaap garp gdp glp gpu hbm idk ii iii imo ipo ira irs iv llm lng macd
+    monday nasa nasdaq nav news nov nyc nyse obv omg opec otc pb pc pe peg ppi ps q2 qoq reit roa
+    roe roi roic rsi sec sma spac ssd tldr ttm tv uk us usa usb usd vix vs vwap wtf wti xrp yoy ytd
     """
 )
 
 # In lower case these can be the subject of a question without being a ticker: "why did it drop".
 GENERIC_SUBJECTS = _split_words(
     """
-    a all any are bank bond chip coal corn fund gas gold he i it life land mine oil one she tech
+    a all any are bank bond chip coal corn fund gas gold he i it land life mine oil one she tech
     that they this time u we you
     """
 )
@@ -37,8 +42,8 @@ NAME_DESCRIPTORS = _split_words(
     """
     airlines athletica automotive bancorp bancshares biosciences brands com communications
     enterprises entertainment financial global group holding holdings industries interactive
-    international laboratories markets motor networks pharmaceuticals platforms semiconductor
-    semiconductors software solutions systems technologies technology therapeutics worldwide
+    international laboratories markets motor networks pharmaceuticals platforms reit semiconductor
+    semiconductors software solutions systems technologies technology therapeutics us worldwide
     """
 )
 
@@ -47,7 +52,7 @@ ALIASES_BY_SYMBOL = {
     "AXP": ["amex"],
     "BAC": ["bofa"],
     "BMY": ["bristol myers"],
-    "BRK.B": ["berkshire", "berkshire hathaway", "brk"],
+    "BRK.B": ["berkshire", "berkshire hathaway", "brk", "brkb"],
     "C": ["citi", "citibank"],
     "CEG": ["constellation"],
     "DAL": ["delta"],
@@ -56,10 +61,12 @@ ALIASES_BY_SYMBOL = {
     "GE": ["general electric"],
     "GOOGL": ["alphabet", "google"],
     "JNJ": ["j&j"],
-    "JPM": ["chase bank"],
+    "JPM": ["chase", "chase bank"],
     "KO": ["coke"],
     "LLY": ["lilly"],
+    "LUV": ["southwest"],
     "META": ["facebook", "meta"],
+    "ON": ["onsemi"],
     "PEP": ["pepsi"],
     "PG": ["p&g"],
     "RTX": ["raytheon"],
@@ -67,6 +74,7 @@ ALIASES_BY_SYMBOL = {
     "SLB": ["schlumberger"],
     "SMCI": ["supermicro"],
     "SNAP": ["snapchat"],
+    "SPCX": ["spacex"],
     "TSM": ["tsmc", "taiwan semiconductor"],
     "UNH": ["unitedhealthcare"],
     "XOM": ["exxon"],

@@ -18,15 +18,7 @@ blueprint = create_blueprint("watchlist", __name__)
 @blueprint.get("/watchlist", responses={200: WatchlistResponse})
 def get_watchlist() -> WatchlistResponse:
     """Return the watched stocks in the user's order."""
-    session = get_session()
-    items = list_watchlist_items(session, get_current_user().id)
-    sparklines = load_sparklines(session, [item.security_id for item in items])
-    return WatchlistResponse(
-        items=[
-            WatchlistItemResponse.from_item(item, sparklines.get(item.security_id, []))
-            for item in items
-        ]
-    )
+    return _build_response()
 
 
 @blueprint.put("/watchlist/<path:symbol>", responses={200: WatchlistResponse})
@@ -36,7 +28,7 @@ def put_watchlist_item(path: SymbolParameters, query: WatchlistPositionQuery) ->
     security = require_security(session, path.symbol)
     watch_security(session, user.id, security.id, now, position=query.position)
     session.commit()
-    return get_watchlist()
+    return _build_response()
 
 
 @blueprint.delete("/watchlist/<path:symbol>", responses={200: WatchlistResponse})
@@ -45,4 +37,16 @@ def delete_watchlist_item(path: SymbolParameters) -> WatchlistResponse:
     session = get_session()
     unwatch_security(session, get_current_user().id, require_security(session, path.symbol).id)
     session.commit()
-    return get_watchlist()
+    return _build_response()
+
+
+def _build_response() -> WatchlistResponse:
+    session = get_session()
+    items = list_watchlist_items(session, get_current_user().id)
+    sparklines = load_sparklines(session, [item.security_id for item in items])
+    return WatchlistResponse(
+        items=[
+            WatchlistItemResponse.from_item(item, sparklines.get(item.security_id, []))
+            for item in items
+        ]
+    )
