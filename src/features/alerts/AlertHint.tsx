@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui';
+
+import type { Hint } from './alertWording';
+
+type AlertHintProps = { hint: Hint; align?: 'center' };
+
+export function AlertHint({ hint, align }: AlertHintProps): ReactElement {
+  return (
+    <AppText variant="caption" color={hint.isWarning ? 'warning' : 'secondaryText'} align={align}>
+      {hint.text}
+    </AppText>
+  );
+}

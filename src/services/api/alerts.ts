@@ -1,0 +1,23 @@
+import { apiClient } from './client';
+import type { Schemas } from './types';
+
+export type Alert = Schemas['AlertResponse'];
+export type AlertType = Alert['type'];
+export type AlertCondition = Pick<Alert, 'symbol' | 'type' | 'value'>;
+
+/** The fields that the app decides; the server derives the rest. */
+export type AlertInput = AlertCondition & Pick<Alert, 'id' | 'active'>;
+
+export async function fetchAlerts(signal: AbortSignal): Promise<Alert[]> {
+  const { data } = await apiClient.get<Schemas['AlertList']>('/alerts', { signal });
+  return data.items;
+}
+
+export async function putAlert({ id, symbol, type, value, active }: AlertInput): Promise<void> {
+  const body: Schemas['AlertRequest'] = { symbol, type, value, active };
+  await apiClient.put(`/alerts/${id}`, body);
+}
+
+export async function deleteAlert(alertId: string): Promise<void> {
+  await apiClient.delete(`/alerts/${alertId}`);
+}
