@@ -112,11 +112,12 @@ def _unite_groups(filters: Sequence[SetFilter]) -> ColumnElement[bool]:
 def _grade_number(screen_filter: NumericFilter) -> GradedCondition:
     column = METRIC_COLUMNS[screen_filter.metric]
     threshold = round(float(screen_filter.value), METRIC_DECIMALS)
+    metric = NUMERIC_METRICS[screen_filter.metric]
     difference = column - threshold if screen_filter.is_lower_bound else threshold - column
     return GradedCondition(
         figure_key=screen_filter.metric,
         is_met=_COMPARISONS[screen_filter.operator](column, threshold),
-        margin=difference / float(NUMERIC_METRICS[screen_filter.metric].get_scale(threshold)),
+        margin=difference / float(metric.get_scale(threshold)),
     )
 
 

@@ -145,6 +145,8 @@ def _resolve_metric(key: str, clause: Clause) -> NumericMetric | None:
     move, period = clause.move, clause.period
     if move and move.metric != key and not move.is_generic:
         return None
+    if clause.level and not clause.level.describes_metric(key):
+        return None
     if key != ANY_RETURN:
         return None if period and not _is_incidental_period(key, period) else NUMERIC_METRICS[key]
     default_period = Quantity(move.day_count if move else _DEFAULT_RETURN_DAY_COUNT)

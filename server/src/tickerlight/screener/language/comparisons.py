@@ -92,7 +92,8 @@ def _compare_plain(metric: NumericMetric, clause: Clause) -> list[NumericFilter]
         return []
     if quantity is None:
         return _compare_level(metric, level) if level else []
-    sign = -1 if metric.prefers_low or quantity.value < 0 else 1
+    is_ceiling = metric.prefers_low or quantity.value < 0 or quantity.value == metric.bounds[0]
+    sign = -1 if is_ceiling else 1
     if level:
         sign = get_level_sign(metric, level)
         # The number in "high yield under 50" cannot be the yield.

@@ -90,6 +90,10 @@ class Comparator:
     comparison: Comparison
     # What a symbol means with its number on the left: "30 > RSI" is "lt".
     mirrored: NumericOperator | None = None
+    # True for a word that does not compare a period: "lower this week".
+    is_adjective: bool = False
+    # True if it compares the size of a negative number: "-5% or more".
+    is_absolute: bool = False
 
 
 @dataclass(frozen=True)
@@ -106,10 +110,15 @@ class Move:
 
 @dataclass(frozen=True)
 class Level:
-    """An adjective: high (size), good (quality), positive (sign) or above average (average)."""
+    """An adjective. In the order of the kinds: high, good, positive, above average."""
 
     sign: int
     kind: Literal["size", "quality", "sign", "average"]
+    # The metrics that it can describe, if not all: "cheap dividend stocks" have no low yield.
+    metrics: tuple[str, ...] = ()
+
+    def describes_metric(self, key: str) -> bool:
+        return not self.metrics or key in self.metrics
 
 
 @dataclass(frozen=True)

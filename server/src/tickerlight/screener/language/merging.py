@@ -27,7 +27,8 @@ def merge_filters(group_filters: Sequence[SetFilter], segments: Sequence[Segment
 def _is_superseded(segment: Segment, segments: Sequence[Segment]) -> bool:
     subject = segment.clause.subject
     return isinstance(subject, Preset) and any(
-        item.metric in subject.superseded_by and item.operator in ("lt", "lte")
+        item.metric in subject.superseded_by
+        and item.operator.startswith(subject.filters[0].operator)
         for other in segments
         for item in other.filters
     )

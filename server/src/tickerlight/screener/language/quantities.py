@@ -115,6 +115,8 @@ def _merge_tense(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
 
 def _merge_comparator(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
     match meanings:
+        case [Comparator(is_adjective=True), Quantity(unit=MetricUnit.DAYS), *_]:
+            return None
         case [Comparator(comparison), Quantity(is_definite=False) as amount, *_] if (
             comparison != "far"
         ):
@@ -143,12 +145,23 @@ def _merge_suffix(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
     match meanings:
         case [_, Marker.AND, _, Measure() | Quantity() | Marker.BASELINE]:
             return None
-        case [Quantity(comparison=None) as amount, Marker.OR | Marker.AND, suffix, *_]:
-            if amount.unit is MetricUnit.DAYS and meanings[1] is Marker.AND:
-                return None
-            if isinstance(suffix, Comparator) and suffix.comparison not in ("near", "far"):
-                is_upper_bound = suffix.comparison in ("lt", "lte")
-                return 3, replace(amount, comparison="lte" if is_upper_bound else "gte")
-            if suffix is Marker.UPWARD:
-                return 3, replace(amount, comparison="gte")
+        case [Quantity(unit=MetricUnit.DAYS), Marker.AND, *_] | [
+            _,
+            _,
+            Comparator("near" | "far"),
+            *_,
+        ]:
+            return None
+        case [Quantity(comparison=None) as amount, Marker.OR | Marker.AND, Marker.UPWARD, *_]:
+            return 3, replace(amount, comparison="gte")
+        case [
+            Quantity(comparison=None) as amount,
+            Marker.OR | Marker.AND,
+            Comparator() as suffix,
+            *_,
+        ]:
+            is_upper_bound = suffix.comparison in ("lt", "lte") or (
+                suffix.is_absolute and amount.value < 0
+            )
+            return 3, replace(amount, comparison="lte" if is_upper_bound else "gte")
     return None

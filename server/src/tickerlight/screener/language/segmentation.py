@@ -92,7 +92,7 @@ def _list_candidates(terms: Sequence[Term], start: int) -> Iterator[tuple[int, f
         }
         for clause, gap_cost in extended_costs.items():
             reading = bind_clause(clause)
-            if reading or _is_one_unsupported_criterion(clause):
+            if reading or _is_one_unsupported_criterion(clause, gap_cost >= _BOUNDARY_COST):
                 segment = Segment(clause, reading, first_term.start, term.end)
                 yield end, gap_cost + _compute_cost(segment), segment
         gap_costs = _skip_term(gap_costs, term) | extended_costs
@@ -124,11 +124,13 @@ def _is_well_formed(clause: Clause) -> bool:
     return not (is_described and (clause.precedes_subject("quantity") or clause.slots[0] == "move"))
 
 
-def _is_one_unsupported_criterion(clause: Clause) -> bool:
+def _is_one_unsupported_criterion(clause: Clause, spans_boundary: bool) -> bool:
     """Whether the terms of an unbound clause belong together, so that none is used elsewhere."""
     subject, quantity = clause.subject, clause.quantity
     if isinstance(subject, Preset):
         return clause.slots == ("negation", "subject")
+    if spans_boundary and isinstance(subject, Unsupported) and subject.kind != "measure":
+        return False
     if quantity and quantity.is_count and clause.precedes_subject("quantity"):
         return False
     # "AI under $50", "low float under $5" and "high debt up today" are two criteria each.
@@ -154,7 +156,8 @@ def _count_weaknesses(clause: Clause) -> int:
     lacks_distance = clause.side == Comparator("far") and not clause.quantity
     is_bare = len(clause.slots) == 1 and not isinstance(clause.subject, Preset)
     is_inverted = clause.slots[:2] == ("quantity", "move")
-    return 4 * lacks_distance + 2 * is_inverted + is_bare + (clause.subject is None)
+    missing_count = 0 if clause.subject else 1 + (clause.move is None)
+    return 4 * lacks_distance + 2 * is_inverted + is_bare + missing_count
 
 
 def _get_ignoring_cost(term: Term) -> float:

@@ -8,11 +8,12 @@ from rapidfuzz.distance import OSA
 
 from tickerlight.screener.language.tokens import strip_plural
 
-_MIN_LENGTH = 4
+_MIN_LENGTH = 3
 # In a shorter word, an extra or a changed letter usually spells another word: "float", "moat".
 _MIN_LENGTH_FOR_EXTRA_LETTER = 6
 _MIN_LENGTH_FOR_CHANGED_LETTER = 7
 _MIN_LENGTH_FOR_TWO_EDITS = 10
+_VOWELS = frozenset("aeiou")
 
 
 class SpellingCorrector:
@@ -37,6 +38,12 @@ class SpellingCorrector:
 
 
 def _is_typo(word: str, spelling: str) -> bool:
+    if len(word) == _MIN_LENGTH:
+        return (
+            len(spelling) > len(word)
+            and spelling[-1] == word[-1]
+            and set(spelling) - set(word) <= _VOWELS
+        )
     # Transposed and doubled letters leave the set of letters unchanged.
     if len(word) < len(spelling) or set(word) == set(spelling):
         return True

@@ -12,11 +12,12 @@ _TOKEN = re.compile(
         | [0-9]* \.? [0-9]+ (?: e[0-9]+ )?
     )
     | [^\W0-9_]+ (?: ['’] [^\W0-9_]+ )?
-    | [<>!]= | =[<>] | [<>≤≥%$×+~&,;]
+    | (?<=[0-9]) \.\. | [<>!]= | =[<>] | [<>≤≥%$×+~&,;]
     | (?: (?<=[0-9%\s]) | (?<=[0-9][kmbx]) ) [-–] (?= \s* \$? [0-9] )  # the dash of a range
     """,
     re.VERBOSE | re.IGNORECASE,
 )
+_RANGE_SYMBOLS = ("-", "–", "..")
 _CHARACTER_REPLACEMENTS = str.maketrans({"'": "", "’": "", "&": "and"})
 # Plurals that mean something other than their singular.
 _DISTINCT_PLURALS = frozenset(
@@ -49,7 +50,11 @@ def strip_plural(word: str) -> str:
 
 def _normalize_text(text: str) -> str:
     # upper() first, so that the dotless i folds as its capital does.
-    return "to" if text in "-–" else text.upper().casefold().translate(_CHARACTER_REPLACEMENTS)
+    return (
+        "to"
+        if text in _RANGE_SYMBOLS
+        else text.upper().casefold().translate(_CHARACTER_REPLACEMENTS)
+    )
 
 
 def _parse_number(match: re.Match[str]) -> float | None:

@@ -41,7 +41,7 @@ FUNDAMENTAL_METRICS = (
         calculate=lambda stock: stock.valuation.pe,
         template="P/E {value}",
         synonyms=(
-            "(pe|p e|p to e|price [to] earnings) [multiple]",
+            "(pe|pes|p e|p es|p to e|price [to] earnings) [multiple]",
             "earnings multiple|multiple|valuation",
         ),
         scale=6,
