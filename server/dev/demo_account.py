@@ -8,7 +8,7 @@ from decimal import Decimal
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
-from dev.simulation.feed import FeedOptions, advance_market, seed_market
+from dev.simulation.feed import DEFAULT_OPTIONS, FeedOptions, advance_market, seed_market
 from tickerlight.accounts.models import User
 from tickerlight.accounts.users import get_or_create_user
 from tickerlight.alerts.due_events import announce_due_events
@@ -43,14 +43,16 @@ QUESTIONS = {
     "MSFT": ["Alert me if it moves 3% in a day"],
 }
 
-_DAILY_FEED = FeedOptions(backfills_intraday=False)
 
-
-def seed_market_with_demo_account(session: Session, now: datetime) -> None:
+def seed_market_with_demo_account(
+    session: Session, now: datetime, options: FeedOptions = DEFAULT_OPTIONS
+) -> None:
     """Bring the simulated market up to `now`. An empty database also gets the demo account."""
     if get_latest_trading_date(session) is None:
-        _create_demo_account(session, _list_close_times(now))
-    seed_market(session, now)
+        _create_demo_account(
+            session, _list_close_times(now), replace(options, backfills_intraday=False)
+        )
+    seed_market(session, now, options)
     _run_jobs(session, now)
 
 
@@ -61,13 +63,16 @@ def _list_close_times(now: datetime) -> list[datetime]:
     return list(map(calendar.get_close_time, calendar.list_trading_days(first_date, last_date)))
 
 
-def _create_demo_account(session: Session, close_times: list[datetime]) -> None:
-    seed_market(session, close_times[0], _DAILY_FEED)
+def _create_demo_account(
+    session: Session, close_times: list[datetime], options: FeedOptions
+) -> None:
+    seed_market(session, close_times[0], options)
     user = _create_user(session, close_times[0])
 
     halt: HaltRecord | None = None
     for close_time in close_times[1:]:
-        advance_market(session, close_time, _build_feed_options(halt, close_time))
+        halted_symbols = _get_halted_symbols(halt, close_time)
+        advance_market(session, close_time, replace(options, halted_symbols=halted_symbols))
         _run_jobs(session, close_time)
         halt = halt or _halt_called_stock(session, close_time)
         # Visiting before the last close leaves today's quotas unused, and some messages unread.
@@ -123,10 +128,10 @@ def _halt_called_stock(session: Session, now: datetime) -> HaltRecord | None:
     return halt
 
 
-def _build_feed_options(halt: HaltRecord | None, now: datetime) -> FeedOptions:
+def _get_halted_symbols(halt: HaltRecord | None, now: datetime) -> frozenset[str]:
     if halt and halt.ended_at and now < halt.ended_at:
-        return replace(_DAILY_FEED, halted_symbols=frozenset([halt.symbol]))
-    return _DAILY_FEED
+        return frozenset([halt.symbol])
+    return frozenset()
 
 
 def _visit_threads(session: Session, user: User, now: datetime) -> None:

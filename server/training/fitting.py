@@ -16,6 +16,8 @@ MAX_FEATURE_COUNT = 30_000
 INVERSE_REGULARIZATION = 0.7
 # The project's examples are few, and the only ones in the style of U.S. investing sites.
 PROJECT_EXAMPLE_WEIGHT = 3
+# Added to each class's margin. Neutral is the largest class, and is otherwise predicted too often.
+MARGIN_OFFSETS = (0, -0.1, 0)
 _COUNT_SMOOTHING = 2
 _MIN_LOG_RATIO = 0.3
 
@@ -38,7 +40,7 @@ def train_model(examples: Sequence[Example]) -> SentimentModel:
     features = vectorizer.get_feature_names_out()
     kept_indices = np.argsort(influences)[-MAX_FEATURE_COUNT:]
     weights = {features[index]: coefficients[:, index] for index in kept_indices}
-    weights[INTERCEPT] = classifier.intercept_
+    weights[INTERCEPT] = classifier.intercept_ + MARGIN_OFFSETS
     return SentimentModel(
         {name: tuple(round(value * WEIGHT_SCALE) for value in row) for name, row in weights.items()}
     )

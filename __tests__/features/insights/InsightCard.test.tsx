@@ -12,6 +12,8 @@ import {
   buildVoidInsight,
 } from '@tests/support/insights';
 
+jest.mock('expo-haptics');
+
 const INSIGHTS_PATH = '/threads/thread-1/insights';
 const MESSAGE = { id: 'message-1', threadId: 'thread-1', text: buildInsight().reason };
 
@@ -119,6 +121,8 @@ describe('the info sheet', () => {
 });
 
 describe('the haptic', () => {
+  beforeEach(() => jest.clearAllMocks());
+
   test.each([
     ['right', notificationAsync],
     ['wrong', selectionAsync],

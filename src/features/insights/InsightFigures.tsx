@@ -11,12 +11,12 @@ import { FigureRow, type Figure } from './FigureRow';
 import { formatPriceWithMove } from './formatInsight';
 
 // Estimates that decide whether three columns fit, without a second layout pass.
-const CHARACTER_WIDTH = 8.4;
-const HORIZONTAL_INSETS = 64;
-const MIN_COLUMN_LENGTH = 9;
+const LABEL_CHARACTER_WIDTH = 7.2;
+const VALUE_CHARACTER_WIDTH = 8.4;
+const HORIZONTAL_SPACING = 82;
 
 export function InsightFigures({ insight }: { insight: Insight }): ReactElement {
-  const availableWidth = useWindowDimensions().width - HORIZONTAL_INSETS;
+  const availableWidth = useWindowDimensions().width - HORIZONTAL_SPACING;
   const fontScale = useFontScale();
   const figures = listFigures(insight);
 
@@ -71,6 +71,8 @@ function getOutcomeFigure(insight: Insight): Figure {
 }
 
 function estimateWidth(figures: Figure[]): number {
-  const lengths = figures.map(({ value }) => Math.max(value.length, MIN_COLUMN_LENGTH));
-  return lengths.reduce((sum, length) => sum + length) * CHARACTER_WIDTH;
+  const widths = figures.map(({ label, value }) =>
+    Math.max(label.length * LABEL_CHARACTER_WIDTH, value.length * VALUE_CHARACTER_WIDTH),
+  );
+  return widths.reduce((sum, width) => sum + width);
 }

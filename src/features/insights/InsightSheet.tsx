@@ -6,7 +6,7 @@ import { formatPrice } from '@/lib/formatNumber';
 import type { Insight } from '@/services/api/insights';
 
 import { FigureRow, type Figure } from './FigureRow';
-import { formatPriceWithMove } from './formatInsight';
+import { formatBaseRate, formatPriceWithMove } from './formatInsight';
 import { INSIGHT_STATES } from './insightStates';
 
 type InsightSheetProps = { insight: Insight; visible: boolean; onClose: () => void };
@@ -34,12 +34,11 @@ export function InsightSheet({ insight, visible, onClose }: InsightSheetProps): 
             </Fragment>
           ))}
         </Card>
-        <AppText variant="caption" color="secondaryText">
-          <AppText weight="semibold" color="text">
-            What prompted it:
-          </AppText>{' '}
-          {insight.setupDescription}
-        </AppText>
+        <Note title="What prompted it" text={insight.setupDescription} />
+        <Note
+          title="By chance"
+          text={`${formatBaseRate(insight)} in earlier windows of this length.`}
+        />
         <AppText variant="caption" color="secondaryText">
           Every call is graded on the closing price when its window ends. Calls are never edited or
           removed.
@@ -48,6 +47,17 @@ export function InsightSheet({ insight, visible, onClose }: InsightSheetProps): 
         <Disclaimer />
       </Stack>
     </BottomSheet>
+  );
+}
+
+function Note({ title, text }: { title: string; text: string }): ReactElement {
+  return (
+    <AppText variant="caption" color="secondaryText">
+      <AppText weight="semibold" color="text">
+        {title}:
+      </AppText>{' '}
+      {text}
+    </AppText>
   );
 }
 

@@ -23,6 +23,7 @@ _TOKEN = re.compile(
     | (?P<quarter>\bq[1-4]\b)
     | (?P<number>\d(?:[\d.,]*\d)?)
     | (?P<stop>(?<!\bvs)(?<!\b[a-z])\.(?=\s\D)|\s[-–]+\s|[—|])
+    | (?P<off_peak>\b(?:from|off)\ (?:[\w-]+\ ){0,2}(?:high|peak)s?\b)
     | (?P<treatment>weight[- ]loss|heart\ failure)
     | [^\W\d_]+
     | [,;:?!]
