@@ -71,7 +71,7 @@ export class SceneDriver {
     params?: RootStackParamList[TName],
   ): Promise<void> {
     await this.page.goto(this.urls.previewUrl);
-    await this.page.waitForFunction(() => globalThis.tickerlight?.navigation.isReady());
+    await this.page.getByRole('heading').first().waitFor();
     if (name) await this.navigate(name, params);
   }
 
@@ -80,6 +80,7 @@ export class SceneDriver {
     params?: RootStackParamList[TName],
   ): Promise<void> {
     const action = { type: 'NAVIGATE', payload: { name, params, pop: true } as object };
+    await this.page.waitForFunction(() => tickerlight.navigation.isReady());
     await this.page.evaluate((pageAction) => tickerlight.navigation.dispatch(pageAction), action);
   }
 

@@ -39,8 +39,9 @@ export class TestServer {
 
   async start(): Promise<void> {
     await this.runCommand(`${FLASK_COMMAND} dev prepare --no-seed`);
+    // With keep-alive, a request could race the server's closing of an idle connection.
     this.startProcess(
-      `gunicorn -k gevent -b ${this.address} --no-control-socket --graceful-timeout 1 --log-level warning dev.wsgi:app`,
+      `gunicorn -k gevent -b ${this.address} --keep-alive 0 --no-control-socket --graceful-timeout 1 --log-level warning dev.wsgi:app`,
     );
     this.startProcess('celery --quiet -A dev.worker worker --concurrency 1');
     await this.setClockWhenReady();
