@@ -85,6 +85,7 @@ def test_question_names_a_company_in_any_spelling(question, expected_symbols):
         ("$all earnings", ["ALL"]),
         ("what happened to COST yesterday", ["COST"]),
         ("how is target doing", ["TGT"]),
+        ("What is the Target stock price?", ["TGT"]),
         ("is best buy cheap", ["BBY"]),
     ],
 )

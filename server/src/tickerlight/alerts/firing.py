@@ -1,5 +1,6 @@
 """Writes a fired alert's state, message and push in the caller's transaction."""
 
+import uuid
 from collections.abc import Sequence
 from datetime import date, datetime
 from typing import NamedTuple
@@ -33,14 +34,18 @@ def select_active_alerts() -> Select[Alert]:
     )
 
 
-def fire_alerts(session: Session, triggers: Sequence[Trigger], now: datetime) -> None:
-    """Post each trigger, unless its alert has already fired on that trading date."""
+def fire_alerts(session: Session, triggers: Sequence[Trigger], now: datetime) -> set[uuid.UUID]:
+    """Post each alert's first trigger of a trading date, and return the ids of those alerts."""
     if not triggers:
-        return
+        return set()
     new_triggers = _record_firings(session, triggers)
-    fired_ids = [trigger.alert.id for trigger in new_triggers]
-    session.execute(update(Alert).where(equals_any(Alert.id, fired_ids)).values(last_fired_at=now))
+    fired_ids = {trigger.alert.id for trigger in new_triggers}
+    session.execute(
+        update(Alert).where(equals_any(Alert.id, fired_ids)).values(last_fired_at=now),
+        execution_options={"synchronize_session": False},
+    )
     post_messages(session, [_build_draft(trigger) for trigger in new_triggers], now)
+    return fired_ids
 
 
 def _record_firings(session: Session, triggers: Sequence[Trigger]) -> list[Trigger]:

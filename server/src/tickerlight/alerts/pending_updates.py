@@ -1,17 +1,22 @@
 """The queue of accepted quotes. It is in PostgreSQL, so a lost task or a crash loses none."""
 
+import uuid
 import zlib
-from collections import defaultdict
+from datetime import date
+from decimal import Decimal
+from functools import cache
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import CTE, ColumnElement, Executable, case, delete, exists, func, select
 from sqlalchemy.orm import Session
 
 from tickerlight.alerts.conditions import PERCENT_DECIMALS, Tick
-from tickerlight.alerts.models import PendingPriceUpdate
+from tickerlight.alerts.models import Alert, AlertFiring, AlertType, PendingPriceUpdate
 from tickerlight.core.formatting import round_half_up, round_price
 from tickerlight.market.changes import compute_change_percent
 
 _ADVISORY_LOCK_KEY = zlib.crc32(b"pending_price_updates")
+# The query compares unrounded figures with this tolerance; `replay_ticks` then decides exactly.
+_ROUNDING_TOLERANCE = Decimal("0.01")
 
 
 def lock_pending_updates(session: Session) -> None:
@@ -19,15 +24,74 @@ def lock_pending_updates(session: Session) -> None:
     session.execute(select(func.pg_advisory_xact_lock(_ADVISORY_LOCK_KEY)))
 
 
-def dequeue_ticks(session: Session) -> dict[int, list[Tick]]:
-    """Remove every pending update and return each security's ticks, oldest first."""
+def dequeue_ticks(session: Session) -> dict[uuid.UUID, list[Tick]]:
+    """Empty the queue. Map each alert that it may fire or re-arm to its ticks, oldest first."""
     lock_pending_updates(session)
-    rows = session.execute(delete(PendingPriceUpdate).returning(PendingPriceUpdate.__table__))
-    ticks_by_security_id = defaultdict(list)
-    for row in sorted(rows, key=lambda row: row.id):
-        change_percent = compute_change_percent(row.price, row.previous_close)
-        if change_percent is not None:
-            change_percent = round_half_up(change_percent, PERCENT_DECIMALS)
-        tick = Tick(row.id, round_price(row.price), change_percent, row.trading_date)
-        ticks_by_security_id[row.security_id].append(tick)
-    return dict(ticks_by_security_id)
+    ticks_by_alert_id = {}
+    for row in session.execute(_build_dequeue_statement()):
+        ticks = sorted(map(_build_tick, row.ids, row.prices, row.previous_closes, row.dates))
+        ticks_by_alert_id.update(dict.fromkeys(row.alert_ids, ticks))
+    return ticks_by_alert_id
+
+
+def _build_tick(
+    update_id: int, price: Decimal, previous_close: Decimal | None, trading_date: date
+) -> Tick:
+    change_percent = compute_change_percent(price, previous_close)
+    if change_percent is not None:
+        change_percent = round_half_up(change_percent, PERCENT_DECIMALS)
+    return Tick(update_id, round_price(price), change_percent, trading_date)
+
+
+@cache
+def _build_dequeue_statement() -> Executable:
+    batches = _group_deleted_updates()
+    affected = (
+        select(Alert.security_id, func.array_agg(Alert.id).label("alert_ids"))
+        .join(batches, batches.c.security_id == Alert.security_id)
+        .where(Alert.is_active, _is_affected_by(batches))
+        .group_by(Alert.security_id)
+        .subquery()
+    )
+    return select(batches, affected.c.alert_ids).join(
+        affected, affected.c.security_id == batches.c.security_id
+    )
+
+
+def _group_deleted_updates() -> CTE:
+    """Return one row for each security, with its updates as arrays and their extremes."""
+    updates = delete(PendingPriceUpdate).returning(PendingPriceUpdate.__table__).cte().c
+    move_percent = func.abs(updates.price / func.nullif(updates.previous_close, 0) - 1) * 100
+    return (
+        select(
+            updates.security_id,
+            func.array_agg(updates.id).label("ids"),
+            func.array_agg(updates.price).label("prices"),
+            func.array_agg(updates.previous_close).label("previous_closes"),
+            func.array_agg(updates.trading_date).label("dates"),
+            func.min(updates.price).label("low"),
+            func.max(updates.price).label("high"),
+            func.max(move_percent).label("move_percent"),
+            func.max(updates.trading_date).label("last_date"),
+        )
+        .group_by(updates.security_id)
+        .cte()
+    )
+
+
+def _is_affected_by(batches: CTE) -> ColumnElement[bool]:
+    low, high, value = batches.c.low, batches.c.high, Alert.value
+    has_fired = exists().where(
+        AlertFiring.alert_id == Alert.id, AlertFiring.trading_date == batches.c.last_date
+    )
+    rises_to_value = high + _ROUNDING_TOLERANCE >= value
+    falls_to_value = low - _ROUNDING_TOLERANCE <= value
+    moves_by_value = batches.c.move_percent + _ROUNDING_TOLERANCE >= value
+    return case(
+        {
+            AlertType.PRICE_ABOVE: case((Alert.is_armed, rises_to_value), else_=low < value),
+            AlertType.PRICE_BELOW: case((Alert.is_armed, falls_to_value), else_=high > value),
+            AlertType.DAY_MOVE_PCT: moves_by_value & ~has_fired,
+        },
+        value=Alert.type,
+    )

@@ -33,6 +33,7 @@ _MODIFIER = _compile(
     r"""\b(a|an|the|my|your|its|their|this|that|price|analyst|day|week|good|best|new|growth
     |investment|investing|trading|ai)[\ -]$|\w{5}['’]s\ $"""
 )
+_NAMED_STOCK = re.compile(r"[A-Z]\w* (stock|shares|chart)\b")
 _PREDICATE = _compile(rf"\ ({_PREDICATES})\b")
 _TOPIC = _compile(rf"\ ({_TOPICS}|vs|versus)\b")
 _COMPANY_SUFFIX = _compile(r"['’]s\b|,?\ (stock|shares|inc|corp|corporation|(to|from)\ my)\b")
@@ -47,7 +48,7 @@ def has_ticker_prefix(text: str, start: int) -> bool:
 
 def is_modified(text: str, start: int) -> bool:
     """Return whether the word at `start` is used as a common noun: "the gap", "price target"."""
-    return _MODIFIER.search(text, 0, start) is not None
+    return _MODIFIER.search(text, 0, start) is not None and not _NAMED_STOCK.match(text, start)
 
 
 def is_conjunction(text: str, start: int, end: int) -> bool:

@@ -4,8 +4,9 @@ Each candidate needs a context score that depends on how ambiguous its spelling 
 "Nvidia", some for "Target", and the most for "now".
 """
 
-from collections.abc import Collection, Iterable, Mapping
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass, replace
+from itertools import pairwise
 
 from tickerlight.market.directory import Company, CompanyDirectory
 from tickerlight.market.mention_candidates import Candidate, Spelling, find_candidates
@@ -162,27 +163,28 @@ def _get_headline_requirement(
 
 
 def _select_mentions(text: str, required_scores: Mapping[Candidate, int]) -> list[Mention]:
-    """Accept candidates until no more qualify, because each one can support its neighbours."""
-    accepted = [candidate for candidate, score in required_scores.items() if score == 0]
-    while qualified := [
+    candidates = list(required_scores)
+    accepted = {
         candidate
         for candidate, required_score in required_scores.items()
-        if candidate not in accepted
-        and _score_candidate(text, candidate, accepted) >= required_score
-    ]:
-        accepted += qualified
+        if required_score == 0
+        or score_context(text, candidate.start, candidate.end) >= required_score
+    }
+    # An accepted candidate supports its neighbour, first rightwards and then leftwards.
+    for neighbour, candidate in [*pairwise(candidates), *pairwise(reversed(candidates))]:
+        is_supported = neighbour in accepted and _are_linked(text, candidate, neighbour)
+        if is_supported and _score_linked_candidate(text, candidate) >= required_scores[candidate]:
+            accepted.add(candidate)
     return [
         Mention(company, candidate.start, candidate.end, candidate.spelling is Spelling.TYPO)
-        for candidate in required_scores
+        for candidate in candidates
         if candidate in accepted and (company := candidate.company)
     ]
 
 
-def _score_candidate(text: str, candidate: Candidate, accepted: Iterable[Candidate]) -> int:
-    score = score_context(text, candidate.start, candidate.end)
-    if any(_are_linked(text, candidate, other) for other in accepted):
-        score += STRONG if ends_clause(text, candidate.end) else MODERATE
-    return score
+def _score_linked_candidate(text: str, candidate: Candidate) -> int:
+    link_score = STRONG if ends_clause(text, candidate.end) else MODERATE
+    return link_score + score_context(text, candidate.start, candidate.end)
 
 
 def _are_linked(text: str, candidate: Candidate, other: Candidate) -> bool:

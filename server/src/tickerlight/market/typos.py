@@ -5,7 +5,7 @@ from rapidfuzz.distance import OSA
 
 _MIN_TYPED_LENGTH = 4
 _MIN_CORRECTED_LENGTH = 5
-_MIN_LENGTH_FOR_TWO_EDITS = 7
+_MIN_LENGTH_FOR_TWO_EDITS = 8
 
 
 def find_corrections(typed_key: str, keys: Sequence[str]) -> list[str]:
