@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Banner, Button, EmptyState, ErrorState, Stack } from '@/components/ui';
+import { AppText, Button, EmptyState, ErrorState, Stack } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/services/api/ApiError';
 import type { ScreenDefinition } from '@/services/api/screener';

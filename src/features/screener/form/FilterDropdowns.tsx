@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ChipList } from './ChipList';
+import { ChipRow } from '@/components/ui';
+
 import { Dropdown } from './Dropdown';
 import {
   DEFAULT_TIMEFRAME,
@@ -32,7 +33,7 @@ export function FilterDropdowns({ draft }: { draft: ScreenDraft }): ReactElement
   }
 
   return (
-    <ChipList>
+    <ChipRow>
       <Dropdown title="Trend" options={TREND_OPTIONS} {...getChipProps('trend')} />
       <Dropdown
         title="Timeframe"
@@ -44,6 +45,6 @@ export function FilterDropdowns({ draft }: { draft: ScreenDraft }): ReactElement
         onSelect={(selected) => setDefinition({ ...definition, timeframe: selected })}
       />
       <Dropdown title="Sector" options={SECTOR_OPTIONS} {...getChipProps('sector')} />
-    </ChipList>
+    </ChipRow>
   );
 }

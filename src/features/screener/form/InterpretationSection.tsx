@@ -4,7 +4,6 @@ import { styled } from 'styled-components/native';
 import { Chip, SectionHeader, Stack, TextLink } from '@/components/ui';
 import type { ScreenDefinition, ScreenFilter, ScreenInterpretation } from '@/services/api/screener';
 
-import { ChipList } from './ChipList';
 import { getDropdownValue } from './dropdownOptions';
 import { EditableChip } from './EditableChip';
 import { InterpretationNotices } from './InterpretationNotices';
@@ -86,8 +85,10 @@ export function InterpretationSection({
   );
 }
 
-// Offsets the height that the Clear link's touch target adds to the header.
-const CriteriaList = styled(ChipList)`
+// Touch targets already space the rows, and the margin offsets that of the Clear link.
+const CriteriaList = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  column-gap: ${({ theme }) => theme.spacing.sm}px;
   margin-top: ${({ theme }) => -theme.spacing.sm}px;
-  pointer-events: box-none;
 `;

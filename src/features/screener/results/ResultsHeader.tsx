@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { styled } from 'styled-components/native';
 
 import { AppText, Badge, Row, SectionHeader, Stack } from '@/components/ui';
 import { useMarketStatus } from '@/hooks/queries/market';
@@ -14,28 +15,35 @@ type ResultsHeaderProps = { run: CompletedRun; asOf: string };
 export function ResultsHeader({ run, asOf }: ResultsHeaderProps): ReactElement {
   const dataLabel = useMarketStatus().data?.dataLabel;
   const newCount = run.results.filter((result) => result.isNew).length;
+  const title =
+    run.matchCount > 0 ? formatCount(run.matchCount, 'match', 'matches') : 'No exact matches';
 
   return (
-    <Row gap="xs" paddingY="sm">
-      <Stack flex gap="xs">
-        <SectionHeader
-          title={
-            run.matchCount > 0
-              ? formatCount(run.matchCount, 'match', 'matches')
-              : 'No exact matches'
-          }
-        />
-        <Row gap="xs" wrap>
-          <AppText variant="footnote" color="secondaryText">
-            As of {formatEasternDateTime(asOf)}
-          </AppText>
-          {run.stale && <Badge label="Stale" tone="warning" />}
-          {dataLabel ? <Badge label={dataLabel} /> : null}
-          {newCount > 0 && <Badge label={`${newCount} new since last run`} tone="accent" />}
-        </Row>
-      </Stack>
-      <ScoreInfoButton />
-      <SaveScreenButton run={run} />
-    </Row>
+    <Stack>
+      <SectionHeader
+        title={title}
+        trailing={
+          <Row>
+            <ScoreInfoButton />
+            <SaveScreenButton run={run} />
+          </Row>
+        }
+      />
+      <Details gap="xs" wrap>
+        <AppText variant="footnote" color="secondaryText">
+          As of {formatEasternDateTime(asOf)}
+        </AppText>
+        {run.stale && <Badge label="Stale" tone="warning" />}
+        {dataLabel ? <Badge label={dataLabel} /> : null}
+        {newCount > 0 && <Badge label={`${newCount} new since last run`} tone="accent" />}
+      </Details>
+    </Stack>
   );
 }
+
+// The top margin offsets the height that the buttons' touch targets add to the header.
+const Details = styled(Row)`
+  align-self: flex-start;
+  max-width: 100%;
+  margin: ${({ theme }) => `${-theme.spacing.sm}px 0 ${theme.spacing.sm}px`};
+`;

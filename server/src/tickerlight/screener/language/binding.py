@@ -2,12 +2,11 @@
 
 from dataclasses import replace
 
-from tickerlight.screener.criteria import MAX_RESULT_COUNT, Filter, NumericFilter, Sort
+from tickerlight.screener.criteria import Filter, NumericFilter
 from tickerlight.screener.language.clauses import Clause, Reading
-from tickerlight.screener.language.comparisons import build_filters, get_level_sign, get_side_sign
+from tickerlight.screener.language.comparisons import build_filters
 from tickerlight.screener.language.meanings import (
     ANY_RETURN,
-    Comparator,
     Level,
     Measure,
     Preset,
@@ -16,6 +15,7 @@ from tickerlight.screener.language.meanings import (
     Unsupported,
 )
 from tickerlight.screener.language.periods import find_return_metric, find_timeframe
+from tickerlight.screener.language.sorts import bind_sort, get_limit
 from tickerlight.screener.metrics.catalogue import EVENT_METRICS, NUMERIC_METRICS
 from tickerlight.screener.metrics.definitions import MetricKind, MetricUnit, NumericMetric
 
@@ -23,7 +23,6 @@ _DEFAULT_RETURN_DAY_COUNT = 30
 _MAX_INCIDENTAL_DAY_COUNT = 366
 # A number without a subject belongs to the first of these that accepts its unit and size.
 _IMPLICIT_METRICS = ("price", "marketCap", "volume")
-_DEFAULT_SUPERLATIVE = Superlative(1, "quality")
 
 
 def bind_clause(clause: Clause) -> Reading | None:
@@ -88,10 +87,11 @@ def _bind_preset(preset: Preset, clause: Clause) -> Reading | None:
 def _sort_by_preset(
     preset_filter: Filter, superlative: Superlative, clause: Clause
 ) -> Reading | None:
-    if superlative.kind != "degree" or not isinstance(preset_filter, NumericFilter) or clause.move:
+    is_graded = superlative.kind == "degree" and not (clause.move or clause.level or clause.side)
+    if not is_graded or not isinstance(preset_filter, NumericFilter):
         return None
     level = Level(1 if preset_filter.is_lower_bound else -1, "size")
-    return _bind_sort(NUMERIC_METRICS[preset_filter.metric], clause._replace(level=level))
+    return bind_sort(NUMERIC_METRICS[preset_filter.metric], clause._replace(level=level))
 
 
 def _bind_without_subject(clause: Clause) -> Reading | None:
@@ -109,7 +109,7 @@ def _bind_without_subject(clause: Clause) -> Reading | None:
     if quantity is None or quantity.is_left_operand or not clause.has_only("quantity", "negation"):
         return None
     if quantity.is_count:
-        return Reading(limit=_get_limit(clause))
+        return Reading(limit=get_limit(clause))
     return next(filter(None, (_bind_metric(key, clause) for key in _IMPLICIT_METRICS)), None)
 
 
@@ -123,7 +123,7 @@ def _bind_lone_superlative(superlative: Superlative, clause: Clause) -> Reading 
     # "Best" and "top 10" alone ask for the best fit, which is the default order.
     has_no_threshold = clause.quantity is None or clause.quantity.is_count
     if has_no_threshold and clause.has_only("superlative", "quantity"):
-        return Reading(limit=_get_limit(clause))
+        return Reading(limit=get_limit(clause))
     return None
 
 
@@ -133,7 +133,7 @@ def _bind_metric(key: str, clause: Clause) -> Reading | None:
         return None
     is_filter = clause.quantity or clause.level or clause.side
     if clause.superlative or (clause.slots[0] == "sort_marker" and not is_filter):
-        return _bind_sort(metric, clause)
+        return bind_sort(metric, clause)
     # The number in "10 dividend stocks" is a limit.
     if clause.quantity and clause.quantity.is_count and clause.slots[0] == "quantity":
         return None
@@ -162,45 +162,3 @@ def _is_incidental_period(key: str, period: Quantity) -> bool:
     if period.tense == "future" or period.value > _MAX_INCIDENTAL_DAY_COUNT:
         return False
     return metric.has_own_period if metric else key in EVENT_METRICS
-
-
-def _bind_sort(metric: NumericMetric, clause: Clause) -> Reading | None:
-    sign = _get_sort_sign(metric, clause)
-    if not sign or (clause.quantity and not clause.quantity.is_count):
-        return None
-    return Reading(sort=Sort(metric.key, "desc" if sign > 0 else "asc"), limit=_get_limit(clause))
-
-
-def _get_sort_sign(metric: NumericMetric, clause: Clause) -> int:
-    """Return 1 for descending, -1 for ascending, or 0 if the clause is not a sort."""
-    superlative = clause.superlative or _DEFAULT_SUPERLATIVE
-    # "Top losers" and "worst losers" both ask for the largest losses.
-    magnitude_sign = 1 if superlative.kind == "quality" else superlative.sign
-    if clause.level and metric.high is None:
-        return 0
-    if clause.level:
-        return (
-            superlative.sign * get_level_sign(metric, clause.level)
-            if superlative.kind == "degree"
-            else 0
-        )
-    if clause.move and metric.kind is MetricKind.CHANGE:
-        return magnitude_sign * clause.move.sign
-    # "Top 10 above the 200-day" limits the matches of a filter.
-    is_position = metric.kind in (MetricKind.OFFSET, MetricKind.DISTANCE)
-    if is_position and superlative.kind == "quality" and not clause.sort_marker:
-        return 0
-    if metric.kind is MetricKind.OFFSET:
-        return magnitude_sign * get_side_sign(clause)
-    if clause.move or clause.side:
-        is_near = clause.side == Comparator("near")
-        return magnitude_sign if metric.kind is MetricKind.DISTANCE and not is_near else 0
-    return (
-        -superlative.sign
-        if superlative.kind == "quality" and metric.prefers_low
-        else superlative.sign
-    )
-
-
-def _get_limit(clause: Clause) -> int | None:
-    return min(int(clause.quantity.value), MAX_RESULT_COUNT) if clause.quantity else None

@@ -11,7 +11,7 @@ from tickerlight.screener.criteria import (
     NumericOperator,
 )
 from tickerlight.screener.language.clauses import Clause
-from tickerlight.screener.language.meanings import Comparison, Level, Quantity
+from tickerlight.screener.language.meanings import Comparison, Level, Quantity, Superlative
 from tickerlight.screener.metrics.definitions import MetricKind, MetricUnit, NumericMetric
 
 # "Around 50" is the range within this fraction of 50.
@@ -38,7 +38,8 @@ def get_side_sign(clause: Clause) -> int:
     return _COMPARISON_SIGNS.get(clause.side.comparison, 0) if clause.side else 0
 
 
-def get_level_sign(metric: NumericMetric, level: Level) -> int:
+def get_level_sign(metric: NumericMetric, level: Level | Superlative) -> int:
+    """Return 1 if `level` asks for high values of `metric`, or -1 if for low ones."""
     return -level.sign if level.kind == "quality" and metric.prefers_low else level.sign
 
 

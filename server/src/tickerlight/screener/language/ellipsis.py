@@ -15,7 +15,8 @@ def resolve_ellipsis(original_segments: list[Segment]) -> list[Segment]:
     for index in range(1, len(segments)):
         segments[index] = _continue_previous(segments[index], segments[index - 1])
     for index in reversed(range(len(segments) - 1)):
-        if segments[index].reading is None:
+        # Only the words after the next subject reach back: "sales and earnings up 20%".
+        if segments[index].reading is None and segments[index + 1].clause.slots[:1] == ("subject",):
             segments[index] = _share_predicate(segments[index], segments[index + 1])
     return _share_period(_share_superlative(segments))
 
@@ -77,9 +78,7 @@ def _completes_range(segment: Segment, previous: Segment) -> bool:
 def _share_predicate(segment: Segment, source: Segment) -> Segment:
     """Complete "low P/E and P/B", and "revenue and earnings growth over 20%"."""
     clause = source.clause
-    are_measures = isinstance(segment.clause.subject, Measure) and isinstance(
-        clause.subject, Measure
-    )
+    are_measures = all(isinstance(item.clause.subject, Measure) for item in (segment, source))
     if not are_measures or not segment.clause.has_only("subject"):
         return segment
     if segment.reading and not clause.side:

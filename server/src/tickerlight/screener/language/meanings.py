@@ -90,8 +90,8 @@ class Comparator:
     comparison: Comparison
     # What a symbol means with its number on the left: "30 > RSI" is "lt".
     mirrored: NumericOperator | None = None
-    # True for a word that does not compare a period: "lower this week".
-    is_adjective: bool = False
+    # True if it follows its number: "or more".
+    is_suffix: bool = False
     # True if it compares the size of a negative number: "-5% or more".
     is_absolute: bool = False
 

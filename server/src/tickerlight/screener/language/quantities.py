@@ -115,11 +115,9 @@ def _merge_tense(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
 
 def _merge_comparator(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
     match meanings:
-        case [Comparator(is_adjective=True), Quantity(unit=MetricUnit.DAYS), *_]:
+        case [Comparator(is_suffix=True) | Comparator("far"), *_]:
             return None
-        case [Comparator(comparison), Quantity(is_definite=False) as amount, *_] if (
-            comparison != "far"
-        ):
+        case [Comparator(comparison), Quantity(is_definite=False) as amount, *_]:
             return 2, replace(amount, comparison=comparison)
         case [
             Comparator("lt" | "lte" | "gt" | "gte") as comparator,
@@ -142,26 +140,17 @@ def _merge_left_operand(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | No
 
 def _merge_suffix(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
     """Merge "3% or more" and "$50 and up", but not "5% and above the 200-day"."""
-    match meanings:
-        case [_, Marker.AND, _, Measure() | Quantity() | Marker.BASELINE]:
+    amount = meanings[0]
+    if not isinstance(amount, Quantity) or amount.comparison or amount.tense:
+        return None
+    match meanings[1:]:
+        case [Comparator(comparison, is_suffix=True) as suffix, *_]:
+            is_loss = suffix.is_absolute and amount.value < 0
+            return 2, replace(amount, comparison="lte" if is_loss else comparison)
+        case [Marker.AND, _, Measure() | Quantity() | Marker.BASELINE]:
             return None
-        case [Quantity(unit=MetricUnit.DAYS), Marker.AND, *_] | [
-            _,
-            _,
-            Comparator("near" | "far"),
-            *_,
-        ]:
-            return None
-        case [Quantity(comparison=None) as amount, Marker.OR | Marker.AND, Marker.UPWARD, *_]:
+        case [Marker.OR | Marker.AND, Marker.UPWARD | Comparator("gt"), *_]:
             return 3, replace(amount, comparison="gte")
-        case [
-            Quantity(comparison=None) as amount,
-            Marker.OR | Marker.AND,
-            Comparator() as suffix,
-            *_,
-        ]:
-            is_upper_bound = suffix.comparison in ("lt", "lte") or (
-                suffix.is_absolute and amount.value < 0
-            )
-            return 3, replace(amount, comparison="lte" if is_upper_bound else "gte")
+        case [Marker.OR | Marker.AND, Comparator("lt"), *_]:
+            return 3, replace(amount, comparison="lte")
     return None
