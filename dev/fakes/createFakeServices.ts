@@ -1,3 +1,4 @@
+import { FakeBillingService } from './FakeBillingService';
 import { FakeCrashReporter } from './FakeCrashReporter';
 import { FakeGoogleSignInService } from './FakeGoogleSignInService';
 import { FakePushService } from './FakePushService';
@@ -5,6 +6,7 @@ import { FakeTokenStorage } from './FakeTokenStorage';
 
 /** `AppServices`, with the controls and records of each fake. */
 export type FakeServices = {
+  billing: FakeBillingService;
   crashReporter: FakeCrashReporter;
   googleSignIn: FakeGoogleSignInService;
   push: FakePushService;
@@ -13,6 +15,7 @@ export type FakeServices = {
 
 export function createFakeServices(): FakeServices {
   return {
+    billing: new FakeBillingService(),
     crashReporter: new FakeCrashReporter(),
     googleSignIn: new FakeGoogleSignInService(),
     push: new FakePushService(),

@@ -10,6 +10,7 @@ import { DeleteAccountScreen } from '@/features/settings/DeleteAccountScreen';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { TickerDetailScreen } from '@/features/ticker/TickerDetailScreen';
 import { useAccount } from '@/hooks/queries/account';
+import { useTransactionSync } from '@/hooks/queries/billing';
 import { useEditReplay } from '@/hooks/useEditReplay';
 
 import { RootNavigator, RootStack } from './RootNavigator';
@@ -19,6 +20,7 @@ export function SignedInNavigator(): ReactElement {
   // LiveUpdates navigates on mount when a tapped notification launched the app.
   const [isNavigationReady, setIsNavigationReady] = useState(false);
   useEditReplay();
+  useTransactionSync();
   // GET /account extends the session on the server.
   useAccount();
 

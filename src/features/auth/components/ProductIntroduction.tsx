@@ -1,13 +1,9 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { AppText, IconCircle, Logo, Row, Stack, type IconName } from '@/components/ui';
+import { FeatureRow, type Feature } from '@/components/FeatureRow';
+import { AppText, Logo, Stack } from '@/components/ui';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { spacing } from '@/theme';
-
-/** Below this window height, in points, the introduction is condensed to fit above the buttons. */
-const MIN_REGULAR_HEIGHT = 760;
-
-type Feature = { icon: IconName; title: string; description: string };
 
 const FEATURES: Feature[] = [
   { icon: 'funnel', title: 'Screen by describing it', description: '“Oversold tech near support”' },
@@ -24,7 +20,7 @@ const FEATURES: Feature[] = [
 ];
 
 export function ProductIntroduction(): ReactElement {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isCompact = useIsShortWindow();
 
   return (
     <Stack
@@ -47,19 +43,5 @@ export function ProductIntroduction(): ReactElement {
         ))}
       </Stack>
     </Stack>
-  );
-}
-
-function FeatureRow({ icon, title, description }: Feature): ReactElement {
-  return (
-    <Row gap="md" accessible>
-      <IconCircle icon={icon} />
-      <Stack flex>
-        <AppText weight="semibold">{title}</AppText>
-        <AppText variant="caption" color="secondaryText">
-          {description}
-        </AppText>
-      </Stack>
-    </Row>
   );
 }

@@ -1,0 +1,40 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { DeleteAccountScreen } from '@/features/settings/DeleteAccountScreen';
+import { useAuthStore } from '@/store/authStore';
+import { mockApi, renderScreen } from '@tests/support';
+
+function renderAndType(text: string) {
+  renderScreen(DeleteAccountScreen, { name: 'DeleteAccount' });
+  fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), text);
+  return screen.getByRole('button', { name: 'Delete everything' });
+}
+
+describe('DeleteAccountScreen', () => {
+  it.each(['', 'DELET', 'delete'])('does not accept "%s" as confirmation', (text) => {
+    expect(renderAndType(text)).toBeDisabled();
+  });
+
+  it('says that store billing must be cancelled separately', () => {
+    renderAndType('');
+
+    expect(screen.getByText(/cancel it separately in the App Store/)).toBeVisible();
+  });
+
+  it('ends the session once the account is deleted', async () => {
+    mockApi.delete('/account');
+
+    fireEvent.press(renderAndType('DELETE'));
+
+    await waitFor(() => expect(useAuthStore.getState().session).toBeNull());
+  });
+
+  it('keeps the session when the deletion fails', async () => {
+    mockApi.fail('delete', '/account', 500, { code: 'internalServerError', message: 'Try again.' });
+
+    fireEvent.press(renderAndType('DELETE'));
+
+    await screen.findByText('Try again.');
+    expect(useAuthStore.getState().session).not.toBeNull();
+  });
+});

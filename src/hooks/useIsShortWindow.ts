@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_REGULAR_HEIGHT = 760;
+
+/** Whether a full-screen layout must be condensed to fit above its buttons. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+}
