@@ -5,6 +5,7 @@ import { OfflineBar } from '@/components/OfflineBar';
 import {
   AppText,
   Button,
+  Divider,
   Screen,
   ScreenHeader,
   ScreenScrollView,
@@ -17,6 +18,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { STORE_NAMES } from '@/services/billing/stores';
 import { useServices } from '@/services/ServicesContext';
+import { spacing } from '@/theme';
 
 import { BillingNotice } from './BillingNotice';
 import { PlanList } from './PlanList';
@@ -64,7 +66,8 @@ export function PaywallScreen({
           planList={<PlanList selectedPlanId={plan?.id} onSelect={setSelectedPlanId} />}
         />
       </ScreenScrollView>
-      <Stack gap="md" paddingX="lg">
+      <Divider />
+      <Stack gap="md" paddingX="lg" style={{ paddingTop: spacing.md }}>
         <BillingNotice outcome={lastAttempt.data} error={lastAttempt.error} />
         {plan && (
           <>
@@ -76,7 +79,7 @@ export function PaywallScreen({
             />
             <AppText variant="footnote" color="secondaryText" align="center">
               {isOnline
-                ? `Renews every ${plan.period} until you cancel in ${STORE_NAMES[billing.store]}.`
+                ? `Renews until you cancel in ${STORE_NAMES[billing.store]}.`
                 : 'Reconnect to subscribe or restore.'}
             </AppText>
           </>

@@ -27,7 +27,7 @@ export function AccountSection({ account }: { account: Schemas['AccountResponse'
           <ListRow
             title="Get Premium"
             titleColor="accent"
-            subtitle="No limits on questions, screens or alerts"
+            subtitle="Remove the free limits"
             leading={<IconCircle icon="diamond" />}
             onPress={() => navigation.navigate('Paywall', {})}
           />

@@ -7,6 +7,8 @@ from sqlalchemy import URL, Engine, create_engine, event, make_url
 from sqlalchemy.orm import Session, SessionTransaction
 
 CONNECT_TIMEOUT_SECONDS = 5
+# JIT compilation takes longer than the whole-market queries whose estimated cost triggers it.
+_SESSION_OPTIONS = "-c timezone=UTC -c jit=off"
 _CALLBACKS_KEY = "after_commit_callbacks"
 
 
@@ -18,7 +20,7 @@ def create_database_engine(database_url: str | URL) -> Engine:
         pool_pre_ping=True,
         # Statement parameters hold users' text, which must not reach the logs.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": _SESSION_OPTIONS},
     )
 
 

@@ -1,17 +1,19 @@
 """Celery setup. Tasks are idempotent, and PostgreSQL, not Redis, records the work that is due."""
 
 import logging
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import wraps
 from typing import TYPE_CHECKING, Any, TypeAlias
 
 from celery import Celery, Task
 from flask import Flask
 from kombu.exceptions import OperationalError
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from tickerlight.core.database import run_after_commit
+from tickerlight.core.database import get_engine, run_after_commit
 from tickerlight.core.settings import Settings
 
 logger = logging.getLogger(__name__)
@@ -74,6 +76,20 @@ def init_celery(
     }
     celery.conf.task_routes = {task.name: {"queue": REALTIME_QUEUE} for task in realtime_tasks}
     app.extensions["celery"] = celery
+
+
+def skip_if_running(function: Callable[[], None]) -> Callable[[], None]:
+    """Make a periodic task return at once while another worker is still running it."""
+
+    @wraps(function)
+    def run_with_lock() -> None:
+        lock_key = func.hashtext(f"{function.__module__}.{function.__name__}")
+        # The lock has a transaction of its own, because `function` may commit many times.
+        with get_engine().begin() as lock_connection:
+            if lock_connection.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+                function()
+
+    return run_with_lock
 
 
 def enqueue_after_commit(session: Session, task: AnyTask, *args: object) -> None:
