@@ -178,6 +178,11 @@ export const scenes: Scenes = {
         buildAnswer({ sequence: 2 * index + 1, followUps: ['Is it oversold?', 'Last earnings'] }),
       ]).flat(),
     ),
+  'thread-live-answer': async (app) => {
+    await askQuestion(app, 'AAPL', 'What is a dividend?');
+    await storeAnswers(app, 'AAPL', 'Is it expensive?');
+    await app.page.getByLabel('You asked: Is it expensive?').waitFor();
+  },
   'thread-older-page': async (app) => {
     await app.signIn({ entitlement: 'premium' });
     const laterQuestions = Array<string>(10).fill('What is its price?');

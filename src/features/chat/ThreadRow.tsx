@@ -42,7 +42,11 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
         <Row gap="sm">
           <InlineStockName symbol={title} name={name} />
           {muted && <Icon name="volume-mute" size={14} color="mutedText" />}
-          <AppText variant="footnote" color={isUnread ? 'accent' : 'mutedText'}>
+          <AppText
+            variant="footnote"
+            color={isUnread ? 'accent' : 'mutedText'}
+            style={{ flexShrink: 0 }}
+          >
             {age}
           </AppText>
         </Row>

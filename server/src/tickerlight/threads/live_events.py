@@ -46,15 +46,15 @@ class LivePublisher:
         self._socketio = socketio
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="live-events")
 
-    def emit_events(self, events: Sequence[tuple[LiveEvent, list[str]]]) -> None:
-        """Send each event to the rooms that it is paired with."""
-        self._submit([partial(self._emit_event, event, rooms) for event, rooms in events])
+    def emit_events(self, events: Sequence[tuple[LiveEvent, str]]) -> None:
+        """Send each event to the room that it is paired with."""
+        self._submit([partial(self._emit_event, event, room) for event, room in events])
 
     def close_rooms(self, rooms: Sequence[str]) -> None:
         self._submit([partial(self._socketio.close_room, room) for room in rooms])
 
-    def _emit_event(self, event: LiveEvent, rooms: list[str]) -> None:
-        self._socketio.emit(event.name, event.payload.model_dump(mode="json"), to=rooms)
+    def _emit_event(self, event: LiveEvent, room: str) -> None:
+        self._socketio.emit(event.name, event.payload.model_dump(mode="json"), to=room)
 
     def _submit(self, operations: Sequence[Callable[[], None]]) -> None:
         deadline = time.monotonic() + MAX_PUBLISH_DELAY_SECONDS
@@ -83,8 +83,7 @@ def emit_after_commit(session: Session, events: Sequence[LiveEvent]) -> None:
         select(AuthSession.user_id, AuthSession.id).where(equals_any(AuthSession.user_id, user_ids))
     ):
         rooms_by_user[user_id].append(get_room(auth_session_id))
-    # Socket.IO would broadcast an event that has no rooms.
-    addressed = [(event, rooms) for event in events if (rooms := rooms_by_user[event.user_id])]
+    addressed = [(event, room) for event in events for room in rooms_by_user[event.user_id]]
     if addressed:
         run_after_commit(session, partial(get_live_publisher().emit_events, addressed))
 

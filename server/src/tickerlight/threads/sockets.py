@@ -30,7 +30,8 @@ class _DisconnectingRedisManager(RedisManager):  # type: ignore[misc]
 
 def init_live_updates(app: Flask) -> None:
     settings: Settings = app.extensions["settings"]
-    socketio = SocketIO(
+    # The type stubs lack the `transports` parameter.
+    socketio = SocketIO(  # type: ignore[call-arg]
         app,
         async_mode="gevent",
         transports=["websocket"],

@@ -2,9 +2,9 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTheme } from 'styled-components/native';
 
 import { AppText, Badge, Card, Row } from '@/components/ui';
-import { formatTimestamp } from '../formatTimestamp';
 import type { DataCard } from '@/services/api/threads';
 
+import { formatTimestamp } from '../formatTimestamp';
 import { CitationBadge } from './CitationBadge';
 
 export type CardFrameProps = { card: DataCard; cardNumber: number; isSelected: boolean };

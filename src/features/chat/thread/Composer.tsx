@@ -55,7 +55,6 @@ export function Composer({ thread, sender }: ComposerProps): ReactElement {
         sendLabel="Send"
         placeholder={`Ask about ${thread.symbol ?? 'any U.S. stock'}`}
         multiline
-        numberOfLines={draft === '' ? 1 : undefined}
         value={draft}
         onChangeText={(text) => setDraft(thread.id, text)}
         onSubmit={() => sender.askQuestion(question)}

@@ -47,7 +47,12 @@ function QuoteLine({ symbol, name }: { symbol: string; name: string | null }): R
           <AppText color={getChangeColor(quote.changePct)}>
             {formatSignedPercent(quote.changePct)}
           </AppText>
-          {warning && <AppText color="warning"> · {warning}</AppText>}
+          {warning && (
+            <AppText color="warning" weight="semibold">
+              {' '}
+              {warning}
+            </AppText>
+          )}
         </>
       ) : (
         name
