@@ -44,20 +44,28 @@ def read_training_questions() -> dict[str, str]:
     return labels_by_question
 
 
+def list_examples(labels_by_question: Mapping[str, str]) -> list[Example]:
+    return [
+        example
+        for text, label in labels_by_question.items()
+        for example in _build_examples(text, label)
+    ]
+
+
 def train_classifier(labels_by_question: Mapping[str, str]) -> IntentClassifier:
     generator = random.Random(0)
+    complete_examples = list_examples(labels_by_question)
     examples = [
         example._replace(
             features=[name for name in example.features if generator.random() >= DROPOUT_RATE]
         )
-        for text, label in labels_by_question.items()
-        for example in _build_examples(text, label)
+        for example in complete_examples
         for _ in range(DROPOUT_COPY_COUNT)
     ]
     features, labels, weights = zip(*examples, strict=True)
-    vectorizer = CountVectorizer(analyzer=list)
+    vectorizer = CountVectorizer(analyzer=list).fit(item.features for item in complete_examples)
     model = LogisticRegression(C=INVERSE_REGULARIZATION, fit_intercept=False, max_iter=1000)
-    model.fit(vectorizer.fit_transform(features), labels, sample_weight=weights)
+    model.fit(vectorizer.transform(features), labels, sample_weight=weights)
     # A real question has all of its features, so the weights are scaled to keep the same sums.
     scaled_weights = (model.coef_.T * (1 - DROPOUT_RATE)).round(WEIGHT_DECIMALS)
     return IntentClassifier(model.classes_.tolist(), vectorizer.vocabulary_, scaled_weights)

@@ -13,11 +13,12 @@ _NUMBER_PATTERN = re.compile(
 # Names that contain digits and state no quantity.
 _NAME_PATTERN = re.compile(r"\b(?:(?:20|50|200)-day|52-week|S&P 500|Nasdaq 100)\b")
 _DIRECTION_PATTERN = re.compile(
-    r"\b(?:(?P<rise>up|rose|risen|gained|gain|climbed|jumped|grew|rallied|surged|increased)"
-    r"|down|fell|fallen|lost|loss|dropped|drop|slid|sank|declined|shrank|decreased)"
+    r"\b(?:(?P<rise>up|higher|rose|risen|gained|gain|climbed|jumped|grew|rallied|surged|increased)"
+    r"|down|lower|fell|fallen|lost|loss|dropped|drop|slid|sank|declined|shrank|decreased)"
     r"(?: (?:by|of|about|just|only))* $",
     re.IGNORECASE,
 )
+_TRAILING_DIRECTION_PATTERN = re.compile(r"(\S+ \[\d+\]) (higher|lower)\b")
 
 
 class UnverifiedSentenceError(ValueError):
@@ -31,8 +32,15 @@ def verify_numbers(
 
     `labels` are names and dates, such as "3M" and "Feb 3", whose digits need no citation.
     """
+    if any(
+        character.isnumeric() and not character.isascii()
+        for character in _remove_labels(sentence, labels)
+    ):
+        raise UnverifiedSentenceError("a number is not in ASCII digits")
+    # "3.1% [1] higher" becomes "higher 3.1% [1]", so that its direction is checked too.
+    sentence = _TRAILING_DIRECTION_PATTERN.sub(r"\2 \1", sentence)
     *cited_parts, uncited_part = CITATION_PATTERN.split(sentence)
-    if any(character.isnumeric() for character in _remove_labels(uncited_part, labels)):
+    if _NUMBER_PATTERN.search(_remove_labels(uncited_part, labels)):
         raise UnverifiedSentenceError("a number has no citation")
     for part, card_number in zip(cited_parts[::2], map(int, cited_parts[1::2]), strict=True):
         if not 1 <= card_number <= len(data_cards):

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import replace
+from datetime import datetime
 
 from tickerlight.assistant import figures
 from tickerlight.assistant.answers.earnings import write_earnings
@@ -49,7 +50,7 @@ def write_definition(context: AnswerContext, draft: AnswerDraft) -> None:
         return
     terms = [load_glossary()[key] for key in keys]
     for term in terms:
-        _write_term(context, draft, term)
+        write_term(draft, term, context.now)
     if context.thread_symbol and len(keys) == 1 and keys[0] in _READING_WRITERS:
         write_term_reading(context, draft, keys[0], context.thread_symbol)
     _suggest_example(context, draft, terms[0])
@@ -72,10 +73,10 @@ def _select_terms(question: Interpretation) -> list[str]:
     return (specific_keys or question.terms)[:term_count]
 
 
-def _write_term(context: AnswerContext, draft: AnswerDraft, term: Term) -> None:
+def write_term(draft: AnswerDraft, term: Term, now: datetime) -> None:
     citations = [
         draft.add_card(
-            FiguresCard(title=term.title, source="Glossary", as_of=context.now, figures=[])
+            FiguresCard(title=term.title, source="Glossary", as_of=now, figures=[])
         ).cite_figure(figures.build_count(label, value))
         for label, value in term.reference.items()
     ]

@@ -1,11 +1,13 @@
 """Runs the screener on the question."""
 
+import re
+
 from tickerlight.assistant.context import AnswerContext
 from tickerlight.assistant.drafts import AnswerDraft, CitedCard
 from tickerlight.assistant.suggestions import format_symbol
 from tickerlight.core.formatting import join_words
 from tickerlight.screener.runs import run_screen
-from tickerlight.screener.schemas import ScreenRunRequest, ScreenRunResponse
+from tickerlight.screener.schemas import ScreenResult, ScreenRunRequest, ScreenRunResponse
 from tickerlight.threads.cards import CardScreenResult, ScreenCard
 
 SHOWN_RESULT_COUNT = 5
@@ -29,10 +31,15 @@ def write_screen(context: AnswerContext, draft: AnswerDraft) -> None:
     if ignored:
         draft.add_caveat(f"I can’t screen for {ignored}, so I left that out.")
     _write_results(draft, card, screen)
-    symbols = [format_symbol(result.symbol) for result in screen.results[:2]]
+    symbols = [format_symbol(result.symbol) for result in _list_results(screen)[:2]]
     draft.follow_ups += [f"Tell me about {symbol}" for symbol in symbols[:1]]
     if len(symbols) == 2:
         draft.follow_ups.append(f"Compare {join_words(symbols)}")
+
+
+def _list_results(screen: ScreenRunResponse) -> list[ScreenResult]:
+    """Return the exact matches, or the near misses if there are none."""
+    return [result for result in screen.results if result.exact_match] or screen.results
 
 
 def _build_card(context: AnswerContext, screen: ScreenRunResponse) -> ScreenCard:
@@ -48,7 +55,7 @@ def _build_card(context: AnswerContext, screen: ScreenRunResponse) -> ScreenCard
         match_count=screen.match_count,
         results=[
             CardScreenResult.model_validate(result, from_attributes=True)
-            for result in screen.results[:result_count]
+            for result in _list_results(screen)[:result_count]
         ],
     )
 
@@ -66,11 +73,12 @@ def _write_results(draft: AnswerDraft, card: CitedCard, screen: ScreenRunRespons
     if not screen.results:
         draft.add_sentence("Try loosening or removing one of them.")
         return
-    first, *others = screen.results[:3]
+    first, *others = _list_results(screen)[:3]
     position = "ranks first" if first.exact_match else "comes closest"
     when = "" if day in draft.text else day
-    reason = card.cite_numbers(first.reason.rstrip(".").replace(" · ", ", "))
-    draft.add_sentence(f"{draft.add_label(first.name)} {position}{when} ({reason}).")
+    reason = first.reason.removeprefix("Close, but ").rstrip(".").replace(" · ", ", ")
+    reason = card.cite_numbers(re.sub(r"^[A-Z](?=[a-z])", lambda match: match[0].lower(), reason))
+    draft.add_sentence(f"{draft.add_label(first.name)} {position}{when}: {reason}.")
     if others:
         names = join_words([draft.add_label(result.name) for result in others])
         draft.add_sentence(f"Next {'come' if len(others) > 1 else 'comes'} {names}.")

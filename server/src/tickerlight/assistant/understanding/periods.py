@@ -15,9 +15,17 @@ DEFAULT_PERIOD_TEXT = "past year"
 _MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"]
 _WEEKDAYS = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
 _NUMBER_WORDS = "one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve"
-_COUNTS = {word: index + 1 for index, word in enumerate(_NUMBER_WORDS.split("|"))}
+_WORDS_BY_COUNT = dict(enumerate(_NUMBER_WORDS.split("|"), start=1))
+_COUNTS = {word: count for count, word in _WORDS_BY_COUNT.items()}
 _COUNTS |= {"a": 1, "couple": 2, "couple of": 2, "few": 3, "several": 4}
-_UNITS = {"d": "day", "w": "week", "m": "month", "q": "quarter", "y": "year"}
+_UNIT_LENGTHS = {
+    "day": pd.DateOffset(days=1),
+    "week": pd.DateOffset(weeks=1),
+    "month": pd.DateOffset(months=1),
+    "quarter": pd.DateOffset(months=3),
+    "year": pd.DateOffset(years=1),
+}
+_UNITS = {unit[0]: unit for unit in _UNIT_LENGTHS}
 _ONE_DAY = timedelta(days=1)
 
 _MONTH = (
@@ -143,7 +151,7 @@ def _parse_current_unit(match: re.Match[str], dates: ReferenceDates) -> Period:
     period = _create_calendar_period(latest, unit, f"this {unit}")
     if period.end >= dates.current_date:
         return period
-    return replace(period, label=f"in the {unit} to {format_date(latest, with_year=True)}")
+    return replace(period, label=f"in the {unit} ending {format_date(latest, with_year=True)}")
 
 
 def _parse_previous_unit(match: re.Match[str], dates: ReferenceDates) -> Period:
@@ -156,9 +164,11 @@ def _parse_previous_unit(match: re.Match[str], dates: ReferenceDates) -> Period:
 def _parse_trailing_period(match: re.Match[str], dates: ReferenceDates) -> Period:
     count = int(_COUNTS.get(match[1], match[1] or 1))
     unit = _UNITS[match[2][0]]
-    length = pd.DateOffset(months=3) if unit == "quarter" else pd.DateOffset(**{f"{unit}s": 1})
-    start = (pd.Timestamp(dates.latest_trading_date) - count * length).date() + _ONE_DAY
-    label = f"over the past {unit}" if count == 1 else f"over the past {count} {unit}s"
+    start = (
+        pd.Timestamp(dates.latest_trading_date) - count * _UNIT_LENGTHS[unit]
+    ).date() + _ONE_DAY
+    count_text = _WORDS_BY_COUNT.get(count, count)
+    label = f"over the past {unit}" if count == 1 else f"over the past {count_text} {unit}s"
     return Period(start, dates.latest_trading_date, label)
 
 

@@ -1,0 +1,32 @@
+from datetime import UTC, datetime
+
+from tickerlight.assistant.answers.definition import write_term
+from tickerlight.assistant.drafts import AnswerDraft
+from tickerlight.assistant.glossary import load_glossary, load_term_index
+from tickerlight.assistant.phrases import tokenize_text
+
+NOW = datetime(2027, 1, 12, 16, tzinfo=UTC)
+
+
+def test_glossary_has_at_least_60_terms():
+    assert len(load_glossary()) >= 60
+
+
+def test_each_synonym_leads_to_its_own_term():
+    misdirected = [
+        synonym
+        for key, term in load_glossary().items()
+        for synonym in term.synonyms
+        if load_term_index().find_keys(tokenize_text(synonym)) != [key]
+    ]
+
+    assert misdirected == []
+
+
+def test_every_definition_passes_number_verification():
+    draft = AnswerDraft(NOW.date())
+
+    for term in load_glossary().values():
+        write_term(draft, term, NOW)
+
+    assert len(draft.sentences) >= len(load_glossary())
