@@ -91,4 +91,5 @@ const CriteriaList = styled.View`
   flex-wrap: wrap;
   column-gap: ${({ theme }) => theme.spacing.sm}px;
   margin-top: ${({ theme }) => -theme.spacing.sm}px;
+  pointer-events: box-none;
 `;

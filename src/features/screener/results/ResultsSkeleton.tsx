@@ -5,7 +5,7 @@ import { ListSkeleton, Skeleton, Stack } from '@/components/ui';
 export function ResultsSkeleton(): ReactElement {
   return (
     <Stack>
-      <Stack gap="md" paddingY="md">
+      <Stack gap="lg" paddingY="lg">
         <Skeleton width={88} height={12} />
         <Skeleton width={152} height={12} />
       </Stack>
