@@ -5,6 +5,7 @@ const MILLISECONDS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
+const MINUTES_PER_HALF_YEAR = 26 * MINUTES_PER_WEEK;
 
 function createEasternFormatter(options: Intl.DateTimeFormatOptions): (instant: string) => string {
   const formatter = new Intl.DateTimeFormat('en-US', { ...options, timeZone: 'America/New_York' });
@@ -50,5 +51,5 @@ export function formatAge(instant: string, now = Date.now()): string {
   if (minutes < MINUTES_PER_HOUR) return `${minutes}m ago`;
   if (minutes < MINUTES_PER_DAY) return `${Math.floor(minutes / MINUTES_PER_HOUR)}h ago`;
   if (minutes < MINUTES_PER_WEEK) return `${Math.floor(minutes / MINUTES_PER_DAY)}d ago`;
-  return minutes < 26 * MINUTES_PER_WEEK ? formatEasternDate(instant) : format(date, 'MMM yyyy');
+  return minutes < MINUTES_PER_HALF_YEAR ? formatEasternDate(instant) : format(date, 'MMM yyyy');
 }

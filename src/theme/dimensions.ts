@@ -17,3 +17,6 @@ export const motion = {
 };
 
 export const opacities = { disabled: 0.45, pending: 0.5, chartArea: 0.28 };
+
+/** Scaled window widths under which a layout becomes denser. */
+export const breakpoints = { compact: 380, narrow: 310 };

@@ -1,5 +1,5 @@
 export { AppThemeProvider } from './AppThemeProvider';
 export { getChangeColor, getChangeTone, type ColorName, type Tone } from './colors';
-export { motion, opacities, radii, sizes, spacing, type Spacing } from './dimensions';
+export { breakpoints, motion, opacities, radii, sizes, spacing, type Spacing } from './dimensions';
 export { darkTheme, lightTheme, type Theme } from './themes';
 export { fontAssets, MAX_FONT_SCALE, type FontWeight, type TextVariant } from './typography';

@@ -47,7 +47,7 @@ test('an after-hours price is a second line under the close', async () => {
   });
 
   expect(await screen.findByText('$104.00')).toBeOnTheScreen();
-  expect(screen.getByText('After hours $106.00 +$2.00 (+1.92%) · 5:30 PM ET')).toBeOnTheScreen();
+  expect(screen.getByText('After hours $106.00 +1.92% · 5:30 PM ET')).toBeOnTheScreen();
 });
 
 test.each([

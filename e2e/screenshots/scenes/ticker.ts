@@ -31,7 +31,9 @@ async function scrollToText(app: SceneDriver, text: string) {
 }
 
 async function dragCrosshair(app: SceneDriver) {
-  const box = await app.page.getByRole('img', { name: /price chart/ }).boundingBox();
+  const chart = app.page.getByRole('img', { name: /price chart/ });
+  await chart.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  const box = await chart.boundingBox();
   if (!box) throw new Error('The price chart is not visible');
   await app.page.mouse.move(box.x + box.width * 0.3, box.y + box.height / 2);
   await app.page.mouse.down();

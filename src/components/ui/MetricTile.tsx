@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 
-import type { ColorName } from '@/theme';
+import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
+import { breakpoints, type ColorName } from '@/theme';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -27,19 +28,35 @@ export function MetricTile({
   onInfoPress,
   children,
 }: MetricTileProps): ReactElement {
+  // A compact tile gives its whole first line to the label, and puts the icon beside the value.
+  const isCompact = useScaledWindowWidth() < breakpoints.compact;
+  const infoIcon = onInfoPress && (
+    <Icon name="information-circle-outline" size={16} color="secondaryText" />
+  );
+
   const tile = (
-    <Tile gap="xs">
+    <Tile gap="xs" padding={isCompact ? 'md' : 'lg'}>
       <Row gap="xs">
         <AppText variant="caption" color="secondaryText" flex>
           {label}
         </AppText>
-        {onInfoPress && <Icon name="information-circle-outline" size={16} color="secondaryText" />}
+        {!isCompact && infoIcon}
       </Row>
-      <AppText variant="heading" color={valueColor} tabular numberOfLines={1} adjustsFontSizeToFit>
-        {value}
-      </AppText>
+      <Row gap="xs">
+        <AppText
+          variant="heading"
+          color={valueColor}
+          tabular
+          flex
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {value}
+        </AppText>
+        {isCompact && infoIcon}
+      </Row>
       {caption !== undefined && (
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant={isCompact ? 'footnote' : 'caption'} color="secondaryText">
           {caption}
         </AppText>
       )}

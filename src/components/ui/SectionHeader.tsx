@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { ColorName } from '@/theme';
+import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
+import { breakpoints, type ColorName } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -19,12 +20,15 @@ export function SectionHeader({
   color = 'secondaryText',
   trailing,
 }: SectionHeaderProps): ReactElement {
+  const isNarrow = useScaledWindowWidth() < breakpoints.narrow;
   return (
-    <Row gap="xs">
-      {icon && <Icon name={icon} size={14} color={color} />}
-      <AppText variant="label" color={color} accessibilityRole="header" flex>
-        {title}
-      </AppText>
+    <Row gap="xs" wrap={isNarrow}>
+      <Row gap="xs" style={{ flexGrow: 1, flexShrink: 1 }}>
+        {icon && <Icon name={icon} size={14} color={color} />}
+        <AppText variant="label" color={color} accessibilityRole="header">
+          {title}
+        </AppText>
+      </Row>
       {trailing}
     </Row>
   );

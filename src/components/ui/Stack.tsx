@@ -53,8 +53,10 @@ export function Stack({
     alignItems: ALIGNMENTS[align],
     justifyContent: JUSTIFICATIONS[justify],
     gap: gap && spacing[gap],
-    paddingHorizontal: paddingX && spacing[paddingX],
-    paddingVertical: paddingY && spacing[paddingY],
+    paddingLeft: paddingX && spacing[paddingX],
+    paddingRight: paddingX && spacing[paddingX],
+    paddingTop: paddingY && spacing[paddingY],
+    paddingBottom: paddingY && spacing[paddingY],
   };
   return <View {...viewProps} style={[layout, style]} />;
 }

@@ -35,7 +35,7 @@ export function EditableWatchlistRow({
   onRemove,
 }: EditableWatchlistRowProps): ReactElement {
   const { symbol } = stock;
-  const { gesture, positionStyle } = useRowDrag({
+  const { gesture, rowStyle } = useRowDrag({
     symbol,
     index,
     rowHeight,
@@ -49,9 +49,7 @@ export function EditableWatchlistRow({
   }
 
   return (
-    <Animated.View
-      style={[{ position: 'absolute', width: '100%', height: rowHeight }, positionStyle]}
-    >
+    <Animated.View style={[{ position: 'absolute', width: '100%', height: rowHeight }, rowStyle]}>
       <Container flex paddingX="xs">
         <IconButton
           variant="plain"
@@ -90,7 +88,6 @@ export function EditableWatchlistRow({
 const Container = styled(Row)`
   border-bottom-width: 1px;
   border-bottom-color: ${({ theme }) => theme.colors.border};
-  background-color: ${({ theme }) => theme.colors.card};
 `;
 
 const DragHandle = styled.View`

@@ -84,7 +84,7 @@ function Header({ newestQuote, hasRefreshFailed, onEdit }: HeaderProps): ReactEl
   return (
     <>
       <DailySummaryCard />
-      <Row paddingY="md" gap="sm">
+      <Row paddingY="md" gap="sm" style={{ marginTop: spacing.sm }}>
         <Stack flex gap="xs">
           <SectionHeader title="Your stocks" />
           {listQuote && <QuoteTime quote={listQuote} hasRefreshFailed={hasRefreshFailed} />}

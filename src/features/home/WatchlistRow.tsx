@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Sparkline } from '@/components/charts';
 import { PriceColumn } from '@/components/PriceColumn';
 import { StockName } from '@/components/StockName';
 import { AppText, Badge, PressableRow, Skeleton, Stack } from '@/components/ui';
 import { useCachedQuote } from '@/hooks/queries/market';
+import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
 import { getQuoteWarning } from '@/lib/describeQuote';
 import { formatEasternDate } from '@/lib/formatDate';
 import { MISSING_VALUE } from '@/lib/formatNumber';
 import type { WatchedStock } from '@/services/api/watchlist';
+import { breakpoints } from '@/theme';
 
 const PRICE_COLUMN_WIDTH = 84;
 const SPARKLINE_HEIGHT = 34;
@@ -63,8 +64,7 @@ function MissingPrice({ isLoading }: { isLoading: boolean }): ReactElement {
 
 /** The sparkline yields its space to the text on narrow screens and at large text sizes. */
 function useSparklineWidth(): number {
-  const { width, fontScale } = useWindowDimensions();
-  const scaledWidth = width / fontScale;
-  if (scaledWidth < 310) return 0;
-  return scaledWidth < 360 ? 48 : 72;
+  const width = useScaledWindowWidth();
+  if (width < breakpoints.narrow) return 0;
+  return width < breakpoints.compact ? 52 : 72;
 }

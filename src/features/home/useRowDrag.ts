@@ -8,6 +8,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useTheme } from 'styled-components/native';
 
 import { clamp } from '@/lib/clamp';
 import { moveItem } from '@/lib/moveItem';
@@ -23,10 +24,11 @@ type RowDragOptions = {
   onDrop: (index: number) => void;
 };
 
-type RowDrag = { gesture: PanGesture; positionStyle: AnimatedStyle<ViewStyle> };
+type RowDrag = { gesture: PanGesture; rowStyle: AnimatedStyle<ViewStyle> };
 
 /** Positions a row by its index in `order`, or under the finger while it is dragged. */
 export function useRowDrag({ symbol, index, rowHeight, order, onDrop }: RowDragOptions): RowDrag {
+  const { card: restingColor, pressed: draggedColor } = useTheme().colors;
   const dragY = useSharedValue<number | null>(null);
 
   const gesture = Gesture.Pan()
@@ -46,12 +48,17 @@ export function useRowDrag({ symbol, index, rowHeight, order, onDrop }: RowDragO
       if (targetIndex !== index) scheduleOnRN(onDrop, targetIndex);
     });
 
-  const positionStyle = useAnimatedStyle(() => {
+  const rowStyle = useAnimatedStyle(() => {
     const orderIndex = order.get().indexOf(symbol);
     const restingY = (orderIndex < 0 ? index : orderIndex) * rowHeight;
     const translateY = dragY.get() ?? withTiming(restingY, { duration: motion.transitionDuration });
-    return { zIndex: dragY.get() === null ? 0 : 1, transform: [{ translateY }] };
+    const isDragged = dragY.get() !== null;
+    return {
+      zIndex: isDragged ? 1 : 0,
+      backgroundColor: isDragged ? draggedColor : restingColor,
+      transform: [{ translateY }],
+    };
   });
 
-  return { gesture, positionStyle };
+  return { gesture, rowStyle };
 }

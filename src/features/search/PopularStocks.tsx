@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { QueryContent } from '@/components/QueryContent';
-import { Badge, ListSkeleton, SectionHeader, Stack } from '@/components/ui';
-import { useMarketStatus, useSymbolSearch } from '@/hooks/queries/market';
+import { ListSkeleton, SectionHeader, Stack } from '@/components/ui';
+import { useSymbolSearch } from '@/hooks/queries/market';
 
 import { SymbolMatchList } from './SymbolMatchList';
 
@@ -12,15 +12,11 @@ export function PopularStocks({
   onOpen: (symbol: string) => void;
 }): ReactElement | null {
   const popularStocks = useSymbolSearch('');
-  const dataLabel = useMarketStatus().data?.dataLabel;
   if (popularStocks.data?.length === 0) return null;
 
   return (
     <Stack gap="md">
-      <SectionHeader
-        title="Popular stocks"
-        trailing={dataLabel ? <Badge label={dataLabel} /> : null}
-      />
+      <SectionHeader title="Popular stocks" />
       <QueryContent
         query={popularStocks}
         skeleton={<ListSkeleton label="Loading popular stocks" />}

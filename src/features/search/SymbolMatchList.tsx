@@ -3,8 +3,10 @@ import { styled } from 'styled-components/native';
 
 import { PriceColumn } from '@/components/PriceColumn';
 import { StockName } from '@/components/StockName';
-import { IconButton, ListCard, PressableRow, Row, Stack } from '@/components/ui';
+import { AppText, IconButton, ListCard, PressableRow, Row, Stack } from '@/components/ui';
+import { useMarketStatus } from '@/hooks/queries/market';
 import { useWatchlistActions } from '@/hooks/useWatchlistActions';
+import { formatTradingDate } from '@/lib/formatDate';
 import type { SymbolMatch } from '@/services/api/market';
 
 type SymbolMatchListProps = {
@@ -23,26 +25,39 @@ export function SymbolMatchList({ matches, onOpen, onToggle }: SymbolMatchListPr
   }
 
   return (
-    <ListCard>
-      {matches.map((match) => (
-        <Row key={match.symbol}>
-          <MatchButton onPress={() => onOpen(match.symbol)}>
-            <StockName {...match} />
-            <PriceColumn {...match} />
-          </MatchButton>
-          <Stack paddingX="xs">
-            <IconButton
-              variant="plain"
-              size={28}
-              color="accent"
-              icon={isWatched(match.symbol) ? 'checkmark-circle' : 'add-circle-outline'}
-              label={getToggleLabel(match.symbol)}
-              onPress={() => handleToggle(match)}
-            />
-          </Stack>
-        </Row>
-      ))}
-    </ListCard>
+    <Stack gap="md">
+      <ListCard>
+        {matches.map((match) => (
+          <Row key={match.symbol}>
+            <MatchButton onPress={() => onOpen(match.symbol)}>
+              <StockName {...match} />
+              <PriceColumn {...match} />
+            </MatchButton>
+            <Stack paddingX="xs">
+              <IconButton
+                variant="plain"
+                size={28}
+                color="accent"
+                icon={isWatched(match.symbol) ? 'checkmark-circle' : 'add-circle-outline'}
+                label={getToggleLabel(match.symbol)}
+                onPress={() => handleToggle(match)}
+              />
+            </Stack>
+          </Row>
+        ))}
+      </ListCard>
+      <PriceDateNote />
+    </Stack>
+  );
+}
+
+function PriceDateNote(): ReactElement | null {
+  const market = useMarketStatus().data;
+  if (!market?.latestTradingDate) return null;
+  return (
+    <AppText variant="footnote" color="secondaryText" align="center">
+      {market.dataLabel ?? 'Prices'} as of {formatTradingDate(market.latestTradingDate)}
+    </AppText>
   );
 }
 

@@ -39,11 +39,7 @@ export function QuoteHeader({ query }: { query: QuoteResult }): ReactElement {
   );
 }
 
-function PriceChange({
-  price,
-  change,
-  changePct,
-}: Pick<Quote, 'price' | 'change' | 'changePct'>): ReactElement {
+function PriceChange({ price, change, changePct }: Quote): ReactElement {
   const text = `${formatPriceChange(change, price)} (${formatSignedPercent(changePct)})`;
   return (
     <AppText weight="semibold" color={getChangeColor(change)} tabular>
@@ -59,7 +55,10 @@ function ExtendedHoursLine(quote: NonNullable<Quote['extendedHours']>): ReactEle
       <AppText weight="semibold" color="text" tabular>
         {formatPrice(quote.price)}
       </AppText>{' '}
-      <PriceChange {...quote} /> · {formatEasternTime(quote.asOf)}
+      <AppText weight="semibold" color={getChangeColor(quote.changePct)} tabular>
+        {formatSignedPercent(quote.changePct)}
+      </AppText>{' '}
+      · {formatEasternTime(quote.asOf)}
     </AppText>
   );
 }

@@ -18,10 +18,10 @@ import { marketKeys, useQuote } from '@/hooks/queries/market';
 import { newsKeys } from '@/hooks/queries/news';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { RootStackScreenProps } from '@/navigation/types';
+import type { ExplanationTerm } from '@/services/api/assistant';
 import type { ChartRange } from '@/services/api/market';
 
 import { ChartSection } from './chart/ChartSection';
-import type { ExplanationTerm } from '@/services/api/assistant';
 import { FundamentalsSection } from './fundamentals/FundamentalsSection';
 import { IndicatorsSection } from './indicators/IndicatorsSection';
 import { NewsSection } from './news/NewsSection';
@@ -56,11 +56,11 @@ function TickerDetail({ symbol }: { symbol: string }): ReactElement {
           setIsPriceHidden(nativeEvent.contentOffset.y > PRICE_SCROLL_OFFSET)
         }
       >
-        <Stack paddingX="lg" gap="xs">
+        <Stack paddingX="lg" paddingY="xs" gap="xs">
           <QuoteHeader query={quote} />
           <ChartSection symbol={symbol} range={range} onRangeChange={setRange} />
         </Stack>
-        <Stack paddingX="lg" paddingY="md" gap="xl">
+        <Stack paddingX="lg" paddingY="sm" gap="xl">
           <IndicatorsSection symbol={symbol} range={range} onExplain={setExplainedTerm} />
           <FundamentalsSection symbol={symbol} onExplain={setExplainedTerm} />
           <NewsSection symbol={symbol} onExplain={setExplainedTerm} />

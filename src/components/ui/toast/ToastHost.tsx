@@ -4,9 +4,9 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import { styled, useTheme } from 'styled-components/native';
+import { styled, ThemeProvider, useTheme } from 'styled-components/native';
 
-import { motion, sizes, spacing } from '@/theme';
+import { darkTheme, motion, sizes, spacing } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -57,16 +57,19 @@ function ToastView({ message, tone, action }: Toast): ReactElement {
       style={{ position: 'absolute', left: sizes.gutter, right: sizes.gutter, bottom }}
     >
       <Animated.View entering={FadeInDown.duration(motion.transitionDuration)}>
-        <Container gap="md" paddingX="lg" style={{ boxShadow: `0 8px 24px ${colors.shadow}` }}>
-          <Icon
-            name={isError ? 'alert-circle' : 'checkmark-circle'}
-            color={isError ? 'loss' : 'gain'}
-          />
-          <Stack flex paddingY="md">
-            <AppText>{message}</AppText>
-          </Stack>
-          {action && <TextLink label={action.label} onPress={runAction} />}
-        </Container>
+        {/* The toast is dark in both themes, which sets it apart from light cards. */}
+        <ThemeProvider theme={darkTheme}>
+          <Container gap="md" paddingX="lg" style={{ boxShadow: `0 8px 24px ${colors.shadow}` }}>
+            <Icon
+              name={isError ? 'alert-circle' : 'checkmark-circle'}
+              color={isError ? 'loss' : 'gain'}
+            />
+            <Stack flex paddingY="md">
+              <AppText>{message}</AppText>
+            </Stack>
+            {action && <TextLink label={action.label} onPress={runAction} />}
+          </Container>
+        </ThemeProvider>
       </Animated.View>
     </KeyboardStickyView>
   );

@@ -7,6 +7,7 @@ import type { CandleSeries, ChartRange } from '@/services/api/market';
 import { opacities } from '@/theme';
 
 import { buildChartData, MOVING_AVERAGES } from './chartData';
+import { PLOT_HEIGHT } from './chartGeometry';
 import { useChartPreferencesStore } from './chartPreferencesStore';
 import { RANGE_OPTIONS } from './chartRanges';
 import { ChartToggles } from './ChartToggles';
@@ -78,8 +79,9 @@ function SeriesChart({ symbol, series }: { symbol: string; series: CandleSeries 
 
 function ChartSkeleton(): ReactElement {
   return (
-    <SkeletonGroup label="Loading chart">
-      <Skeleton height={CHART_HEIGHT} radius="card" />
+    <SkeletonGroup label="Loading chart" gap="md">
+      <Skeleton width={120} height={14} />
+      <Skeleton height={PLOT_HEIGHT} radius="card" />
     </SkeletonGroup>
   );
 }

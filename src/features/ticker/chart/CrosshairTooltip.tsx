@@ -8,11 +8,11 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { styled } from 'styled-components/native';
 
-import { AppText, Row } from '@/components/ui';
+import { AppText } from '@/components/ui';
 import { clamp } from '@/lib/clamp';
 import { formatCompactNumber, formatPrice, formatSignedPercent } from '@/lib/formatNumber';
 import type { Candle } from '@/services/api/market';
-import { getChangeColor, spacing } from '@/theme';
+import { getChangeColor } from '@/theme';
 
 import { getRangeChangePercent, type ChartData } from './chartData';
 import type { ChartPoint } from './chartGeometry';
@@ -64,7 +64,7 @@ function CandleDetails({ data, candle }: { data: ChartData; candle: Candle }): R
   const changePercent = getRangeChangePercent(data, candle.c);
   return (
     <Container>
-      <Row wrap justify="center" style={{ columnGap: spacing.sm }}>
+      <Line>
         <AppText variant="caption" weight="bold" tabular>
           {formatPrice(candle.c)}
         </AppText>
@@ -74,20 +74,39 @@ function CandleDetails({ data, candle }: { data: ChartData; candle: Candle }): R
         <AppText variant="caption" color="secondaryText" tabular>
           {formatCandleTime(candle, data.interval)}
         </AppText>
-      </Row>
+      </Line>
       {data.showsCandlesticks && (
-        <AppText variant="footnote" color="secondaryText" align="center" tabular>
-          O {formatPrice(candle.o)} · H {formatPrice(candle.h)} · L {formatPrice(candle.l)} · Vol{' '}
-          {formatCompactNumber(candle.v)}
-        </AppText>
+        <Line>
+          {listCandleFigures(candle).map((figure) => (
+            <AppText key={figure} variant="footnote" color="secondaryText" tabular>
+              {figure}
+            </AppText>
+          ))}
+        </Line>
       )}
     </Container>
   );
 }
 
+function listCandleFigures({ o, h, l, v }: Candle): string[] {
+  return [
+    `O ${formatPrice(o)}`,
+    `H ${formatPrice(h)}`,
+    `L ${formatPrice(l)}`,
+    `Vol ${formatCompactNumber(v)}`,
+  ];
+}
+
+const Line = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  justify-content: center;
+  column-gap: ${({ theme }) => theme.spacing.sm}px;
+`;
+
 const Container = styled.View`
   align-items: center;
-  padding: ${({ theme }) => `${theme.spacing.xs}px ${theme.spacing.md}px`};
+  padding: ${({ theme }) => `${theme.spacing.xs}px ${theme.spacing.sm}px`};
   border-radius: ${({ theme }) => theme.radii.small}px;
   border: 1px solid ${({ theme }) => theme.colors.border};
   background-color: ${({ theme }) => theme.colors.elevated};

@@ -12,9 +12,11 @@ import {
   Stack,
 } from '@/components/ui';
 import { useFundamentals } from '@/hooks/queries/market';
+import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
 import { formatTradingDate } from '@/lib/formatDate';
 import { MISSING_VALUE } from '@/lib/formatNumber';
 import type { Fundamentals } from '@/services/api/market';
+import { breakpoints } from '@/theme';
 
 import type { ExplainTerm } from '../ExplainTerm';
 import { SectionNotice } from '../SectionNotice';
@@ -72,7 +74,9 @@ function TileGrid({
   fundamentals: Fundamentals;
   onExplain: ExplainTerm;
 }): ReactNode {
-  const rows = buildTileRows(fundamentals);
+  const isNarrow = useScaledWindowWidth() < breakpoints.narrow;
+  const pairs = buildTileRows(fundamentals);
+  const rows = isNarrow ? pairs.flat().map((tile) => [tile]) : pairs;
   if (rows.flat().every(({ value }) => value === MISSING_VALUE)) {
     const message = fundamentals.isEtf
       ? 'This is a fund, so it has no earnings or revenue of its own.'

@@ -7,9 +7,9 @@ import {
   formatSignedPercent,
   MISSING_VALUE,
 } from '@/lib/formatNumber';
+import type { ExplanationTerm } from '@/services/api/assistant';
 import type { Fundamentals } from '@/services/api/market';
 
-import type { ExplanationTerm } from '@/services/api/assistant';
 
 const NOT_AVAILABLE = 'Not available';
 

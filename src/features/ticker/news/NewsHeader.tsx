@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { SENTIMENTS } from '@/components/sentiments';
 import { AppText, Badge, Icon, PressableScale, SectionHeader, Stack } from '@/components/ui';
 import type { NewsPage } from '@/services/api/news';
 
-import { SENTIMENTS } from '@/components/sentiments';
 
 type NewsHeaderProps = { aggregate: NewsPage['aggregate']; onExplain: () => void };
 

@@ -1,5 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 
+import { NewsRow } from '@/components/NewsRow';
 import { QueryContent } from '@/components/QueryContent';
 import { Button, ListCard, ListSkeleton, showToast, Stack } from '@/components/ui';
 import { useNews } from '@/hooks/queries/news';
@@ -8,7 +9,6 @@ import { getErrorMessage } from '@/services/api/ApiError';
 import type { ExplainTerm } from '../ExplainTerm';
 import { SectionNotice } from '../SectionNotice';
 import { NewsHeader } from './NewsHeader';
-import { NewsRow } from '@/components/NewsRow';
 
 const INITIAL_ROW_COUNT = 5;
 const ROW_COUNT_INCREMENT = 10;
