@@ -30,6 +30,7 @@ def list_user_owned_tables():
 def build_sample_value(session, column):
     if column.foreign_keys:
         [foreign_key] = column.foreign_keys
+        populate_table(session, foreign_key.column.table)
         return session.scalar(select(foreign_key.column))
     if isinstance(column.type, Enum):
         return column.type.enums[0]
@@ -39,15 +40,18 @@ def build_sample_value(session, column):
     return SAMPLE_VALUES_BY_TYPE.get(python_type) or python_type(1)
 
 
+def populate_table(session, table):
+    if count_rows(session, table) == 0:
+        row = {column.name: build_sample_value(session, column) for column in table.c}
+        session.execute(table.insert().values(row))
+
+
 @pytest.fixture
 def populated_tables(session, client):
     """Every user-owned table, each with a row of the only user."""
-    create_stock(session)
     tables = list_user_owned_tables()
     for table in tables:
-        if count_rows(session, table) == 0:
-            row = {column.name: build_sample_value(session, column) for column in table.c}
-            session.execute(table.insert().values(row))
+        populate_table(session, table)
     session.commit()
     return tables
 
