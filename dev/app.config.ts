@@ -3,11 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 import { expo } from '../app.json';
 import type { AppSettings } from '../src/config';
 
-const apiHost = process.env.API_HOST ?? '127.0.0.1';
-const apiPort = process.env.API_PORT ?? '8000';
-
 const settings: AppSettings = {
-  apiUrl: `http://${apiHost}:${apiPort}`,
+  apiUrl: `http://${process.env.API_HOST ?? '127.0.0.1'}:${process.env.API_PORT ?? 8000}`,
   termsUrl: 'https://example.com/terms',
   privacyUrl: 'https://example.com/privacy',
   googleIosClientId: '',

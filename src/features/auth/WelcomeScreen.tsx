@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { LegalLinks } from '@/components/LegalLinks';
-import { Banner, Button, Disclaimer, Screen, Stack } from '@/components/ui';
+import { Button, Disclaimer, Screen, Stack } from '@/components/ui';
 import { useGoogleSignIn } from '@/hooks/queries/auth';
 import type { RootStackScreenProps } from '@/navigation/types';
 
