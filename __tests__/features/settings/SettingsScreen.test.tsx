@@ -105,7 +105,7 @@ describe('SettingsScreen', () => {
     renderSettings();
     await screen.findByText('Free plan');
     await goOffline();
-    act(() => enqueueEdit(watchlistResource, { type: 'remove', symbol: 'AAPL' }));
+    act(() => enqueueEdit(watchlistResource, { type: 'delete', symbol: 'AAPL' }));
 
     await pressText('Sign out');
 
