@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-/** Returns a `refreshControl` that refetches the queries under `queryKeys`. Polling never shows it. */
+/** Returns a `refreshControl` that refetches the queries under `queryKeys`. */
 export function usePullToRefresh(queryKeys: QueryKey[]): ReactElement<RefreshControlProps> {
   const queryClient = useQueryClient();
   const { colors } = useTheme();

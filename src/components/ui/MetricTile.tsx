@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 
 import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
-import { breakpoints, type ColorName } from '@/theme';
+import { breakpoints } from '@/theme';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -14,7 +14,6 @@ type MetricTileProps = PropsWithChildren<{
   label: string;
   value: string;
   caption?: string;
-  valueColor?: ColorName;
   /** Adds an info icon and makes the whole tile a button. */
   onInfoPress?: () => void;
 }>;
@@ -24,7 +23,6 @@ export function MetricTile({
   label,
   value,
   caption,
-  valueColor,
   onInfoPress,
   children,
 }: MetricTileProps): ReactElement {
@@ -43,14 +41,7 @@ export function MetricTile({
         {!isCompact && infoIcon}
       </Row>
       <Row gap="xs">
-        <AppText
-          variant="heading"
-          color={valueColor}
-          tabular
-          flex
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <AppText variant="heading" tabular flex numberOfLines={1} adjustsFontSizeToFit>
           {value}
         </AppText>
         {isCompact && infoIcon}

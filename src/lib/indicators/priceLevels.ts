@@ -4,7 +4,7 @@ const LEVELS_PER_SIDE = 2;
 /** Each list holds up to two prices, nearest first. */
 export type PriceLevels = { support: number[]; resistance: number[] };
 
-/** Finds the nearest 5-bar pivot lows at or below the last close, and pivot highs at or above it. */
+/** Finds the nearest 5-bar pivot lows at or below the last close, and the highs at or above. */
 export function findPriceLevels(
   candles: readonly { h: number; l: number; c: number }[],
 ): PriceLevels {

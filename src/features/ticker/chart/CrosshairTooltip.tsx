@@ -25,7 +25,7 @@ type CrosshairTooltipProps = {
   activePoint: SharedValue<ChartPoint | undefined>;
 };
 
-/** Follows the crosshair on the UI thread. Only its text renders, and only when the candle changes. */
+/** Follows the crosshair on the UI thread. Its text renders only when the candle changes. */
 export function CrosshairTooltip({
   data,
   chartWidth,

@@ -17,7 +17,7 @@ export function formatCandleTime({ t }: Candle, interval: ChartData['interval'])
   return formatEasternDateTime(t);
 }
 
-/** Labels the first, middle and last of `candles` with times, days or months, as their span needs. */
+/** Labels the first, middle and last of `candles` with times, days or months, by their span. */
 export function getTimeAxisLabels(candles: Candle[]): string[] {
   const lastIndex = candles.length - 1;
   const indexes = new Set([0, Math.floor(lastIndex / 2), lastIndex]);

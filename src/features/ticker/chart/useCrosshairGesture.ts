@@ -18,7 +18,7 @@ type CrosshairGesture = {
   activeIndex: SharedValue<number | null>;
 };
 
-/** Tracks a horizontal drag or a long press on the UI thread. A vertical drag scrolls the screen. */
+/** Tracks a horizontal drag or a long press on the UI thread. A vertical drag still scrolls. */
 export function useCrosshairGesture(candleCount: number, plotWidth: number): CrosshairGesture {
   const activeIndex = useSharedValue<number | null>(null);
 
