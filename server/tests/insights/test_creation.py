@@ -5,10 +5,12 @@ from sqlalchemy import select
 
 from tests.support.accounts import create_user
 from tests.support.clock import FrozenClock, parse_eastern_time
-from tests.support.database import count_rows, record_statements, run_concurrently
+from tests.support.database import count_rows, record_statements
+from tests.support.insights import run_job_concurrently
 from tests.support.market import create_history, create_stock, save_row, set_quote
 from tests.support.threads import create_device, deliver_pushes, list_messages
 from tests.support.watchlist import watch_securities
+from tickerlight.insights.jobs import create_due_insights
 from tickerlight.insights.models import Insight, InsightState
 from tickerlight.insights.tasks import create_insights
 from tickerlight.market.models import TradingHalt
@@ -88,10 +90,10 @@ def test_deleted_user_gets_no_call(session, clock, user, stock):
     assert count_rows(session, Insight) == 0
 
 
-def test_concurrent_tasks_make_one_call(session, user, stock):
+def test_concurrent_runs_make_one_call(app, session, user, stock):
     watch_securities(session, user, stock)
 
-    run_concurrently(lambda _: create_insights(), 4)
+    run_job_concurrently(app, create_due_insights)
 
     assert count_rows(session, Insight) == 1
     assert len(list_messages(session, user, stock)) == 1

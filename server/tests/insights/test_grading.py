@@ -1,11 +1,12 @@
 import pytest
 
 from tests.support.accounts import create_token, create_user
-from tests.support.database import record_statements, run_concurrently
-from tests.support.insights import close_window, create_insight, fetch_insight
+from tests.support.database import record_statements
+from tests.support.insights import close_window, create_insight, fetch_insight, run_job_concurrently
 from tests.support.market import create_history, save_row, set_quote
 from tests.support.threads import list_messages
 from tests.support.watchlist import watch_securities
+from tickerlight.insights.jobs import grade_due_insights
 from tickerlight.insights.tasks import grade_insights
 from tickerlight.market.models import ExtendedQuote
 from tickerlight.threads.live_events import get_live_publisher
@@ -106,12 +107,12 @@ def test_late_prices_are_graded_on_the_last_close_of_the_window(
     assert (graded["finalDate"], graded["finalPrice"]) == ("2027-01-20", 104)
 
 
-def test_concurrent_tasks_post_one_result(session, clock, user, stock, insight):
+def test_concurrent_runs_post_one_result(app, session, clock, user, stock, insight):
     watch_securities(session, user, stock)
     clock.now = insight.window_end
     create_history(session, stock, [104])
 
-    run_concurrently(lambda _: grade_insights(), 4)
+    run_job_concurrently(app, grade_due_insights)
 
     titles = [message.title for message in list_messages(session, user, stock)]
     assert titles == ["New up call on NVDA", "The up call on NVDA was Wrong"]

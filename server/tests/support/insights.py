@@ -1,7 +1,9 @@
 from decimal import Decimal
 
+from tests.support.database import run_concurrently
 from tests.support.market import create_history
 from tickerlight.core.clock import get_current_time
+from tickerlight.core.database import get_session
 from tickerlight.insights.creation import InsightDraft, post_insights
 from tickerlight.insights.models import SetupName
 from tickerlight.insights.signals import Signal
@@ -24,6 +26,16 @@ def close_window(session, clock, security, insight, close):
     clock.now = insight.window_end
     create_history(session, security, [close])
     grade_insights()
+
+
+def run_job_concurrently(app, job):
+    """Run `job` in four sessions at once, without the lock of its periodic task."""
+
+    def run_job(_index):
+        with app.app_context():
+            job(get_session(), get_current_time())
+
+    run_concurrently(run_job, 4)
 
 
 def fetch_thread_insights(client, insight):

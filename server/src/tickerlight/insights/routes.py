@@ -13,7 +13,7 @@ blueprint = create_blueprint("insights", __name__)
 
 @blueprint.get("/threads/<threadId>/insights", responses={200: ThreadInsights})
 def list_thread_insights(path: ThreadPath) -> ThreadInsights:
-    """Return every call made in a thread, newest first, and the summary of them."""
+    """Return a thread's calls, newest first, and its summary (of all stocks if it is general)."""
     session, user = get_session(), get_current_user()
     thread = get_user_thread(session, user.id, path.thread_id)
     return ThreadInsights(
