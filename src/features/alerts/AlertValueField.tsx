@@ -59,7 +59,7 @@ export function AlertValueField({
           </AppText>
         )}
       </Stack>
-      <Row gap="sm" justify="center" wrap>
+      <QuickPickRow gap="sm" justify="center" wrap>
         {quickPicks.map((pick) => (
           <Chip
             key={pick.label}
@@ -69,10 +69,15 @@ export function AlertValueField({
             onPress={() => onChangeText(pick.text)}
           />
         ))}
-      </Row>
+      </QuickPickRow>
     </Stack>
   );
 }
+
+/** Extends into the sheet's padding, so that three chips fit on one line at 320 points. */
+const QuickPickRow = styled(Row)`
+  margin: 0 ${({ theme }) => -theme.spacing.md}px;
+`;
 
 const ValueInput = styled(BareTextInput)`
   min-height: ${({ theme }) => theme.sizes.listRow}px;
