@@ -1,5 +1,6 @@
 """Daily closes: a trend plus slowly mean-reverting market, sector and company factors."""
 
+import math
 from dataclasses import dataclass
 from datetime import date
 from functools import lru_cache
@@ -88,4 +89,4 @@ def _draw_company_shocks(day_count: int, last_year: int) -> FloatArray:
 
 def _draw_shocks(stream: Stream, day_count: int, series_count: int) -> FloatArray:
     """Draw fat-tailed values with a variance of 1: Student's t with 5 degrees of freedom."""
-    return create_generator(stream).standard_t(5, (day_count, series_count)) * (3 / 5) ** 0.5
+    return create_generator(stream).standard_t(5, (day_count, series_count)) * math.sqrt(3 / 5)

@@ -6,6 +6,7 @@ from decimal import Decimal
 from pathlib import Path
 
 import click
+import psycopg
 from flask.cli import AppGroup
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy.exc import OperationalError
@@ -53,9 +54,9 @@ def run_feed() -> None:
         options = FeedOptions(held_prices=read_held_prices(_get_state_directory()))
         try:
             advance_market(get_session(), get_current_time(), options)
-        except OperationalError as error:
+        except (OperationalError, psycopg.OperationalError) as error:
             get_session().rollback()
-            logger.warning("Tick failed; the next one catches up: %s", error.orig)
+            logger.warning("Tick failed; the next one catches up: %s", type(error).__name__)
         time.sleep(TICK_INTERVAL.total_seconds())
 
 

@@ -21,7 +21,6 @@ from tickerlight.ingestion.quotes import ingest_quotes
 from tickerlight.market.attribution import MARKET_SYMBOL
 from tickerlight.market.calendar import MarketState, get_calendar, get_eastern_date
 from tickerlight.market.models import DailyCandle, IntradayCandle, Security
-from tickerlight.market.sector_returns import refresh_sector_returns
 
 # The spacing of intraday candles in the last five sessions, oldest first. The 1W chart draws five
 # minutes at a time, so one stored candle for each keeps seeding fast.
@@ -75,8 +74,6 @@ def _publish_prices(session: Session, now: datetime, options: FeedOptions) -> No
     if is_open:
         quotes = price_records.build_quotes(now, options.held_prices)
         ingest_quotes(session, _exclude_halted(quotes, options), now)
-    if closed_days:
-        refresh_sector_returns(session)
 
 
 def _exclude_halted(records: Iterable[RecordT], options: FeedOptions) -> list[RecordT]:

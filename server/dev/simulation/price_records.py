@@ -21,7 +21,7 @@ def build_daily_candles(
     has_closed = get_calendar().get_close_time(day) <= now
     path = simulate_coarse_path(day) if has_closed else simulate_tick_path(day)
     for candle in _sample_candles(path, day, now):
-        if price := held_prices.get(candle.symbol):
+        if price := float(held_prices.get(candle.symbol, 0)):
             candle.c, candle.h, candle.l = price, max(candle.h, price), min(candle.l, price)
         yield candle
 
@@ -52,15 +52,21 @@ def build_quotes(now: datetime, held_prices: HeldPrices) -> list[QuoteRecord]:
 
 def _sample_candles(path: SessionPath, start: date, end_time: datetime) -> Iterator[CandleRecord]:
     """Yield daily candles if `start` is a date, and intraday ones if it is a datetime."""
-    interval, first = (
-        ("1m", path.get_row_index(start)) if isinstance(start, datetime) else ("1d", 0)
-    )
+    first = path.get_row_index(start) if isinstance(start, datetime) else 0
     last = path.get_row_index(end_time)
     prices = path.prices[first : last + 1].round(2)
     volumes = (path.cumulative_volumes[last] - path.cumulative_volumes[first]).astype(int)
     columns = np.column_stack(
         [prices[0], prices.max(axis=0), prices.min(axis=0), prices[-1], volumes]
     )
-    for company, values in zip(COMPANIES, columns.tolist(), strict=True):
-        fields = dict(zip("ohlcv", values, strict=True), t=start, interval=interval)
-        yield CandleRecord(symbol=company.symbol, **fields)
+    for company, (open_, high, low, close, volume) in zip(COMPANIES, columns.tolist(), strict=True):
+        yield CandleRecord(
+            symbol=company.symbol,
+            interval="1m" if isinstance(start, datetime) else "1d",
+            t=start,
+            o=open_,
+            h=high,
+            l=low,
+            c=close,
+            v=volume,
+        )

@@ -150,3 +150,12 @@ def test_statement_count_does_not_grow_with_the_watchlist(
         fetch_summary(client)
 
     assert len(long_list_statements) == len(short_list_statements)
+
+
+def test_headline_uses_symbols_for_two_long_names(client, session, user, watch_changes):
+    watch_changes(1)
+    watch_securities(
+        session, user, create_stock(session, "MU", "Micron Technology", closes=[100, 97])
+    )
+
+    assert fetch_summary(client)["headline"] == "MU fell while ALPHA rose"

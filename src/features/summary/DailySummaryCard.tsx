@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { QueryContent } from '@/components/QueryContent';
@@ -21,6 +22,9 @@ import { MoverRow } from './MoverRow';
 import { SummarySkeleton } from './SummarySkeleton';
 
 const FOLLOW_UP_QUESTION = 'What moved in my watchlist and why?';
+/** On a shorter window, a third mover would push the whole watchlist off the screen. */
+const MIN_FULL_CARD_HEIGHT = 700;
+const COMPACT_MOVER_COUNT = 2;
 
 export function DailySummaryCard(): ReactElement {
   return (
@@ -37,6 +41,8 @@ export function DailySummaryCard(): ReactElement {
 
 function SummaryContent({ summary }: { summary: WatchlistSummary }): ReactElement {
   const navigation = useNavigation();
+  const isCompact = useWindowDimensions().height < MIN_FULL_CARD_HEIGHT;
+  const movers = isCompact ? summary.movers.slice(0, COMPACT_MOVER_COUNT) : summary.movers;
   const tradingDay = formatTradingDate(summary.tradingDate, 'EEE, MMM d');
 
   return (
@@ -56,8 +62,8 @@ function SummaryContent({ summary }: { summary: WatchlistSummary }): ReactElemen
         }
       />
       <AppText variant="rowTitle">{summary.headline}</AppText>
-      <Stack>
-        {summary.movers.map((mover) => (
+      <Stack gap="xs">
+        {movers.map((mover) => (
           <MoverRow key={mover.symbol} mover={mover} />
         ))}
       </Stack>

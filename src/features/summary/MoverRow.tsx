@@ -9,7 +9,7 @@ import { formatSignedPercent } from '@/lib/formatNumber';
 import type { SummaryMover } from '@/services/api/summary';
 import { getChangeTone } from '@/theme';
 
-export const BADGE_WIDTH = 104;
+export const BADGE_WIDTH = 108;
 /** On a narrower window, or with larger text, the reason goes under its badge. */
 const MIN_TWO_COLUMN_WIDTH = 350;
 

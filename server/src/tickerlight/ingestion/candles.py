@@ -2,15 +2,17 @@
 
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
+from typing import Any
 
-from sqlalchemy import delete, select
-from sqlalchemy.orm import Session
+from sqlalchemy import delete, func, select
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from tickerlight.alerts.hooks import record_price_updates
 from tickerlight.core.sql import equals_any
-from tickerlight.ingestion.batches import Rejections, get_security_ids, match_securities
-from tickerlight.ingestion.bulk_writes import RowValues, upsert_rows
+from tickerlight.ingestion.batches import Match, Rejections, get_security_ids, match_securities
+from tickerlight.ingestion.bulk_writes import RowValues, copy_rows, upsert_rows
 from tickerlight.ingestion.derived_quotes import derive_quotes
+from tickerlight.ingestion.field_types import format_stored_price
 from tickerlight.ingestion.listings import create_missing_securities
 from tickerlight.ingestion.records import CandleRecord
 from tickerlight.ingestion.splits import apply_due_splits
@@ -27,17 +29,9 @@ def ingest_candles(session: Session, records: Sequence[CandleRecord], now: datet
     matches, _ = match_securities(session, accepted)
     apply_due_splits(session, get_security_ids(matches), now)
 
-    last_closed_date = get_calendar().get_last_closed_date(now)
-    records_by_key = {(security_id, record.t): record for _, security_id, record in matches}
-    daily_rows, intraday_rows = [], []
-    for (security_id, start), record in records_by_key.items():
-        row = _build_row(security_id, record, now)
-        if isinstance(start, datetime):
-            intraday_rows.append(row | {"start_time": start})
-        else:
-            daily_rows.append(row | {"trading_date": start, "is_final": start <= last_closed_date})
-    upsert_rows(session, IntradayCandle, intraday_rows)
-    upsert_rows(session, DailyCandle, daily_rows)
+    daily_rows, intraday_rows = _build_rows(matches, now)
+    _store_rows(session, IntradayCandle, IntradayCandle.start_time, intraday_rows)
+    _store_rows(session, DailyCandle, DailyCandle.trading_date, daily_rows)
 
     price_updates = derive_quotes(session, {row["security_id"] for row in daily_rows}, now)
     record_price_updates(session, price_updates, now)
@@ -85,13 +79,44 @@ def _check_start_time(calendar: MarketCalendar, start_time: datetime, now: datet
     return f"{start_time} is in the future" if start_time > now else None
 
 
-def _build_row(security_id: int, record: CandleRecord, now: datetime) -> RowValues:
-    return {
-        "security_id": security_id,
-        "open": record.o,
-        "high": record.h,
-        "low": record.l,
-        "close": record.c,
-        "volume": record.v,
-        "stored_at": now,
-    }
+def _build_rows(
+    matches: Sequence[Match[CandleRecord]], now: datetime
+) -> tuple[list[RowValues], list[RowValues]]:
+    """Return the daily and the intraday rows. Of a repeated candle, the last one is kept."""
+    last_closed_date, stored_at = get_calendar().get_last_closed_date(now), now.isoformat()
+    records_by_key = {(security_id, record.t): record for _, security_id, record in matches}
+    daily_rows, intraday_rows = [], []
+    for (security_id, start), record in records_by_key.items():
+        row: RowValues = {
+            "security_id": security_id,
+            "open": format_stored_price(record.o),
+            "high": format_stored_price(record.h),
+            "low": format_stored_price(record.l),
+            "close": format_stored_price(record.c),
+            "volume": record.v,
+            "stored_at": stored_at,
+        }
+        if isinstance(start, datetime):
+            intraday_rows.append(row | {"start_time": start})
+        else:
+            daily_rows.append(row | {"trading_date": start, "is_final": start <= last_closed_date})
+    return daily_rows, intraday_rows
+
+
+def _store_rows(
+    session: Session,
+    model: type[DailyCandle | IntradayCandle],
+    time_column: InstrumentedAttribute[Any],
+    rows: Sequence[RowValues],
+) -> None:
+    """Store `rows`. Their securities are locked, so no overlap can arise after the check."""
+    if not rows:
+        return
+    times = [row[time_column.key] for row in rows]
+    # For EXISTS the planner expects an early match and may scan the whole table.
+    overlap_count = select(func.count()).where(
+        equals_any(model.security_id, {row["security_id"] for row in rows}),
+        time_column.between(min(times), max(times)),
+    )
+    write_rows = upsert_rows if session.scalar(overlap_count) else copy_rows
+    write_rows(session, model, rows)

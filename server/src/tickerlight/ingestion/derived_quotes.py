@@ -3,6 +3,7 @@
 from collections.abc import Collection
 from datetime import date, datetime
 from decimal import Decimal
+from functools import cache
 
 from sqlalchemy import Select, select, true
 from sqlalchemy.orm import Session
@@ -20,7 +21,7 @@ def derive_quotes(
     """Rewrite the quotes of `security_ids` from their candles. Return those that changed."""
     calendar = get_calendar()
     stored_prices, _ = load_stored_quotes(session, security_ids)
-    candles = session.execute(_select_latest_candles(security_ids))
+    candles = session.execute(_select_latest_candles().where(equals_any(Security.id, security_ids)))
     rows, price_updates = [], []
     for security_id, day, close, previous_close, volume, is_final in candles:
         # The candle of an unfinished day does not say when its last trade was.
@@ -52,9 +53,8 @@ def load_stored_quotes(
     return {row[0]: PriceUpdate(*row[:5]) for row in rows}, {row[0]: row[5] for row in rows}
 
 
-def _select_latest_candles(
-    security_ids: Collection[int],
-) -> Select[int, date, Decimal, Decimal, int, bool]:
+@cache
+def _select_latest_candles() -> Select[int, date, Decimal, Decimal, int, bool]:
     newest_first = (
         select(DailyCandle)
         .where(DailyCandle.security_id == Security.id)
@@ -63,15 +63,11 @@ def _select_latest_candles(
     )
     latest = newest_first.lateral()
     previous_close = newest_first.with_only_columns(DailyCandle.close).offset(1).scalar_subquery()
-    return (
-        select(
-            Security.id,
-            latest.c.trading_date,
-            latest.c.close,
-            previous_close,
-            latest.c.volume,
-            latest.c.is_final,
-        )
-        .join_from(Security, latest, true())
-        .where(equals_any(Security.id, security_ids))
-    )
+    return select(
+        Security.id,
+        latest.c.trading_date,
+        latest.c.close,
+        previous_close,
+        latest.c.volume,
+        latest.c.is_final,
+    ).join_from(Security, latest, true())

@@ -2,6 +2,7 @@
 
 from datetime import date
 from decimal import Decimal
+from functools import lru_cache
 from typing import Annotated
 
 from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field, StringConstraints
@@ -12,6 +13,7 @@ from tickerlight.market.symbols import normalize_symbol
 
 MIN_YEAR = 1900
 MAX_YEAR = 2099
+
 
 # Our own names, then those of GICS, Nasdaq and Yahoo that differ from them.
 _SECTORS_BY_NAME: dict[str, Sector | None] = {
@@ -30,6 +32,7 @@ _SECTORS_BY_NAME: dict[str, Sector | None] = {
 }
 
 
+@lru_cache(maxsize=2**14)
 def _validate_symbol(text: str) -> str:
     symbol = normalize_symbol(text)
     if symbol is None:
@@ -47,11 +50,13 @@ def _resolve_sector_alias(name: object) -> object:
     return _SECTORS_BY_NAME.get(name.lower(), name) if isinstance(name, str) else name
 
 
-def _round_price(price: Decimal) -> Decimal:
-    """Remove the noise of sources that store prices as binary floats (337.32998657)."""
-    return round(price, 6 if price < 1 else 4)
+def format_stored_price(price: Decimal | float) -> str:
+    """Round off the noise of sources that store prices as binary floats (337.32998657)."""
+    return f"{price:.6f}" if price < 1 else f"{price:.4f}"
 
 
+_PriceBounds = Field(ge=0.000001, le=10**8)
+_StoredPrecision = AfterValidator(lambda price: Decimal(format_stored_price(price)))
 _SixDecimals = AfterValidator(lambda value: round(value, 6))
 
 Symbol = Annotated[str, Field(max_length=40), AfterValidator(_validate_symbol)]
@@ -60,7 +65,9 @@ SectorName = Annotated[Sector | None, BeforeValidator(_resolve_sector_alias)]
 Date = Annotated[date, AfterValidator(_validate_year)]
 Instant = Annotated[AwareDatetime, AfterValidator(_validate_year)]
 DateOrInstant = Annotated[date | AwareDatetime, AfterValidator(_validate_year)]
-Price = Annotated[JsonDecimal, Field(ge=0.000001, le=10**8), AfterValidator(_round_price)]
+Price = Annotated[JsonDecimal, _PriceBounds, _StoredPrecision]
+# Validates several times faster than Decimal, and is exact for the 12 digits that are stored.
+CandlePrice = Annotated[float, _PriceBounds]
 Volume = Annotated[int, Field(ge=0, le=10**13)]
 Amount = Annotated[JsonDecimal, Field(ge=-(10**15), le=10**15), _SixDecimals]
 NonNegativeAmount = Annotated[JsonDecimal, Field(ge=0, le=10**15), _SixDecimals]

@@ -33,7 +33,8 @@ def ingest_quotes(session: Session, records: Sequence[QuoteRecord], now: datetim
     apply_splits_through(session, get_security_ids(matches), get_eastern_date(latest_time), now)
     rejections |= _check_times(session, matches, now)
 
-    regular, extended = _partition_by_hours([m for m in matches if m[0] not in rejections])
+    accepted = [(index, key, record) for index, key, record in matches if index not in rejections]
+    regular, extended = _partition_by_hours(accepted)
     if regular:
         rejections |= _store_regular_quotes(session, regular, now)
     if extended:
@@ -59,14 +60,15 @@ def _partition_by_hours(matches: QuoteMatches) -> tuple[QuoteMatches, QuoteMatch
     """Return the quotes from the open to the close inclusive, and the others."""
     calendar = get_calendar()
 
-    @cache
-    def is_in_regular_hours(as_of: datetime) -> bool:
-        return as_of <= calendar.get_close_time(calendar.get_last_opened_date(as_of))
-
-    return (
-        [match for match in matches if is_in_regular_hours(match[2].as_of)],
-        [match for match in matches if not is_in_regular_hours(match[2].as_of)],
-    )
+    get_open_time, get_close_time = cache(calendar.get_open_time), cache(calendar.get_close_time)
+    regular, extended = [], []
+    for index, security_id, record in matches:
+        as_of, day = record.as_of, get_eastern_date(record.as_of)
+        if calendar.is_trading_day(day) and get_open_time(day) <= as_of <= get_close_time(day):
+            regular.append((index, security_id, record))
+        else:
+            extended.append((index, security_id, record))
+    return regular, extended
 
 
 def _store_regular_quotes(session: Session, matches: QuoteMatches, now: datetime) -> Rejections:

@@ -9,6 +9,7 @@ from pydantic import Field, model_validator
 from tickerlight.core.schemas import Schema
 from tickerlight.ingestion.field_types import (
     Amount,
+    CandlePrice,
     Date,
     DateOrInstant,
     Instant,
@@ -59,10 +60,10 @@ class QuoteRecord(SecurityRecord):
 class CandleRecord(SecurityRecord):
     interval: Literal["1d", "1m"] = "1d"
     t: DateOrInstant = Field(description="The trading date, or the start of the minute.")
-    o: Price
-    h: Price
-    l: Price  # noqa: E741
-    c: Price
+    o: CandlePrice
+    h: CandlePrice
+    l: CandlePrice  # noqa: E741
+    c: CandlePrice
     v: Volume
 
     @model_validator(mode="after")

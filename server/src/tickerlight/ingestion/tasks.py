@@ -1,15 +1,12 @@
 import logging
-from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import timedelta
 
 from celery import shared_task
-from sqlalchemy import func, select
 
 from tickerlight.core.clock import get_current_time
-from tickerlight.core.database import get_engine, get_session
+from tickerlight.core.database import get_session
 from tickerlight.core.settings import get_settings
-from tickerlight.core.tasks import PeriodicTask
+from tickerlight.core.tasks import PeriodicTask, skip_if_running
 from tickerlight.ingestion.candles import delete_expired_intraday_candles
 from tickerlight.ingestion.derived_tables import refresh_derived_tables
 from tickerlight.ingestion.files.importer import FileResult, import_file, list_pending_files
@@ -21,20 +18,19 @@ logger = logging.getLogger(__name__)
 
 
 @shared_task
+@skip_if_running
 def import_bucket() -> None:
     """Import the new and changed files under MARKET_DATA_S3_URL."""
     session, location = get_session(), get_settings().market_data_s3_url
     if location is None:
         return
-    with _try_import_lock() as is_acquired:
-        files = list_pending_files(session, location) if is_acquired else []
-        stored_count = 0
-        for file in files:
-            result = import_file(session, file, get_current_time())
-            _log_result(file.uri, result)
-            stored_count += result.stored_count
-        if stored_count:
-            refresh_derived_tables(session, get_current_time())
+    stored_count = 0
+    for file in list_pending_files(session, location):
+        result = import_file(session, file, get_current_time())
+        _log_result(file.uri, result)
+        stored_count += result.stored_count
+    if stored_count:
+        refresh_derived_tables(session, get_current_time())
 
 
 @shared_task
@@ -57,18 +53,11 @@ def purge_intraday_candles() -> None:
 
 
 @shared_task
+@skip_if_running
 def recompute_sector_returns() -> None:
     session = get_session()
     refresh_sector_returns(session)
     session.commit()
-
-
-@contextmanager
-def _try_import_lock() -> Iterator[bool]:
-    """Hold an advisory lock on a connection of its own, because an import commits many times."""
-    with get_engine().begin() as connection:
-        lock = func.pg_try_advisory_xact_lock(func.hashtext("import_bucket"))
-        yield bool(connection.scalar(select(lock)))
 
 
 def _log_result(uri: str, result: FileResult) -> None:

@@ -12,6 +12,8 @@ from tickerlight.news.sentiment.labels import Sentiment
 
 # A smaller move, in percent, needs no reason.
 FLAT_MOVE_PERCENT = 0.25
+# Large companies have headlines every day, so one beside a smaller move says nothing about it.
+MIN_NEWSWORTHY_MOVE_PERCENT = 1
 MAX_QUOTED_HEADLINE_LENGTH = 90
 
 SECTOR_STOCK_NAMES = {
@@ -77,7 +79,8 @@ def _describe_sector_move(move: MoveAttribution, peers: str, sector_change_pct: 
 
 def _describe_company_move(move: MoveAttribution, headlines: Sequence[ScoredHeadline]) -> str:
     matching_sentiment = Sentiment.POSITIVE if move.change_pct > 0 else Sentiment.NEGATIVE
-    if headlines and headlines[0].sentiment is matching_sentiment:
+    is_newsworthy = abs(move.change_pct) >= MIN_NEWSWORTHY_MOVE_PERCENT
+    if is_newsworthy and headlines and headlines[0].sentiment is matching_sentiment:
         text = textwrap.shorten(headlines[0].text, MAX_QUOTED_HEADLINE_LENGTH, placeholder="…")
         return f"In the news: “{text}”"
     news_status = "No clear cause in the news" if headlines else "No company news found"

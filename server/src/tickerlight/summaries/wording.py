@@ -10,6 +10,8 @@ from tickerlight.summaries.schemas import WatchlistSummary
 
 # A smaller move, in percent, is left out of the headline.
 NOTABLE_MOVE_PERCENT = 0.5
+# Two longer names do not fit on one line of the card, so their symbols replace them.
+MAX_NAME_PAIR_LENGTH = 20
 
 
 def write_headline(changes: Sequence[DayChange], explanation: MoveExplanation) -> str:
@@ -57,13 +59,20 @@ def _describe_group(changes: Sequence[DayChange], leader_driver: MoveDriver) -> 
     leader = changes[0]
     opposite = next((other for other in changes if other.change_pct * leader.change_pct < 0), None)
     if opposite and abs(opposite.change_pct) >= NOTABLE_MOVE_PERCENT:
-        return f"{leader.name} {_get_verb(leader)} while {opposite.name} {_get_verb(opposite)}"
+        return _describe_contrast(leader, opposite)
     same_direction_count = sum(other.change_pct * leader.change_pct > 0 for other in changes)
     if same_direction_count <= len(changes) / 2:
         return None
     if leader_driver is MoveDriver.MARKET:
         return f"Your stocks {_get_verb(leader)} with the market"
     return f"{leader.name} led your stocks {'higher' if leader.change_pct > 0 else 'lower'}"
+
+
+def _describe_contrast(*pair: DayChange) -> str:
+    uses_names = sum(len(change.name) for change in pair) <= MAX_NAME_PAIR_LENGTH
+    return " while ".join(
+        f"{change.name if uses_names else change.symbol} {_get_verb(change)}" for change in pair
+    )
 
 
 def _get_verb(change: DayChange) -> str:

@@ -73,8 +73,8 @@ def test_rows_with_a_time_of_day_are_minute_candles():
     [
         ("2026-12-31,10.5,12,10,11.25,1,500", "expected 6 cells, found 7"),
         ("2026-12-31,10.5,12", "expected 6 cells, found 3"),
-        ("2026-12-31,null,null,null,null,null", "the close is missing"),
-        ("2026-12-31,10.5,12,10,eleven,1500", "'eleven': not a number"),
+        ("2026-12-31,null,null,null,null,null", "open: missing"),
+        ("2026-12-31,10.5,12,10,eleven,1500", "close 'eleven': not a number"),
     ],
 )
 def test_bad_row_is_skipped_with_its_line_number(row, expected_reason):

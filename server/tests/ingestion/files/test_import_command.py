@@ -61,7 +61,7 @@ def test_exchange_list_yields_only_stocks_and_etfs(import_files, session):
     ]
 
 
-@pytest.mark.parametrize("ratio", ["3:2", "3/2", "3-for-2", "1.5"])
+@pytest.mark.parametrize("ratio", ["3:2", "3/2", "3-for-2", "1.5", '"1,5"'])
 def test_split_ratio_has_several_spellings(import_files, session, ratio):
     import_files(
         {"candles/ACME.csv": CANDLES, "splits/ACME.csv": f"Date,Ratio\n2024-06-10,{ratio}"}

@@ -17,8 +17,7 @@ _MINUTE = timedelta(minutes=1)
 def check_candle_interval(items: Iterable[Item]) -> None:
     starts_by_series: dict[tuple[str, str], list[date]] = defaultdict(list)
     for item in items:
-        if "t" in item:
-            starts_by_series[item["symbol"], item["interval"]].append(item["t"])
+        starts_by_series[item["symbol"], item["interval"]].append(item["t"])
     for (symbol, _), starts in starts_by_series.items():
         _check_series(symbol, starts)
 

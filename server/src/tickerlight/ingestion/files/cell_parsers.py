@@ -7,7 +7,7 @@ from tickerlight.ingestion.files.table_reader import CellType, Column, Table
 
 CellParser = Callable[[str], object]
 
-_NUMERIC_TYPES = (CellType.NUMBER, CellType.INTEGER, CellType.PERCENTAGE)
+_NUMERIC_TYPES = (CellType.NUMBER, CellType.INTEGER, CellType.PERCENTAGE, CellType.RATIO)
 _TEMPORAL_TYPES = (CellType.DATE, CellType.INSTANT, CellType.DATE_OR_INSTANT)
 
 
@@ -27,8 +27,12 @@ def build_cell_parsers(table: Table, columns: Mapping[str, Column]) -> dict[str,
         CellType.NUMBER: lambda cell: numbers.parse_number(cell, decimal_mark),
         CellType.INTEGER: lambda cell: numbers.parse_integer(cell, decimal_mark),
         CellType.PERCENTAGE: lambda cell: numbers.parse_percentage(cell, decimal_mark),
+        CellType.RATIO: lambda cell: numbers.parse_ratio(cell, decimal_mark),
         CellType.DATE: lambda cell: dates.parse_date(cell, is_day_first),
         CellType.INSTANT: lambda cell: dates.parse_instant(cell, is_day_first),
         CellType.DATE_OR_INSTANT: lambda cell: dates.parse_date_or_instant(cell, is_day_first),
     }
+    if decimal_mark == "." and numbers.are_plain_numbers(list_cells(CellType.NUMBER)):
+        # Record validation converts these, much faster than parse_number does.
+        parsers[CellType.NUMBER] = str
     return {field: parsers[columns[field].cell_type] for field in table.cells_by_field}

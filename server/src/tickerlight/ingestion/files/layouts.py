@@ -88,7 +88,9 @@ _SPLIT_COLUMNS = {
     "effective_date": Column(
         ["effective date", "ex-date", "date"], CellType.DATE, is_required=True
     ),
-    "ratio": Column(["ratio", "split ratio", "stock splits", "split factor"], is_required=True),
+    "ratio": Column(
+        ["ratio", "split ratio", "stock splits", "split factor"], CellType.RATIO, is_required=True
+    ),
 }
 _NEWS_COLUMNS = {
     "symbol": Column([*_SYMBOL_HEADERS, "symbols", "tickers"], CellType.SYMBOL),

@@ -8,7 +8,7 @@ from tickerlight.ingestion.files.table_reader import FileFormatError
 
 _MAGNITUDES = {"": 1, "K": 10**3, "M": 10**6, "B": 10**9, "T": 10**12}
 _IGNORED_CHARACTERS = re.compile(r"[\s$'’]|USD")
-_PLAIN_NUMBER = re.compile(r"-?[0-9]+(?:\.[0-9]+)?")
+_PLAIN_NUMBER_LINES = re.compile(r"(?:(?:-?[0-9]++(?:\.[0-9]++)?+)?+\n)*+")
 _FORMATTED_NUMBER = re.compile(
     r"(?P<digits>[+-]?(?:(?:[1-9]\d{0,2}(?:,\d{3})+|\d+)\.?\d*|\.\d+)(?:E[+-]?\d{1,3})?)"
     r"(?P<magnitude>[KMBT]?)"
@@ -50,10 +50,13 @@ def _find_decimal_example(text: str, mark: str) -> str | None:
     return None
 
 
+def are_plain_numbers(cells: Collection[str]) -> bool:
+    """Return whether each of `cells` is empty or is written as "-1234.5"."""
+    return _PLAIN_NUMBER_LINES.fullmatch("\n".join([*cells, ""])) is not None
+
+
 def parse_number(cell: str, decimal_mark: str) -> Decimal:
     text = cell if decimal_mark == "." else cell.translate(_SWAPPED_MARKS)
-    if _PLAIN_NUMBER.fullmatch(text):
-        return Decimal(text)
     text = _IGNORED_CHARACTERS.sub("", text.upper()).replace("−", "-")
     text = re.sub(r"^\((.+)\)$|^(.+)-$", r"-\1\2", text)
     match = _FORMATTED_NUMBER.fullmatch(text)
@@ -70,7 +73,13 @@ def parse_percentage(cell: str, decimal_mark: str) -> Decimal:
 
 
 def parse_integer(cell: str, decimal_mark: str) -> int:
-    return round(parse_number(cell, decimal_mark))
+    return int(cell) if cell.isdecimal() else round(parse_number(cell, decimal_mark))
+
+
+def parse_ratio(cell: str, decimal_mark: str) -> tuple[Decimal, Decimal]:
+    terms = re.split(r":|/|-?for-?", cell.lower(), maxsplit=1)
+    denominator = parse_number(terms[1], decimal_mark) if len(terms) > 1 else Decimal(1)
+    return parse_number(terms[0], decimal_mark), denominator
 
 
 def check_fractions(cells: Collection[str]) -> None:

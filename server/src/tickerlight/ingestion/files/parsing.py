@@ -9,7 +9,7 @@ from tickerlight.ingestion.files.candle_intervals import check_candle_interval
 from tickerlight.ingestion.files.cell_parsers import CellParser, build_cell_parsers
 from tickerlight.ingestion.files.layouts import FileLayout
 from tickerlight.ingestion.files.source_quirks import Item, find_file_symbol
-from tickerlight.ingestion.files.table_reader import FileFormatError, Table, read_table
+from tickerlight.ingestion.files.table_reader import Column, FileFormatError, Table, read_table
 
 
 @dataclass(frozen=True)
@@ -53,7 +53,7 @@ def _parse_rows(
     batch = ParsedBatch()
     for line_number, cells in rows:
         try:
-            item = _parse_cells(cells, parsers)
+            item = _parse_cells(cells, parsers, layout.columns)
             layout.adapt_item(item)
             batch.items_by_line[line_number] = item
         except ValueError as error:
@@ -61,12 +61,17 @@ def _parse_rows(
     return batch
 
 
-def _parse_cells(cells: Sequence[str], parsers: Mapping[str, CellParser]) -> Item:
+def _parse_cells(
+    cells: Sequence[str], parsers: Mapping[str, CellParser], columns: Mapping[str, Column]
+) -> Item:
     item = {}
-    for (field_name, parse_cell), cell in zip(parsers.items(), cells, strict=True):
+    for (name, parse_cell), cell in zip(parsers.items(), cells, strict=True):
         try:
             if cell:
-                item[field_name] = parse_cell(cell)
+                item[name] = parse_cell(cell)
+            elif columns[name].is_required:
+                raise ValueError("missing")
         except (ValueError, OverflowError) as error:
-            raise ValueError(f"{cell[:40]!r}: {error}") from None
+            quoted_cell = f" {cell[:40]!r}" if cell else ""
+            raise ValueError(f"{columns[name].headers[0]}{quoted_cell}: {error}") from None
     return item

@@ -28,7 +28,6 @@ _NON_STOCK_NAME = re.compile(
 )
 # "AAPL", Stooq's "aapl.us" and "aapl_us_d", Alpha Vantage's "daily_AAPL", a browser's "AAPL (1)".
 _FILE_STEM = re.compile(r"(?:daily_)?(.*?)(?:[._]us(?:_d)?)?(?: \(\d+\))?", re.IGNORECASE)
-_SPLIT_RATIO = re.compile(r"([\d.]+)(?:[\s-]*(?::|/|for)[\s-]*([\d.]+))?", re.IGNORECASE)
 
 
 def find_file_symbol(file_name: str) -> str | None:
@@ -48,17 +47,12 @@ def adapt_listing(item: Item) -> None:
 def adapt_candle(item: Item) -> None:
     if item.get("period", "D").upper() != "D":
         raise ValueError(f"period must be D (daily), not {item['period']}")
-    if "c" not in item:
-        raise ValueError("the close is missing")
     item["symbol"] = item.get("symbol", "").upper().removesuffix(".US")
-    item["interval"] = "1m" if isinstance(item.get("t"), datetime) else "1d"
+    item["interval"] = "1m" if isinstance(item["t"], datetime) else "1d"
 
 
 def adapt_split(item: Item) -> None:
-    match = _SPLIT_RATIO.fullmatch(item.get("ratio", ""))
-    if not match:
-        raise ValueError('ratio must be written as "10:1", "10/1", "10-for-1" or "10"')
-    item["new_shares"], item["old_shares"] = match.groups("1")
+    item["new_shares"], item["old_shares"] = item["ratio"]
 
 
 def adapt_headline(item: Item) -> None:

@@ -9,7 +9,11 @@ from enum import Enum, auto
 
 DELIMITERS = ",;\t|"
 MAX_HEADER_LINE_NUMBER = 50
-_MISSING_VALUES = frozenset(["null", "none", "nan", "na", "n/a", "#n/a", "-", "--", "–", "—"])
+_MISSING_VALUES = frozenset(
+    spelling
+    for marker in ("Null", "None", "NaN", "NA", "N/A", "#N/A", "-", "--", "–", "—")
+    for spelling in (marker, marker.lower(), marker.upper())
+)
 
 
 class FileFormatError(Exception):
@@ -25,6 +29,8 @@ class CellType(Enum):
     INTEGER = auto()
     # A fraction (0.025) or a number with a percent sign (2.5%), converted to percent units.
     PERCENTAGE = auto()
+    # "3:2", "3/2", "3-for-2" or "1.5".
+    RATIO = auto()
     DATE = auto()
     INSTANT = auto()
     # A date if the cell has no time of day, otherwise an instant.
@@ -79,9 +85,9 @@ def read_table(content: bytes, columns: Mapping[str, Column]) -> Table:
 
 def _extract_column(rows: Iterable[list[str]], index: int, cell_type: CellType) -> list[str]:
     cells = [row[index].strip() for row in rows]
-    if cell_type is CellType.SYMBOL:
+    if cell_type is CellType.SYMBOL or _MISSING_VALUES.isdisjoint(cells):
         return cells
-    return ["" if cell.lower() in _MISSING_VALUES else cell for cell in cells]
+    return ["" if cell in _MISSING_VALUES else cell for cell in cells]
 
 
 def _decode_lines(content: bytes) -> list[str]:
