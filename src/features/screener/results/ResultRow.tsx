@@ -7,6 +7,8 @@ import type { ScreenResult } from '@/services/api/screener';
 
 import { getScoreColor } from './scoreBands';
 
+const UNSHRINKABLE_STYLE = { flexShrink: 0 };
+
 type ResultRowProps = { result: ScreenResult; onPress: (symbol: string) => void };
 
 export const ResultRow = memo(function ResultRow({
@@ -27,13 +29,15 @@ export const ResultRow = memo(function ResultRow({
       </Rank>
       <Stack flex gap="xs">
         <Row gap="xs" align="baseline">
-          <UnshrinkableText variant="rowTitle">{symbol}</UnshrinkableText>
+          <AppText style={UNSHRINKABLE_STYLE} variant="rowTitle">
+            {symbol}
+          </AppText>
           <CompanyName variant="caption" color="secondaryText" numberOfLines={1}>
             {name}
           </CompanyName>
-          <UnshrinkableText variant="caption" color="secondaryText" tabular>
+          <AppText style={UNSHRINKABLE_STYLE} variant="caption" color="secondaryText" tabular>
             · {price}
-          </UnshrinkableText>
+          </AppText>
         </Row>
         <Row gap="sm">
           {isNew && <Badge label="New" tone="accent" />}
@@ -59,10 +63,6 @@ const Rank = styled(AppText)`
 
 const CompanyName = styled(AppText)`
   flex-shrink: 1;
-`;
-
-const UnshrinkableText = styled(AppText)`
-  flex-shrink: 0;
 `;
 
 const Score = styled(Stack)`
