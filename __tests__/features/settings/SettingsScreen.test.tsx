@@ -105,7 +105,12 @@ describe('SettingsScreen', () => {
     renderSettings();
     await screen.findByText('Free plan');
     await goOffline();
-    act(() => enqueueEdit(watchlistResource, { type: 'delete', symbol: 'AAPL' }));
+    act(() =>
+      enqueueEdit(watchlistResource, {
+        type: 'delete',
+        stock: { symbol: 'AAPL', name: 'Apple', sparkline: [] },
+      }),
+    );
 
     await pressText('Sign out');
 
