@@ -24,6 +24,7 @@ def upgrade() -> None:
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("url_key", sa.Uuid(), nullable=False),
         sa.Column("text_key", sa.Uuid(), nullable=False),
+        sa.Column("model_checksum", sa.BigInteger(), server_default="0", nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_headlines")),
         sa.UniqueConstraint("text_key", name=op.f("uq_headlines_text_key")),
         sa.UniqueConstraint("url_key", name=op.f("uq_headlines_url_key")),

@@ -21,6 +21,7 @@ from tickerlight.insights import routes as insight_routes
 from tickerlight.insights import tasks as insight_tasks
 from tickerlight.market import routes as market_routes
 from tickerlight.news import routes as news_routes
+from tickerlight.news import tasks as news_tasks
 from tickerlight.notifications import routes as notification_routes
 from tickerlight.notifications import tasks as notification_tasks
 from tickerlight.quotas import routes as quota_routes
@@ -64,6 +65,7 @@ PERIODIC_TASKS = [
     *billing_tasks.PERIODIC_TASKS,
     *ingestion_tasks.PERIODIC_TASKS,
     *insight_tasks.PERIODIC_TASKS,
+    *news_tasks.PERIODIC_TASKS,
     *notification_tasks.PERIODIC_TASKS,
     *quota_tasks.PERIODIC_TASKS,
     *screener_tasks.PERIODIC_TASKS,

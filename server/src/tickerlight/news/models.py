@@ -20,6 +20,8 @@ class Headline(Base):
     # Two records are the same story if either key is equal.
     url_key: Mapped[uuid.UUID] = mapped_column(unique=True)
     text_key: Mapped[uuid.UUID] = mapped_column(unique=True)
+    # Identifies the sentiment model that scored the headline's links.
+    model_checksum: Mapped[int] = mapped_column(BigInteger, server_default="0")
 
 
 class HeadlineLink(Base):

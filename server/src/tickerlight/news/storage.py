@@ -5,19 +5,22 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from tickerlight.core.sql import build_bulk_insert, equals_any
 from tickerlight.market.directory import get_directory
+from tickerlight.market.models import Security
 from tickerlight.market.symbols import normalize_symbol
 from tickerlight.news.deduplication import compute_text_key, compute_url_key
 from tickerlight.news.linking import HeadlineLinker
 from tickerlight.news.models import Headline, HeadlineLink
 from tickerlight.news.schemas import HeadlineRecord
+from tickerlight.news.sentiment.checksum import compute_model_checksum
 
 EARLIEST_PUBLICATION_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_CLOCK_SKEW = timedelta(minutes=5)
+RESCORE_BATCH_SIZE = 1000
 
 
 @dataclass(frozen=True)
@@ -54,6 +57,28 @@ def store_headlines(
     return StoredHeadlines(new_count, len(accepted) - new_count, rejections)
 
 
+def rescore_outdated_headlines(session: Session) -> int:
+    """Link and score the newest batch of headlines that another model scored. Return its size."""
+    headlines = session.scalars(
+        select(Headline)
+        .where(Headline.model_checksum != compute_model_checksum())
+        .order_by(Headline.published_at.desc())
+        .limit(RESCORE_BATCH_SIZE)
+    )
+    headlines_by_id = {headline.id: headline for headline in headlines}
+    symbols_by_headline: dict[Headline, set[str]] = {}
+    for headline in headlines_by_id.values():
+        headline.model_checksum = compute_model_checksum()
+        symbols_by_headline[headline] = set()
+    is_outdated = equals_any(HeadlineLink.headline_id, headlines_by_id)
+    links = select(HeadlineLink.headline_id, Security.symbol).join(Security).where(is_outdated)
+    for headline_id, symbol in session.execute(links):
+        symbols_by_headline[headlines_by_id[headline_id]].add(symbol)
+    session.execute(delete(HeadlineLink).where(is_outdated))
+    _upsert_links(session, symbols_by_headline)
+    return len(headlines_by_id)
+
+
 def _add_keys(record: HeadlineRecord) -> _KeyedRecord:
     text_key = compute_text_key(record.headline, record.published_at)
     return _KeyedRecord(record, compute_url_key(record.url), text_key)
@@ -71,6 +96,7 @@ def _insert_headlines(session: Session, items: Sequence[_KeyedRecord]) -> int:
             "published_at": item.record.published_at,
             "url_key": item.url_key,
             "text_key": item.text_key,
+            "model_checksum": compute_model_checksum(),
         }
         for item in ordered_items
     ]
