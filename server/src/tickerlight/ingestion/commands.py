@@ -7,6 +7,7 @@ import click
 from flask.cli import AppGroup
 
 from tickerlight.core.clock import get_current_time
+from tickerlight.core.connectivity import exit_on_database_failure
 from tickerlight.core.database import get_session
 from tickerlight.ingestion.derived_tables import refresh_derived_tables
 from tickerlight.ingestion.files import importer
@@ -22,6 +23,7 @@ commands = AppGroup("market", help="Load market data.")
 @click.argument("location")
 @click.option("--force", is_flag=True, help="Also import the files that have not changed.")
 @click.option("--verbose", is_flag=True, help="List every skipped row, not a file's first few.")
+@exit_on_database_failure()
 def import_market_data(location: str, force: bool, verbose: bool) -> None:
     """Import the files under LOCATION, a directory or an s3:// prefix.
 
