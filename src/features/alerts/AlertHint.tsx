@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui';
 
-import type { Hint } from './alertWording';
+import type { Hint } from './alertText';
 
 type AlertHintProps = { hint: Hint; align?: 'center' };
 

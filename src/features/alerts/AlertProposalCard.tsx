@@ -6,7 +6,7 @@ import { useCachedQuote } from '@/hooks/queries/market';
 import type { Schemas } from '@/services/api/types';
 
 import { AlertHint } from './AlertHint';
-import { ALERT_ICONS, describeCondition, describeStatus, getProposalHint } from './alertWording';
+import { ALERT_ICONS, describeCondition, describeStatus, getProposalHint } from './alertText';
 import { useAlertActions } from './useAlertActions';
 
 /** An alert that the assistant has prepared, saved with one tap. */

@@ -5,7 +5,7 @@ import { AppText, IconCircle, PressableRow, Row, Stack, Switch } from '@/compone
 import { useCachedQuote } from '@/hooks/queries/market';
 import type { Alert } from '@/services/api/alerts';
 
-import { ALERT_ICONS, describeCondition, describeStatus } from './alertWording';
+import { ALERT_ICONS, describeCondition, describeStatus } from './alertText';
 import { useAlertActions } from './useAlertActions';
 
 type AlertRowProps = { alert: Alert; onEdit: (alert: Alert) => void };

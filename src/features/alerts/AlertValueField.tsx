@@ -5,8 +5,8 @@ import { AppText, BareTextInput, Chip, Row, Stack } from '@/components/ui';
 import { useCachedQuote } from '@/hooks/queries/market';
 
 import { AlertHint } from './AlertHint';
+import { getConditionHint } from './alertText';
 import { formatAlertValue, parseAlertValue, type ValueAlertType } from './alertValue';
-import { getConditionHint } from './alertWording';
 import type { QuickPick } from './useQuickPicks';
 
 const MAX_TEXT_LENGTH = 14;

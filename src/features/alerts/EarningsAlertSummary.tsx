@@ -5,7 +5,7 @@ import { useFundamentals } from '@/hooks/queries/market';
 import { formatTradingDate } from '@/lib/formatDate';
 
 import { AlertHint } from './AlertHint';
-import { ALERT_ICONS, getConditionHint } from './alertWording';
+import { ALERT_ICONS, getConditionHint } from './alertText';
 
 export function EarningsAlertSummary({ symbol }: { symbol: string }): ReactElement {
   const nextReportDate = useFundamentals(symbol).data?.nextEarningsDate;

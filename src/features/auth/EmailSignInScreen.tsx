@@ -8,7 +8,7 @@ import { useRequestEmailCode } from '@/hooks/queries/auth';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { getErrorMessage } from '@/services/api/ApiError';
 
-import { SignInStep } from './components/SignInStep';
+import { SignInStep } from './SignInStep';
 
 const MAX_EMAIL_LENGTH = 254;
 

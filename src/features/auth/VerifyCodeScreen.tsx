@@ -5,10 +5,10 @@ import { useEmailSignIn } from '@/hooks/queries/auth';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { getErrorMessage } from '@/services/api/ApiError';
 
-import { CodeField } from './components/CodeField';
-import { ResendCodeLink } from './components/ResendCodeLink';
-import { SignInStep } from './components/SignInStep';
+import { CodeField } from './CodeField';
 import { CODE_LENGTH } from './parseCodeInput';
+import { ResendCodeLink } from './ResendCodeLink';
+import { SignInStep } from './SignInStep';
 
 export function VerifyCodeScreen({ route }: RootStackScreenProps<'VerifyCode'>): ReactElement {
   const { email } = route.params;

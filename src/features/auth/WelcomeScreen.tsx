@@ -6,8 +6,8 @@ import { Button, Disclaimer, Screen, Stack } from '@/components/ui';
 import { useGoogleSignIn } from '@/hooks/queries/auth';
 import type { RootStackScreenProps } from '@/navigation/types';
 
-import { ProductIntroduction } from './components/ProductIntroduction';
-import { SignInNotice } from './components/SignInNotice';
+import { ProductIntroduction } from './ProductIntroduction';
+import { SignInNotice } from './SignInNotice';
 
 export function WelcomeScreen({ navigation }: RootStackScreenProps<'Welcome'>): ReactElement {
   const { mutate: signInWithGoogle, reset: clearError, isPending, error } = useGoogleSignIn();

@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { AppText, Card, Divider, ProgressBar, Stack } from '@/components/ui';
 import type { Insight } from '@/services/api/insights';
 
-import { formatBaseRate, formatWindowNote } from './formatInsight';
 import { InsightFigures } from './InsightFigures';
 import { InsightHeader } from './InsightHeader';
 import { InsightSheet } from './InsightSheet';
 import { INSIGHT_STATES } from './insightStates';
+import { formatBaseRate, formatWindowNote } from './insightText';
 import { useResolutionHaptic } from './useResolutionHaptic';
 
 export function InsightDetails({ insight }: { insight: Insight }): ReactElement {

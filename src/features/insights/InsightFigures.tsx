@@ -8,7 +8,7 @@ import { formatPrice } from '@/lib/formatNumber';
 import type { Insight } from '@/services/api/insights';
 
 import { FigureRow, type Figure } from './FigureRow';
-import { formatPriceWithMove } from './formatInsight';
+import { formatPriceWithMove } from './insightText';
 
 // Estimates that decide whether three columns fit, without a second layout pass.
 const LABEL_CHARACTER_WIDTH = 7.2;

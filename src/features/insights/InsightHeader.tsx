@@ -4,8 +4,8 @@ import { styled } from 'styled-components/native';
 import { AppText, Badge, Icon, IconButton, Row } from '@/components/ui';
 import type { Insight } from '@/services/api/insights';
 
-import { formatStatus } from './formatInsight';
 import { INSIGHT_STATES } from './insightStates';
+import { formatStatus } from './insightText';
 
 const INFO_ICON_SIZE = 20;
 

@@ -6,8 +6,8 @@ import { formatPrice } from '@/lib/formatNumber';
 import type { Insight } from '@/services/api/insights';
 
 import { FigureRow, type Figure } from './FigureRow';
-import { formatBaseRate, formatPriceWithMove } from './formatInsight';
 import { INSIGHT_STATES } from './insightStates';
+import { formatBaseRate, formatPriceWithMove } from './insightText';
 
 type InsightSheetProps = { insight: Insight; visible: boolean; onClose: () => void };
 

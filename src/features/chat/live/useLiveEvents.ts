@@ -6,11 +6,11 @@ import { alertKeys } from '@/hooks/queries/alerts';
 import { insightKeys } from '@/hooks/queries/insights';
 import { cacheMessage, isMessageCached } from '@/hooks/queries/messages';
 import { cacheThread, threadKeys } from '@/hooks/queries/threads';
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { subscribeToLiveEvents, type LiveEventHandlers } from '@/services/api/liveEvents';
 import { useAuthStore } from '@/store/authStore';
 
-import { useIsAppActive } from '../useIsAppActive';
 
 /** Keeps the query cache current through a socket, while the app is online and in the foreground. */
 export function useLiveEvents(): void {

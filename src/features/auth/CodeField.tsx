@@ -5,7 +5,7 @@ import { styled } from 'styled-components/native';
 import { AppText, BareTextInput, Row, Stack } from '@/components/ui';
 import type { ColorName } from '@/theme';
 
-import { CODE_LENGTH, parseCodeInput } from '../parseCodeInput';
+import { CODE_LENGTH, parseCodeInput } from './parseCodeInput';
 
 // iOS sends no touches to a view whose opacity is 0.01 or less, which would disable the paste menu.
 const HIDDEN_INPUT_STYLE: TextStyle = { color: 'transparent', opacity: 0.02 };

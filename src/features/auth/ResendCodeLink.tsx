@@ -4,7 +4,7 @@ import { AppText, showToast, Stack, TextLink } from '@/components/ui';
 import { useRequestEmailCode } from '@/hooks/queries/auth';
 import { getErrorMessage } from '@/services/api/ApiError';
 
-import { useCountdown } from '../useCountdown';
+import { useCountdown } from './useCountdown';
 
 const RESEND_DELAY_SECONDS = 30;
 

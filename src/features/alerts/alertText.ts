@@ -8,7 +8,7 @@ import { formatAlertValue } from './alertValue';
 export type Hint = { text: string; isWarning?: boolean };
 
 /** The fields of a quote that hints use. */
-export type CurrentPrice = { price: number; changePct?: number | null };
+type CurrentPrice = { price: number; changePct?: number | null };
 
 export const ALERT_ICONS: Record<AlertType, IconName> = {
   priceAbove: 'trending-up',
@@ -31,7 +31,7 @@ export function describeStatus(alert: Alert, current: CurrentPrice | undefined):
     : progress;
 }
 
-/** Like `getConditionHint`, for a place that already shows the alert's price. */
+/** Like `getConditionHint`, for a view that already shows the alert's price. */
 export function getProposalHint(condition: AlertCondition, current: CurrentPrice): Hint {
   const hint = getConditionHint(condition, current);
   if (hint.isWarning || condition.type === 'dayMovePct' || condition.value === null) return hint;
