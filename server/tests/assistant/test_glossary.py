@@ -1,9 +1,9 @@
 from datetime import UTC, datetime
 
 from tickerlight.assistant.answers.definition import write_term
-from tickerlight.assistant.drafts import AnswerDraft
-from tickerlight.assistant.glossary import load_glossary, load_term_index
-from tickerlight.assistant.phrases import tokenize_text
+from tickerlight.assistant.drafting.drafts import AnswerDraft
+from tickerlight.assistant.understanding.glossary import load_glossary, load_term_index
+from tickerlight.assistant.understanding.phrases import tokenize_text
 
 NOW = datetime(2027, 1, 12, 16, tzinfo=UTC)
 

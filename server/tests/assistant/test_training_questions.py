@@ -3,9 +3,9 @@ from pathlib import Path
 
 from evaluation import chat_questions
 from tickerlight.assistant.intents import Intent
-from tickerlight.assistant.phrases import tokenize_text
 from tickerlight.assistant.understanding.classifier import load_classifier
 from tickerlight.assistant.understanding.features import COMPANY_MASK
+from tickerlight.assistant.understanding.phrases import tokenize_text
 from training.train_intents import list_examples, read_training_questions
 
 EVALUATION_PATHS = sorted(Path(chat_questions.__file__).parent.glob("chat_cases/*.jsonl"))

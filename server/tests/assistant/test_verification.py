@@ -2,10 +2,10 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tickerlight.assistant import figures
-from tickerlight.assistant.drafts import AnswerDraft
+from tickerlight.assistant.drafting import figures
+from tickerlight.assistant.drafting.drafts import AnswerDraft
+from tickerlight.assistant.drafting.verification import UnverifiedSentenceError
 from tickerlight.assistant.rewording import verify_sentence
-from tickerlight.assistant.verification import UnverifiedSentenceError
 from tickerlight.threads.cards import FiguresCard
 
 NOW = datetime(2027, 1, 12, 16, tzinfo=UTC)

@@ -13,9 +13,9 @@ from sqlalchemy.orm import Session
 from tickerlight.accounts.models import User
 from tickerlight.accounts.users import lock_user
 from tickerlight.assistant import turns
-from tickerlight.assistant.composition import compose_answer
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft
+from tickerlight.assistant.answers.composition import compose_answer
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft
 from tickerlight.assistant.intents import Intent
 from tickerlight.assistant.language_model import ANSWER_TIMEOUT_SECONDS
 from tickerlight.assistant.models import ChatTurn

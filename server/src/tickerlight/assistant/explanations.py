@@ -7,12 +7,12 @@ from sqlalchemy.orm import Session
 
 from tickerlight.accounts.models import User
 from tickerlight.assistant.answers.definition import write_term_reading
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import DISCLAIMER, AnswerDraft
-from tickerlight.assistant.glossary import load_glossary
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import DISCLAIMER, AnswerDraft
+from tickerlight.assistant.drafting.suggestions import FOLLOW_UP_COUNT, suggest_follow_ups
 from tickerlight.assistant.intents import Intent
 from tickerlight.assistant.schemas import Explanation, ExplanationTerm
-from tickerlight.assistant.suggestions import FOLLOW_UP_COUNT, suggest_follow_ups
+from tickerlight.assistant.understanding.glossary import load_glossary
 from tickerlight.assistant.understanding.interpretation import Interpretation
 from tickerlight.market.calendar import get_eastern_date
 from tickerlight.market.directory import get_directory

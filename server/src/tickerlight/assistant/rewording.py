@@ -5,16 +5,16 @@ import re
 from collections.abc import Generator, Iterable, Iterator
 from contextlib import closing
 
-from tickerlight.assistant.drafts import AnswerDraft
-from tickerlight.assistant.intents import Intent
-from tickerlight.assistant.language_model import LanguageModel
-from tickerlight.assistant.recommendations import contains_recommendation
-from tickerlight.assistant.verification import (
+from tickerlight.assistant.drafting.drafts import AnswerDraft
+from tickerlight.assistant.drafting.recommendations import contains_recommendation
+from tickerlight.assistant.drafting.verification import (
     CITATION_PATTERN,
     UnverifiedSentenceError,
     list_card_texts,
     verify_numbers,
 )
+from tickerlight.assistant.intents import Intent
+from tickerlight.assistant.language_model import LanguageModel
 
 MAX_ANSWER_LENGTH = 1500
 

@@ -6,7 +6,8 @@ from contextlib import closing
 
 from tickerlight.assistant import turns
 from tickerlight.assistant.conversation import AcceptedQuestion
-from tickerlight.assistant.drafts import AnswerDraft
+from tickerlight.assistant.drafting.drafts import AnswerDraft
+from tickerlight.assistant.drafting.verification import UnverifiedSentenceError
 from tickerlight.assistant.language_model import LanguageModel, LanguageModelError
 from tickerlight.assistant.models import ChatTurn
 from tickerlight.assistant.rewording import reword_answer
@@ -18,7 +19,6 @@ from tickerlight.assistant.schemas import (
     ChatFailedEvent,
     ChatStartedEvent,
 )
-from tickerlight.assistant.verification import UnverifiedSentenceError
 from tickerlight.core.database import get_session
 from tickerlight.threads.models import MessageStatus
 from tickerlight.threads.schemas import MessageResponse

@@ -6,7 +6,7 @@ from datetime import datetime
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tickerlight.assistant.drafts import DISCLAIMER, AnswerDraft
+from tickerlight.assistant.drafting.drafts import DISCLAIMER, AnswerDraft
 from tickerlight.assistant.intents import Intent
 from tickerlight.assistant.models import ChatTurn
 from tickerlight.assistant.schemas import ChatRequest

@@ -100,7 +100,10 @@ class CardScreenResult(Schema):
 
 
 class ScreenCard(Card):
+    """`POST /screens/run` with `query` and `requestId` replays all results, using no quota."""
+
     type: Literal["screen"] = "screen"
+    request_id: uuid.UUID
     query: str
     filter_labels: list[str]
     match_count: int

@@ -6,8 +6,8 @@ from tickerlight.assistant.answers.fundamentals import write_pe
 from tickerlight.assistant.answers.quote import write_price, write_year_range
 from tickerlight.assistant.answers.technicals import write_volatility
 from tickerlight.assistant.answers.trend import write_levels, write_trend
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft
 
 _LEVEL_PATTERN = r"stops?|stoploss|entry|exit|what price|take profit at"
 

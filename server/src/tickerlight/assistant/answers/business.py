@@ -1,10 +1,10 @@
 """What a company is, and its latest quarter's sales, profit and margins."""
 
-from tickerlight.assistant import figures
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft, CitedCard
-from tickerlight.assistant.stocks import Stock
-from tickerlight.assistant.wording import (
+from tickerlight.assistant.drafting import figures
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft, CitedCard
+from tickerlight.assistant.drafting.stocks import Stock
+from tickerlight.assistant.drafting.wording import (
     add_figures_card,
     describe_direction,
     get_possessive,

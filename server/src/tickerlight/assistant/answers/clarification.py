@@ -4,9 +4,9 @@ from collections.abc import Iterator
 
 from rapidfuzz import fuzz, process
 
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft
-from tickerlight.assistant.suggestions import (
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft
+from tickerlight.assistant.drafting.suggestions import (
     FOLLOW_UP_COUNT,
     GENERAL_QUESTIONS,
     STOCK_QUESTIONS,

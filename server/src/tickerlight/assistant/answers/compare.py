@@ -8,12 +8,12 @@ from tickerlight.assistant.answers.measures import (
     Measure,
     select_measures,
 )
-from tickerlight.assistant.charts import build_rebased_chart
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft, CitedCard
-from tickerlight.assistant.stocks import Stock
-from tickerlight.assistant.suggestions import format_subject, format_symbol
-from tickerlight.assistant.trading_periods import describe_covered_period, resolve_period
+from tickerlight.assistant.drafting.charts import build_rebased_chart
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft, CitedCard
+from tickerlight.assistant.drafting.stocks import Stock
+from tickerlight.assistant.drafting.suggestions import format_subject, format_symbol
+from tickerlight.assistant.drafting.trading_periods import describe_covered_period, resolve_period
 from tickerlight.assistant.understanding.indexes import find_index_symbols
 from tickerlight.assistant.understanding.periods import DEFAULT_PERIOD_TEXT
 from tickerlight.core.formatting import join_words

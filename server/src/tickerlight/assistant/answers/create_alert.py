@@ -7,10 +7,10 @@ from pydantic import ValidationError
 
 from tickerlight.alerts.models import AlertType
 from tickerlight.alerts.schemas import AlertRequest
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft, CitedCard
-from tickerlight.assistant.stocks import Stock
-from tickerlight.assistant.suggestions import format_subject
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft, CitedCard
+from tickerlight.assistant.drafting.stocks import Stock
+from tickerlight.assistant.drafting.suggestions import format_subject
 from tickerlight.assistant.understanding.alert_conditions import (
     AlertCondition,
     parse_alert_condition,

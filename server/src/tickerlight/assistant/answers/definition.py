@@ -4,20 +4,20 @@ import re
 from dataclasses import replace
 from datetime import datetime
 
-from tickerlight.assistant import figures
 from tickerlight.assistant.answers.earnings import write_earnings
 from tickerlight.assistant.answers.fundamentals import write_fundamentals
 from tickerlight.assistant.answers.news import write_news
 from tickerlight.assistant.answers.quote import write_year_range
 from tickerlight.assistant.answers.technicals import write_technicals
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft
-from tickerlight.assistant.glossary import Term, load_glossary
+from tickerlight.assistant.drafting import figures
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft
+from tickerlight.assistant.drafting.suggestions import STOCK_QUESTIONS, format_subject
+from tickerlight.assistant.drafting.wording import Writer
 from tickerlight.assistant.intents import Intent
 from tickerlight.assistant.schemas import ExplanationTerm
-from tickerlight.assistant.suggestions import STOCK_QUESTIONS, format_subject
+from tickerlight.assistant.understanding.glossary import Term, load_glossary
 from tickerlight.assistant.understanding.interpretation import Interpretation
-from tickerlight.assistant.wording import Writer
 from tickerlight.threads.cards import FiguresCard
 
 MAX_TERM_COUNT = 2

@@ -5,13 +5,13 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from tickerlight.assistant import figures
-from tickerlight.assistant.charts import load_days_until
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft, CitedCard
-from tickerlight.assistant.stocks import Stock
-from tickerlight.assistant.suggestions import format_subject
-from tickerlight.assistant.wording import (
+from tickerlight.assistant.drafting import figures
+from tickerlight.assistant.drafting.charts import load_days_until
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft, CitedCard
+from tickerlight.assistant.drafting.stocks import Stock
+from tickerlight.assistant.drafting.suggestions import format_subject
+from tickerlight.assistant.drafting.wording import (
     add_figures_card,
     compute_distance,
     describe_change,

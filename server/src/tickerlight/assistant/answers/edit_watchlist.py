@@ -1,7 +1,7 @@
 """Proposes watchlist changes, which the user confirms with one tap each."""
 
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft
 from tickerlight.core.formatting import join_words
 from tickerlight.threads.cards import WatchlistProposalCard
 from tickerlight.watchlist.items import MAX_WATCHLIST_SIZE, list_watched_securities

@@ -1,28 +1,28 @@
 """Why a stock moved: its market, sector and company parts, and the news that coincided."""
 
-from tickerlight.assistant import figures
 from tickerlight.assistant.answers.earnings import add_earnings_card, describe_result
 from tickerlight.assistant.answers.news import add_headlines_card, find_quotable_headline
-from tickerlight.assistant.charts import (
+from tickerlight.assistant.drafting import figures
+from tickerlight.assistant.drafting.charts import (
     build_move_chart,
     load_period_histories,
 )
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft
-from tickerlight.assistant.stocks import Stock
-from tickerlight.assistant.suggestions import format_subject
-from tickerlight.assistant.trading_periods import (
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft
+from tickerlight.assistant.drafting.stocks import Stock
+from tickerlight.assistant.drafting.suggestions import format_subject
+from tickerlight.assistant.drafting.trading_periods import (
     describe_covered_period,
     resolve_period,
     write_missing_prices,
 )
-from tickerlight.assistant.understanding.directions import find_direction
-from tickerlight.assistant.understanding.periods import Period, parse_period
-from tickerlight.assistant.wording import (
+from tickerlight.assistant.drafting.wording import (
     add_figures_card,
     compute_distance,
     describe_change,
 )
+from tickerlight.assistant.understanding.directions import find_direction
+from tickerlight.assistant.understanding.periods import Period, parse_period
 from tickerlight.core.formatting import format_date
 from tickerlight.market.attribution import MARKET_SYMBOL, MoveAttribution, MoveDriver
 from tickerlight.market.benchmarks import compute_returns

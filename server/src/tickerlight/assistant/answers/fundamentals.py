@@ -2,13 +2,13 @@
 
 from decimal import Decimal
 
-from tickerlight.assistant import figures
 from tickerlight.assistant.answers import business
 from tickerlight.assistant.answers.business import add_fundamentals_card
 from tickerlight.assistant.answers.quote import write_price
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft
-from tickerlight.assistant.wording import (
+from tickerlight.assistant.drafting import figures
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft
+from tickerlight.assistant.drafting.wording import (
     Writer,
     describe_change,
     get_possessive,

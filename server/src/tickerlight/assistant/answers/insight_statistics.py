@@ -1,8 +1,8 @@
 """The record of the graded calls in the user's threads."""
 
-from tickerlight.assistant import figures
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft
+from tickerlight.assistant.drafting import figures
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft
 from tickerlight.insights.statistics import get_insight_statistics
 from tickerlight.threads.cards import FiguresCard
 

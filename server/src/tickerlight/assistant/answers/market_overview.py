@@ -5,19 +5,23 @@ from collections.abc import Sequence
 
 from sqlalchemy import func, select
 
-from tickerlight.assistant import figures
-from tickerlight.assistant.charts import build_move_chart, load_period_histories
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft
-from tickerlight.assistant.stocks import Provenance
-from tickerlight.assistant.trading_periods import (
+from tickerlight.assistant.drafting import figures
+from tickerlight.assistant.drafting.charts import build_move_chart, load_period_histories
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft
+from tickerlight.assistant.drafting.stocks import Provenance
+from tickerlight.assistant.drafting.trading_periods import (
     describe_covered_period,
     describe_period,
     resolve_period,
 )
+from tickerlight.assistant.drafting.wording import (
+    compute_distance,
+    describe_change,
+    describe_direction,
+)
 from tickerlight.assistant.understanding.indexes import INDEX_NAMES, find_index_symbols
 from tickerlight.assistant.understanding.periods import Period
-from tickerlight.assistant.wording import compute_distance, describe_change, describe_direction
 from tickerlight.core.formatting import format_eastern_time, join_words
 from tickerlight.market.attribution import MARKET_SYMBOL
 from tickerlight.market.calendar import MarketState, get_calendar

@@ -4,10 +4,10 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from functools import partial
 
-from tickerlight.assistant import figures
-from tickerlight.assistant.stocks import Stock
+from tickerlight.assistant.drafting import figures
+from tickerlight.assistant.drafting.stocks import Stock
+from tickerlight.assistant.drafting.wording import MAX_ASPECT_COUNT
 from tickerlight.assistant.understanding.interpretation import Interpretation
-from tickerlight.assistant.wording import MAX_ASPECT_COUNT
 from tickerlight.core.formatting import Number
 from tickerlight.threads.cards import Figure
 

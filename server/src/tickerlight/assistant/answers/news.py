@@ -4,12 +4,12 @@ import re
 from collections.abc import Sequence
 from datetime import UTC, datetime, time
 
-from tickerlight.assistant import figures
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft, CitedCard
-from tickerlight.assistant.recommendations import contains_recommendation
-from tickerlight.assistant.stocks import Stock
-from tickerlight.assistant.trading_periods import describe_period
+from tickerlight.assistant.drafting import figures
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft, CitedCard
+from tickerlight.assistant.drafting.recommendations import contains_recommendation
+from tickerlight.assistant.drafting.stocks import Stock
+from tickerlight.assistant.drafting.trading_periods import describe_period
 from tickerlight.core.clock import EASTERN_TIME
 from tickerlight.market.calendar import get_eastern_date
 from tickerlight.news.aggregation import aggregate_sentiment

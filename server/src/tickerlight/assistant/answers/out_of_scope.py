@@ -1,7 +1,7 @@
 """Greetings, and questions that are not about U.S. stocks."""
 
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft
 
 _CAPABILITIES = (
     "Ask me why a stock moved, how its earnings went, how two stocks compare, or what a term means."

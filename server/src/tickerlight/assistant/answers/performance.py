@@ -2,18 +2,22 @@
 
 import re
 
-from tickerlight.assistant import figures
-from tickerlight.assistant.charts import build_move_chart, load_period_histories
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft
-from tickerlight.assistant.stocks import Stock
-from tickerlight.assistant.trading_periods import (
+from tickerlight.assistant.drafting import figures
+from tickerlight.assistant.drafting.charts import build_move_chart, load_period_histories
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft
+from tickerlight.assistant.drafting.stocks import Stock
+from tickerlight.assistant.drafting.trading_periods import (
     describe_covered_period,
     resolve_period,
     write_missing_prices,
 )
+from tickerlight.assistant.drafting.wording import (
+    add_figures_card,
+    compute_distance,
+    describe_change,
+)
 from tickerlight.assistant.understanding.periods import DEFAULT_PERIOD_TEXT
-from tickerlight.assistant.wording import add_figures_card, compute_distance, describe_change
 from tickerlight.market.attribution import MARKET_SYMBOL
 from tickerlight.market.benchmarks import compute_returns
 from tickerlight.market.history import PriceHistory

@@ -6,8 +6,8 @@ from tickerlight.assistant.answers.market_overview import write_index
 from tickerlight.assistant.answers.quote import write_year_range
 from tickerlight.assistant.answers.technicals import write_volatility
 from tickerlight.assistant.answers.trend import write_trend
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft
 from tickerlight.assistant.understanding.periods import DEFAULT_PERIOD_TEXT
 
 

@@ -2,15 +2,15 @@
 
 import re
 
-from tickerlight.assistant import figures
 from tickerlight.assistant.answers.business import write_profile
 from tickerlight.assistant.answers.performance import write_performance
-from tickerlight.assistant.charts import build_day_chart, load_days_until
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft
-from tickerlight.assistant.stocks import Stock
-from tickerlight.assistant.trading_periods import resolve_period, write_missing_prices
-from tickerlight.assistant.wording import (
+from tickerlight.assistant.drafting import figures
+from tickerlight.assistant.drafting.charts import build_day_chart, load_days_until
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft
+from tickerlight.assistant.drafting.stocks import Stock
+from tickerlight.assistant.drafting.trading_periods import resolve_period, write_missing_prices
+from tickerlight.assistant.drafting.wording import (
     add_figures_card,
     compute_distance,
     describe_direction,

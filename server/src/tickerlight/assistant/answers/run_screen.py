@@ -2,9 +2,9 @@
 
 import re
 
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft, CitedCard
-from tickerlight.assistant.suggestions import format_symbol
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft, CitedCard
+from tickerlight.assistant.drafting.suggestions import format_symbol
 from tickerlight.core.formatting import join_words
 from tickerlight.screener.runs import run_screen
 from tickerlight.screener.schemas import ScreenResult, ScreenRunRequest, ScreenRunResponse
@@ -50,6 +50,7 @@ def _build_card(context: AnswerContext, screen: ScreenRunResponse) -> ScreenCard
         source="Screener",
         as_of=screen.as_of or context.now,
         stale=screen.stale,
+        request_id=context.request_id,
         query=context.question_text,
         filter_labels=[*labels, screen.sort_label] if screen.sort_label else labels,
         match_count=screen.match_count,

@@ -2,12 +2,12 @@
 
 from sqlalchemy import select
 
-from tickerlight.assistant import figures
 from tickerlight.assistant.answers import trend
 from tickerlight.assistant.answers.quote import write_price, write_year_range
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft
-from tickerlight.assistant.wording import (
+from tickerlight.assistant.drafting import figures
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft
+from tickerlight.assistant.drafting.wording import (
     Writer,
     add_figures_card,
     get_subject,

@@ -5,12 +5,12 @@ from datetime import date
 
 import numpy as np
 
-from tickerlight.assistant import figures
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft, CitedCard
-from tickerlight.assistant.stocks import Stock
-from tickerlight.assistant.suggestions import format_subject
-from tickerlight.assistant.wording import (
+from tickerlight.assistant.drafting import figures
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft, CitedCard
+from tickerlight.assistant.drafting.stocks import Stock
+from tickerlight.assistant.drafting.suggestions import format_subject
+from tickerlight.assistant.drafting.wording import (
     add_figures_card,
     compute_distance,
     get_possessive,

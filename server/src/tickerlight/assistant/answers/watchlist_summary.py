@@ -4,16 +4,16 @@ from collections.abc import Sequence
 from datetime import timedelta
 from statistics import fmean
 
-from tickerlight.assistant import figures
 from tickerlight.assistant.answers.explain_move import describe_driver
 from tickerlight.assistant.answers.news import add_headlines_card
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft
-from tickerlight.assistant.stocks import Stock
-from tickerlight.assistant.suggestions import FOLLOW_UP_COUNT, format_symbol
-from tickerlight.assistant.trading_periods import describe_period, resolve_period
+from tickerlight.assistant.drafting import figures
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft
+from tickerlight.assistant.drafting.stocks import Stock
+from tickerlight.assistant.drafting.suggestions import FOLLOW_UP_COUNT, format_symbol
+from tickerlight.assistant.drafting.trading_periods import describe_period, resolve_period
+from tickerlight.assistant.drafting.wording import compute_distance, describe_change
 from tickerlight.assistant.understanding.periods import Period
-from tickerlight.assistant.wording import compute_distance, describe_change
 from tickerlight.market.history import load_price_histories
 from tickerlight.news.move_reasons import explain_moves
 from tickerlight.threads.cards import BarsCard, FiguresCard

@@ -11,10 +11,10 @@ from typing import NamedTuple
 
 import numpy as np
 from numpy.typing import NDArray
-from scipy.special import softmax
 
 from tickerlight.assistant.intents import Intent
 from tickerlight.assistant.understanding.features import extract_features
+from tickerlight.core.softmax import compute_softmax
 
 WEIGHTS_PATH = Path(__file__).with_name("intent_weights.npz")
 
@@ -40,7 +40,7 @@ class IntentClassifier:
         features = extract_features(masked_text, has_implied_stock=has_implied_stock)
         known_features = features & self.feature_indices.keys()
         rows = sorted(self.feature_indices[feature] for feature in known_features)
-        probabilities = softmax(self.weights[rows].sum(axis=0))
+        probabilities = compute_softmax(self.weights[rows].sum(axis=0, dtype=np.float64))
         variants: defaultdict[Intent, dict[str, float]] = defaultdict(dict)
         for label, probability in zip(self.labels, probabilities.tolist(), strict=True):
             intent, _, variant = label.partition(".")

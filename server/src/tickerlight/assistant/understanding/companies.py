@@ -5,7 +5,6 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from operator import attrgetter
 
-from tickerlight.assistant.phrases import tokenize_text
 from tickerlight.assistant.understanding.classifier import load_classifier
 from tickerlight.assistant.understanding.features import (
     COMPANY_MASK,
@@ -13,6 +12,7 @@ from tickerlight.assistant.understanding.features import (
     START_TOKEN,
     remove_possessives,
 )
+from tickerlight.assistant.understanding.phrases import tokenize_text
 from tickerlight.assistant.understanding.spelling import correct_spelling, load_vocabulary
 from tickerlight.market.directory import Company, CompanyDirectory
 from tickerlight.market.mention_context import MODERATE, STRONG, WEAK, is_modified, score_context

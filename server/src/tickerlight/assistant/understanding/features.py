@@ -8,9 +8,9 @@ from functools import cache
 from itertools import combinations, pairwise
 from pathlib import Path
 
-from tickerlight.assistant.glossary import load_glossary, load_term_index
-from tickerlight.assistant.phrases import PhraseIndex, tokenize_text
+from tickerlight.assistant.understanding.glossary import load_glossary, load_term_index
 from tickerlight.assistant.understanding.periods import find_period_text
+from tickerlight.assistant.understanding.phrases import PhraseIndex, tokenize_text
 
 COMPANY_MASK = "<company>"
 START_TOKEN, END_TOKEN = "^", "."

@@ -2,9 +2,9 @@
 
 import re
 
-from tickerlight.assistant.glossary import load_glossary, load_term_index
 from tickerlight.assistant.intents import Intent
 from tickerlight.assistant.understanding.features import COMPANY_MASK, mask_values
+from tickerlight.assistant.understanding.glossary import load_glossary, load_term_index
 from tickerlight.assistant.understanding.interpretation import STOCK_INTENTS, Interpretation
 from tickerlight.assistant.understanding.periods import DEFAULT_PERIOD_TEXT
 

@@ -3,14 +3,14 @@
 from collections.abc import Sequence
 from functools import partial
 
-from tickerlight.assistant.glossary import load_glossary, load_term_index
 from tickerlight.assistant.intents import Intent
-from tickerlight.assistant.phrases import tokenize_text
 from tickerlight.assistant.understanding.classifier import IntentScore, load_classifier
 from tickerlight.assistant.understanding.companies import NamedCompanies, find_companies
 from tickerlight.assistant.understanding.follow_ups import continue_question
+from tickerlight.assistant.understanding.glossary import load_glossary, load_term_index
 from tickerlight.assistant.understanding.interpretation import GENERAL_VARIANT, Interpretation
 from tickerlight.assistant.understanding.periods import find_period_text
+from tickerlight.assistant.understanding.phrases import tokenize_text
 from tickerlight.market.directory import CompanyDirectory
 
 # Below this probability the assistant offers choices instead of answering.

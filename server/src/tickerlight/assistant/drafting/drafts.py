@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass, field
 from datetime import date
 
-from tickerlight.assistant.verification import verify_numbers
+from tickerlight.assistant.drafting.verification import verify_numbers
 from tickerlight.core.formatting import MINUS_SIGN, format_date
 from tickerlight.threads.cards import BarsCard, ChartCard, DataCard, Figure, FiguresCard
 

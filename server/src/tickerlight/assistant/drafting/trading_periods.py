@@ -2,9 +2,9 @@
 
 from datetime import date
 
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft
-from tickerlight.assistant.stocks import Stock
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft
+from tickerlight.assistant.drafting.stocks import Stock
 from tickerlight.assistant.understanding.periods import Period, create_day_period
 from tickerlight.market.calendar import get_calendar
 

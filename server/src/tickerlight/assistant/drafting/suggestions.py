@@ -1,6 +1,6 @@
 """Suggested questions. The app sends each one verbatim, so each must stand on its own."""
 
-from tickerlight.assistant.context import AnswerContext
+from tickerlight.assistant.drafting.context import AnswerContext
 from tickerlight.assistant.intents import Intent
 from tickerlight.assistant.understanding.companies import is_ordinary_word
 

@@ -9,7 +9,7 @@ from functools import cached_property
 from sqlalchemy.orm import Session
 
 from tickerlight.accounts.models import User
-from tickerlight.assistant.stocks import Stock, load_stocks
+from tickerlight.assistant.drafting.stocks import Stock, load_stocks
 from tickerlight.assistant.understanding.interpretation import Interpretation
 from tickerlight.assistant.understanding.periods import Period, ReferenceDates, parse_period
 from tickerlight.market.calendar import get_eastern_date

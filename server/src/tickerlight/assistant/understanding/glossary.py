@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from functools import cache
 from pathlib import Path
 
-from tickerlight.assistant.phrases import PhraseIndex
+from tickerlight.assistant.understanding.phrases import PhraseIndex
 
 _GLOSSARY_PATH = Path(__file__).with_name("glossary.toml")
 

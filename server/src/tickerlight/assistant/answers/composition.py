@@ -19,13 +19,17 @@ from tickerlight.assistant.answers.quote import write_quote
 from tickerlight.assistant.answers.run_screen import write_screen
 from tickerlight.assistant.answers.technicals import write_technicals
 from tickerlight.assistant.answers.watchlist_summary import write_watchlist_summary
-from tickerlight.assistant.context import MAX_STOCK_COUNT, AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft
-from tickerlight.assistant.glossary import load_glossary
+from tickerlight.assistant.drafting.context import MAX_STOCK_COUNT, AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft
+from tickerlight.assistant.drafting.suggestions import (
+    FOLLOW_UP_COUNT,
+    format_symbol,
+    suggest_follow_ups,
+)
+from tickerlight.assistant.drafting.wording import Writer
 from tickerlight.assistant.intents import Intent
-from tickerlight.assistant.suggestions import FOLLOW_UP_COUNT, format_symbol, suggest_follow_ups
+from tickerlight.assistant.understanding.glossary import load_glossary
 from tickerlight.assistant.understanding.periods import InvalidDateError
-from tickerlight.assistant.wording import Writer
 from tickerlight.core.formatting import join_words
 from tickerlight.market.calendar import get_eastern_date
 

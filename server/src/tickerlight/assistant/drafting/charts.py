@@ -6,8 +6,8 @@ from functools import reduce
 
 import numpy as np
 
-from tickerlight.assistant.figures import build_change
-from tickerlight.assistant.stocks import Stock
+from tickerlight.assistant.drafting.figures import build_change
+from tickerlight.assistant.drafting.stocks import Stock
 from tickerlight.assistant.understanding.periods import Period
 from tickerlight.market.candles import load_candle_series
 from tickerlight.market.history import FloatArray, PriceHistory, load_price_histories

@@ -2,9 +2,9 @@
 
 from collections.abc import Callable, Mapping, Sequence
 
-from tickerlight.assistant.context import AnswerContext
-from tickerlight.assistant.drafts import AnswerDraft, CitedCard
-from tickerlight.assistant.stocks import PRICE_SOURCE, Stock
+from tickerlight.assistant.drafting.context import AnswerContext
+from tickerlight.assistant.drafting.drafts import AnswerDraft, CitedCard
+from tickerlight.assistant.drafting.stocks import PRICE_SOURCE, Stock
 from tickerlight.threads.cards import Figure, FiguresCard
 
 MAX_ASPECT_COUNT = 3
