@@ -31,6 +31,11 @@ export function mockAlerts(initialAlerts: Alert[] = []) {
     alertsById.set(id, buildAlert({ ...(body as Partial<Alert>), id }));
     return alertsById.get(id);
   });
+  mockApi.patch('/alerts/:id', ({ params, body }) => {
+    const id = String(params.id);
+    alertsById.set(id, buildAlert({ ...alertsById.get(id), ...(body as Partial<Alert>) }));
+    return alertsById.get(id);
+  });
   mockApi.delete('/alerts/:id', ({ params }) => void alertsById.delete(String(params.id)));
   return listAlerts;
 }

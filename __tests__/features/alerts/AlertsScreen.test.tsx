@@ -39,6 +39,16 @@ test('the switch turns an alert off', async () => {
   await waitFor(() => expect(listAlerts()).toMatchObject([{ active: false }]));
 });
 
+test('the switch keeps a level that a split has rescaled on the server', async () => {
+  renderAlerts([buildAlert({ value: 110 })]);
+  const alertSwitch = await findSwitch();
+  const listAlerts = mockAlerts([buildAlert({ value: 11 })]);
+
+  fireEvent.press(alertSwitch);
+
+  await waitFor(() => expect(listAlerts()).toMatchObject([{ active: false, value: 11 }]));
+});
+
 test('switching on a sixth alert opens the Paywall', async () => {
   renderAlerts([buildAlert({ active: false }), ...buildFullQuota()]);
   await screen.findByText('5 of 5 free alerts in use');
@@ -50,15 +60,15 @@ test('switching on a sixth alert opens the Paywall', async () => {
 
 test('a refused edit is rolled back with the reason', async () => {
   renderAlerts([buildAlert()]);
-  mockApi.fail('put', '/alerts/:id', 404, {
-    code: 'unknownSymbol',
-    message: 'No U.S. stock found',
+  mockApi.fail('patch', '/alerts/:id', 404, {
+    code: 'notFound',
+    message: 'This alert could not be found.',
   });
 
   fireEvent.press(await findSwitch());
 
   expect(
-    await screen.findByText('Couldn’t save your AAPL alert. No U.S. stock found'),
+    await screen.findByText('Couldn’t save your AAPL alert. This alert could not be found.'),
   ).toBeOnTheScreen();
   expect(await findSwitch()).toBeChecked();
 });

@@ -10,10 +10,10 @@ from dev.simulation.company_records import build_earnings, build_financials, bui
 from dev.simulation.headlines import SOURCE, build_headlines
 from dev.simulation.quarters import Quarter, list_quarters
 from tickerlight.ingestion import company_figures
-from tickerlight.ingestion.kinds import ingest_headlines
 from tickerlight.market.calendar import get_calendar, get_eastern_date
 from tickerlight.market.models import EarningsReport
 from tickerlight.news.models import Headline
+from tickerlight.news.storage import store_headlines
 
 NEWS_HISTORY = timedelta(days=30)
 
@@ -50,7 +50,7 @@ def publish_headlines(session: Session, now: datetime) -> None:
         if start_time < headline.published_at <= now
     ]
     if headlines:
-        ingest_headlines(session, headlines, now)
+        store_headlines(session, headlines, now)
 
 
 def _group_by_company(quarters: list[Quarter]) -> list[list[Quarter]]:

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from dataclasses import dataclass, field
 from datetime import date, datetime, timedelta
-from itertools import chain, islice
+from itertools import chain
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
@@ -12,6 +12,7 @@ from dev.simulation import price_records
 from dev.simulation.companies import COMPANIES
 from dev.simulation.company_records import build_listing
 from dev.simulation.events import publish_headlines, publish_reports
+from tickerlight.core.batching import split_into_batches
 from tickerlight.ingestion.batches import RecordT
 from tickerlight.ingestion.candles import ingest_candles
 from tickerlight.ingestion.derived_tables import refresh_derived_tables
@@ -67,9 +68,9 @@ def _publish_prices(session: Session, now: datetime, options: FeedOptions) -> No
             price_records.build_daily_candles(day, now, options.held_prices)
             for day in closed_days + unfinished_days
         ),
-        *(price_records.build_intraday_candles(*period) for period in periods),
+        *(price_records.build_intraday_candles(*period, options.held_prices) for period in periods),
     )
-    while batch := list(islice(candles, MAX_BATCH_SIZE)):
+    for batch in split_into_batches(candles, MAX_BATCH_SIZE):
         ingest_candles(session, _exclude_halted(batch, options), now)
     if is_open:
         quotes = price_records.build_quotes(now, options.held_prices)

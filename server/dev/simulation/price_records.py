@@ -20,15 +20,14 @@ def build_daily_candles(
     """Yield the candles of `day` as far as it has traded by `now`."""
     has_closed = get_calendar().get_close_time(day) <= now
     path = simulate_coarse_path(day) if has_closed else simulate_tick_path(day)
-    for candle in _sample_candles(path, day, now):
-        if price := float(held_prices.get(candle.symbol, 0)):
-            candle.c, candle.h, candle.l = price, max(candle.h, price), min(candle.l, price)
-        yield candle
+    return _apply_held_prices(_sample_candles(path, day, now), held_prices)
 
 
-def build_intraday_candles(start_time: datetime, duration: timedelta) -> Iterator[CandleRecord]:
+def build_intraday_candles(
+    start_time: datetime, duration: timedelta, held_prices: HeldPrices
+) -> Iterator[CandleRecord]:
     path = simulate_tick_path(get_eastern_date(start_time))
-    return _sample_candles(path, start_time, start_time + duration)
+    return _apply_held_prices(_sample_candles(path, start_time, start_time + duration), held_prices)
 
 
 def build_quotes(now: datetime, held_prices: HeldPrices) -> list[QuoteRecord]:
@@ -48,6 +47,15 @@ def build_quotes(now: datetime, held_prices: HeldPrices) -> list[QuoteRecord]:
             COMPANIES, path.prices[index], path.cumulative_volumes[index], strict=True
         )
     ]
+
+
+def _apply_held_prices(
+    candles: Iterator[CandleRecord], held_prices: HeldPrices
+) -> Iterator[CandleRecord]:
+    for candle in candles:
+        if price := float(held_prices.get(candle.symbol, 0)):
+            candle.c, candle.h, candle.l = price, max(candle.h, price), min(candle.l, price)
+        yield candle
 
 
 def _sample_candles(path: SessionPath, start: date, end_time: datetime) -> Iterator[CandleRecord]:

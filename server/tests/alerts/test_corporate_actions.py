@@ -71,6 +71,46 @@ def test_late_split_record_does_not_rearm_an_alert(client, clock, feed, list_tit
     assert list_titles() == []
 
 
+def test_late_split_record_does_not_lose_a_crossing(client, clock, feed, list_titles):
+    put_alert(client, "priceAbove", 1010)
+    clock.set_eastern_time(AFTER_SPLIT)
+    feed.evaluate_prices(102)
+    ingest_split(feed)
+
+    feed.evaluate_prices(103)
+
+    assert list_titles() == ["AAPL rose above $101.00"]
+
+
+def test_late_split_record_corrects_a_false_alert(client, clock, feed, list_titles):
+    put_alert(client, "priceBelow", 900)
+    clock.set_eastern_time(AFTER_SPLIT)
+    feed.evaluate_prices(102)
+
+    ingest_split(feed)
+
+    assert list_titles() == ["AAPL fell below $900.00", "Correction: AAPL split 10-for-1 on Jan 13"]
+
+
+def test_split_before_the_stored_history_posts_no_correction(client, feed, list_titles):
+    put_alert(client, "priceAbove", 1010)
+    feed.evaluate_prices(1020)
+
+    feed.ingest_record("splits", effectiveDate="2024-06-10", newShares=10)
+
+    assert list_titles() == ["AAPL rose above $1,010.00"]
+
+
+def test_switching_an_alert_keeps_its_rescaled_level(client, clock, feed):
+    alert_id = put_alert(client, "priceBelow", 900, active=False).json["id"]
+    clock.set_eastern_time(AFTER_SPLIT)
+    ingest_split(feed)
+
+    alert = client.patch(f"/alerts/{alert_id}", json={"active": True}).json
+
+    assert (alert["active"], alert["value"]) == (True, 90)
+
+
 def test_alert_follows_a_renamed_symbol(client, feed, list_titles):
     put_alert(client, "priceAbove", 1010)
     feed.symbol = "NEW"

@@ -48,3 +48,12 @@ def test_alert_fires_again_on_the_next_days_move(client, clock, feed, list_title
     feed.evaluate_prices(231)
 
     assert list_titles()[1:] == ["AAPL is up 10.00% on the day"]
+
+
+def test_move_across_a_feed_outage_names_the_previous_close(client, clock, feed, list_titles):
+    put_alert(client, "dayMovePct", 5)
+    clock.set_eastern_time("2027-01-20 10:00")
+
+    feed.evaluate_prices(217.8)
+
+    assert list_titles() == ["AAPL is up 10.00% since Jan 12"]

@@ -99,3 +99,20 @@ def test_records_are_purged_after_30_days(
 
     row_counts = [count_rows(session, table) for table in (AlertFiring, AnnouncedEvent)]
     assert row_counts == [expected_row_count] * 2
+
+
+def test_move_that_is_usual_for_the_length_of_a_feed_outage_is_not_posted(clock, feed, list_titles):
+    clock.set_eastern_time("2027-01-20 10:00")
+
+    feed.evaluate_prices(104)
+
+    assert list_titles() == []
+
+
+def test_move_across_a_feed_outage_names_the_previous_close(session, clock, user, stock, feed):
+    clock.set_eastern_time("2027-01-20 10:00")
+
+    feed.evaluate_prices(109)
+
+    [message] = list_messages(session, user, stock)
+    assert message.text.startswith("That is since Jan 12")

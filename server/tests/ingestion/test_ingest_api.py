@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.accounts import create_client
-from tests.support.ingestion import build_candle, build_quote, ingest
+from tests.support.ingestion import build_candle, build_quote, ingest_items
 from tickerlight.ingestion.kinds import MAX_BATCH_SIZE
 from tickerlight.ingestion.routes import MAX_BODY_BYTES
 
@@ -29,7 +29,7 @@ def test_user_token_is_refused(client):
 
 @pytest.mark.parametrize("kind", KINDS)
 def test_items_of_the_wrong_shape_are_rejected_one_by_one(ingest_client, kind):
-    result = ingest(ingest_client, kind, None, "text", [], {})
+    result = ingest_items(ingest_client, kind, None, "text", [], {})
 
     assert (result["acceptedCount"], result["rejectedCount"]) == (0, 4)
 
@@ -37,7 +37,7 @@ def test_items_of_the_wrong_shape_are_rejected_one_by_one(ingest_client, kind):
 def test_response_gives_the_index_and_reason_of_each_rejected_item(ingest_client, security):
     items = [build_quote(50, volume=-1), build_quote(50), build_quote(50, symbol="NOPE")]
 
-    assert ingest(ingest_client, "quotes", *items) == {
+    assert ingest_items(ingest_client, "quotes", *items) == {
         "acceptedCount": 1,
         "rejectedCount": 2,
         "rejected": [
@@ -50,11 +50,11 @@ def test_response_gives_the_index_and_reason_of_each_rejected_item(ingest_client
 def test_batch_at_the_limit_is_accepted(ingest_client, security):
     items = [build_quote(50, "2027-01-12 08:00")] * MAX_BATCH_SIZE
 
-    assert ingest(ingest_client, "quotes", *items)["acceptedCount"] == MAX_BATCH_SIZE
+    assert ingest_items(ingest_client, "quotes", *items)["acceptedCount"] == MAX_BATCH_SIZE
 
 
 def test_batch_over_the_limit_is_refused_with_the_limit(ingest_client):
-    result = ingest(ingest_client, "quotes", *[{}] * (MAX_BATCH_SIZE + 1))
+    result = ingest_items(ingest_client, "quotes", *[{}] * (MAX_BATCH_SIZE + 1))
 
     assert "at most 10000 items" in result["message"]
 
@@ -66,7 +66,7 @@ def test_oversized_body_is_refused(ingest_client):
 
 
 def test_ingested_headline_is_served_as_news(ingest_client, client, clock, security):
-    ingest(ingest_client, "candles", build_candle("2027-01-11", 50))
+    ingest_items(ingest_client, "candles", build_candle("2027-01-11", 50))
     headline = {
         "symbols": ["ACME"],
         "headline": "Acme opens a factory",
@@ -75,7 +75,7 @@ def test_ingested_headline_is_served_as_news(ingest_client, client, clock, secur
         "url": "https://news.example.com/acme",
     }
 
-    ingest(ingest_client, "news", headline)
+    ingest_items(ingest_client, "news", headline)
 
     [item] = client.get("/news?symbol=ACME").json["items"]
     assert item["headline"] == "Acme opens a factory"

@@ -6,7 +6,7 @@ from tests.support.ingestion import (
     build_minute_candle,
     build_quote,
     fetch_quote,
-    ingest,
+    ingest_items,
     select_rows,
     select_values,
 )
@@ -22,7 +22,7 @@ AFTER_SPLIT = "2027-01-13 10:00"
 @pytest.fixture(autouse=True)
 def pre_split_close(ingest_client, clock, security):
     clock.set_eastern_time("2027-01-12 17:00")
-    ingest(ingest_client, "candles", build_candle("2027-01-12", 1000))
+    ingest_items(ingest_client, "candles", build_candle("2027-01-12", 1000))
 
 
 @pytest.mark.parametrize("kinds", [("splits", "quotes"), ("quotes", "splits")])
@@ -31,7 +31,7 @@ def test_day_change_spans_the_split_in_either_arrival_order(ingest_client, clien
     items = {"splits": SPLIT, "quotes": build_quote(102, AFTER_SPLIT)}
 
     for kind in kinds:
-        ingest(ingest_client, kind, items[kind])
+        ingest_items(ingest_client, kind, items[kind])
 
     assert fetch_quote(client)["changePct"] == 2
 
@@ -40,10 +40,10 @@ def test_split_rescales_an_alert_instead_of_firing_it(
     ingest_client, client, clock, session, user, security
 ):
     put_alert(client, "priceBelow", 900, symbol="ACME")
-    ingest(ingest_client, "splits", SPLIT)
+    ingest_items(ingest_client, "splits", SPLIT)
     clock.set_eastern_time(AFTER_SPLIT)
 
-    ingest(ingest_client, "quotes", build_quote(102, AFTER_SPLIT))
+    ingest_items(ingest_client, "quotes", build_quote(102, AFTER_SPLIT))
     run_alert_tasks()
 
     assert (list_alerts(client)[0]["value"], list_messages(session, user, security)) == (90, [])
@@ -53,7 +53,7 @@ def test_split_rescales_an_open_insight(ingest_client, client, clock, session, u
     insight = create_insight(session, user, security)
     clock.set_eastern_time(AFTER_SPLIT)
 
-    ingest(ingest_client, "splits", SPLIT)
+    ingest_items(ingest_client, "splits", SPLIT)
 
     rescaled = fetch_insight(client, insight)
     assert (rescaled["priceAtCall"], rescaled["threshold"]) == (100, 105)
@@ -61,23 +61,25 @@ def test_split_rescales_an_open_insight(ingest_client, client, clock, session, u
 
 @pytest.mark.parametrize("model", [DailyCandle, IntradayCandle])
 def test_repeated_split_rescales_candles_once(ingest_client, clock, session, model):
-    ingest(ingest_client, "candles", build_minute_candle("2027-01-12 15:59", 1000))
+    ingest_items(ingest_client, "candles", build_minute_candle("2027-01-12 15:59", 1000))
     clock.set_eastern_time(AFTER_SPLIT)
 
-    ingest(ingest_client, "splits", SPLIT, SPLIT)
-    ingest(ingest_client, "splits", SPLIT)
+    ingest_items(ingest_client, "splits", SPLIT, SPLIT)
+    ingest_items(ingest_client, "splits", SPLIT)
 
     assert select_rows(session, model.close, model.volume) == [(100, 1000)]
 
 
 def test_split_rescales_per_share_figures(ingest_client, clock, session):
-    ingest(ingest_client, "fundamentals", {"symbol": "ACME", "eps": 40, "sharesOutstanding": 500})
-    ingest(
+    ingest_items(
+        ingest_client, "fundamentals", {"symbol": "ACME", "eps": 40, "sharesOutstanding": 500}
+    )
+    ingest_items(
         ingest_client, "earnings", {"symbol": "ACME", "reportedAt": "2026-11-02", "epsActual": 10}
     )
     clock.set_eastern_time(AFTER_SPLIT)
 
-    ingest(ingest_client, "splits", SPLIT)
+    ingest_items(ingest_client, "splits", SPLIT)
 
     figures = select_rows(session, Fundamentals.trailing_eps, Fundamentals.shares_outstanding)
     assert (figures, select_values(session, EarningsReport.eps_actual)) == ([(4, 5000)], [1])
@@ -86,7 +88,7 @@ def test_split_rescales_per_share_figures(ingest_client, clock, session):
 def test_reverse_split_multiplies_prices(ingest_client, client, clock):
     clock.set_eastern_time(AFTER_SPLIT)
 
-    ingest(ingest_client, "splits", SPLIT | {"newShares": 1, "oldShares": 3})
+    ingest_items(ingest_client, "splits", SPLIT | {"newShares": 1, "oldShares": 3})
 
     assert fetch_quote(client)["price"] == 3000
 
@@ -97,7 +99,7 @@ def test_reverse_split_multiplies_prices(ingest_client, client, clock):
 def test_announced_split_takes_effect_at_the_open(
     ingest_client, client, clock, eastern_time, expected_price
 ):
-    ingest(ingest_client, "splits", SPLIT)
+    ingest_items(ingest_client, "splits", SPLIT)
     clock.set_eastern_time(eastern_time)
 
     apply_splits()
@@ -106,18 +108,18 @@ def test_announced_split_takes_effect_at_the_open(
 
 
 def test_pre_market_quote_is_compared_with_the_rescaled_close(ingest_client, client, clock):
-    ingest(ingest_client, "splits", SPLIT)
+    ingest_items(ingest_client, "splits", SPLIT)
     clock.set_eastern_time("2027-01-13 08:00")
 
-    ingest(ingest_client, "quotes", build_quote(101, "2027-01-13 08:00"))
+    ingest_items(ingest_client, "quotes", build_quote(101, "2027-01-13 08:00"))
 
     assert fetch_quote(client)["extendedHours"]["changePct"] == 1
 
 
 def test_past_split_changes_nothing_in_a_fresh_import(ingest_client, session):
-    ingest(ingest_client, "candles", build_candle("2024-06-07", 120))
+    ingest_items(ingest_client, "candles", build_candle("2024-06-07", 120))
 
-    ingest(ingest_client, "splits", SPLIT | {"effectiveDate": "2024-06-10"})
+    ingest_items(ingest_client, "splits", SPLIT | {"effectiveDate": "2024-06-10"})
 
     assert select_values(session, DailyCandle.close) == [120, 1000]
 
@@ -125,24 +127,24 @@ def test_past_split_changes_nothing_in_a_fresh_import(ingest_client, session):
 def test_large_move_is_not_inferred_to_be_a_split(ingest_client, client, clock):
     clock.set_eastern_time(AFTER_SPLIT)
 
-    ingest(ingest_client, "quotes", build_quote(500, AFTER_SPLIT))
+    ingest_items(ingest_client, "quotes", build_quote(500, AFTER_SPLIT))
 
     assert fetch_quote(client)["changePct"] == -50
 
 
 def test_repeated_pre_split_close_does_not_undo_the_split(ingest_client, client, clock):
     clock.set_eastern_time(AFTER_SPLIT)
-    ingest(ingest_client, "splits", SPLIT)
+    ingest_items(ingest_client, "splits", SPLIT)
 
-    ingest(ingest_client, "quotes", build_quote(1000, "2027-01-12 16:00"))
+    ingest_items(ingest_client, "quotes", build_quote(1000, "2027-01-12 16:00"))
 
     assert fetch_quote(client)["price"] == 100
 
 
 def test_applied_split_cannot_change_its_ratio(ingest_client, clock):
     clock.set_eastern_time(AFTER_SPLIT)
-    ingest(ingest_client, "splits", SPLIT)
+    ingest_items(ingest_client, "splits", SPLIT)
 
-    [rejection] = ingest(ingest_client, "splits", SPLIT | {"newShares": 4})["rejected"]
+    [rejection] = ingest_items(ingest_client, "splits", SPLIT | {"newShares": 4})["rejected"]
 
     assert rejection["reason"] == "the split has already been applied with another ratio"

@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.insights import close_window, create_insight, fetch_insight
 from tests.support.market import create_stock
+from tests.support.threads import list_messages
 from tickerlight.insights.tasks import grade_insights
 
 
@@ -55,6 +56,30 @@ def test_late_split_record_leaves_a_call_at_the_new_price_unchanged(
     ingest_split(ingest_client)
 
     assert fetch_insight(client, insight)["priceAtCall"] == 102
+
+
+@pytest.fixture
+def misgraded_insight(clock, client, ingest_client, insight):
+    """A call from 1000 to 1050, graded on a close of 106 before the split was recorded."""
+    client.put("/watchlist/NVDA")
+    clock.now = insight.window_end
+    ingest_item(ingest_client, "quotes", price=106, volume=1, asOf=clock.now.isoformat())
+    grade_insights()
+    return insight
+
+
+def test_late_split_record_regrades_a_call(client, ingest_client, misgraded_insight):
+    ingest_split(ingest_client, "2027-01-20")
+
+    regraded = fetch_insight(client, misgraded_insight)
+    assert (regraded["state"], regraded["movePct"]) == ("right", 6)
+
+
+def test_regraded_call_is_posted(session, user, stock, ingest_client, misgraded_insight):
+    ingest_split(ingest_client, "2027-01-20")
+
+    title = list_messages(session, user, stock)[-1].title
+    assert title == "Allowing for the split, the up call on NVDA was Right"
 
 
 def test_grading_waits_for_an_announced_split_to_be_applied(

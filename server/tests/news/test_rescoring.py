@@ -1,9 +1,9 @@
 from sqlalchemy import select
 
 from tests.support.news import create_headline
+from tickerlight.news.link_storage import rescore_outdated_headlines
 from tickerlight.news.models import HeadlineLink
 from tickerlight.news.sentiment.labels import Sentiment
-from tickerlight.news.storage import rescore_outdated_headlines
 from tickerlight.news.tasks import rescore_headlines
 
 

@@ -5,7 +5,7 @@ from sqlalchemy import select
 from tests.support.clock import parse_eastern_time
 
 
-def ingest(ingest_client, kind, *items):
+def ingest_items(ingest_client, kind, *items):
     return ingest_client.post(f"/ingest/{kind}", json={"items": items}).json
 
 

@@ -4,12 +4,15 @@ import {
   deleteAlert,
   fetchAlerts,
   putAlert,
+  switchAlert,
   type Alert,
   type AlertInput,
 } from '@/services/api/alerts';
 import { usePendingEdits, type EditableResource } from '@/services/offline/editQueue';
 
-type AlertEdit = { type: 'put' | 'delete'; alert: AlertInput };
+const EDIT_REQUESTS = { put: putAlert, switch: switchAlert, delete: deleteAlert };
+
+type AlertEdit = { type: keyof typeof EDIT_REQUESTS; alert: AlertInput };
 
 export const alertKeys = {
   all: ['alerts'] as const,
@@ -21,12 +24,15 @@ export const alertsResource: EditableResource<Alert[], AlertEdit> = {
   applyEdit: (alerts, { type, alert }) => {
     const storedAlert = alerts.find(({ id }) => id === alert.id);
     if (type === 'delete') return alerts.filter((other) => other !== storedAlert);
-    if (!storedAlert) return [...alerts, { armed: true, lastFiredAt: null, ...alert }];
-    return alerts.map((other) => (other === storedAlert ? { ...other, ...alert } : other));
+    if (type === 'put' && !storedAlert) {
+      return [...alerts, { armed: true, lastFiredAt: null, ...alert }];
+    }
+    const changes = type === 'put' ? alert : { active: alert.active };
+    return alerts.map((other) => (other === storedAlert ? { ...other, ...changes } : other));
   },
-  sendEdit: ({ type, alert }) => (type === 'put' ? putAlert(alert) : deleteAlert(alert.id)),
+  sendEdit: ({ type, alert }) => EDIT_REQUESTS[type](alert),
   describeRefusal: ({ type, alert }) =>
-    `Couldn’t ${type === 'put' ? 'save' : 'delete'} your ${alert.symbol} alert.`,
+    `Couldn’t ${type === 'delete' ? 'delete' : 'save'} your ${alert.symbol} alert.`,
 };
 
 export function useAlerts(): UseQueryResult<Alert[]> {

@@ -18,6 +18,12 @@ export async function putAlert({ id, symbol, type, value, active }: AlertInput):
   await apiClient.put(`/alerts/${id}`, body);
 }
 
-export async function deleteAlert(alertId: string): Promise<void> {
-  await apiClient.delete(`/alerts/${alertId}`);
+/** Sends only the switch, because a split may have rescaled the value that the app holds. */
+export async function switchAlert({ id, active }: AlertInput): Promise<void> {
+  const body: Schemas['AlertUpdateRequest'] = { active };
+  await apiClient.patch(`/alerts/${id}`, body);
+}
+
+export async function deleteAlert({ id }: AlertInput): Promise<void> {
+  await apiClient.delete(`/alerts/${id}`);
 }

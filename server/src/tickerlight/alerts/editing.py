@@ -21,6 +21,7 @@ from tickerlight.quotas.models import Quota
 
 # A storage bound for every tier, inactive alerts included.
 MAX_ALERTS_PER_USER = 1000
+_NOT_FOUND_MESSAGE = "This alert could not be found."
 
 
 def list_alerts(session: Session, user_id: uuid.UUID) -> Sequence[Alert]:
@@ -38,20 +39,24 @@ def save_alert(
     """Create or replace an alert. Only one that becomes active is checked against the quota."""
     security = require_security(session, request.symbol)
     alert = _lock_alert(session, user.id, alert_id) or _build_alert(session, user.id, alert_id, now)
-    is_activated = request.active and not alert.is_active
-    if is_activated:
-        active_count = select(func.count()).where(Alert.user_id == user.id, Alert.is_active)
-        require_capacity(session, user, Quota.ALERTS, active_count, now)
-
     condition = (security.id, request.type, request.value)
-    is_edited = (alert.security_id, alert.type, alert.value) != condition
-    if is_edited:
+    if (alert.security_id, alert.type, alert.value) != condition:
         alert.security_id, alert.type, alert.value = condition
         alert.condition_set_at = now
-    if is_edited or is_activated:
         _arm_from_current_price(session, alert)
-    alert.is_active = request.active
+    _set_active(session, user, alert, request.active, now)
     session.add(alert)
+    return alert
+
+
+def switch_alert(
+    session: Session, user: User, alert_id: uuid.UUID, is_active: bool, now: datetime
+) -> Alert:
+    """Switch an alert on or off. Its value, which a split may have rescaled, is kept."""
+    alert = _lock_alert(session, user.id, alert_id)
+    if alert is None:
+        raise NotFoundError(_NOT_FOUND_MESSAGE)
+    _set_active(session, user, alert, is_active, now)
     return alert
 
 
@@ -65,7 +70,7 @@ def _lock_alert(session: Session, user_id: uuid.UUID, alert_id: uuid.UUID) -> Al
     lock_user(session, user_id)
     alert = session.get(Alert, alert_id, with_for_update=True)
     if alert is not None and alert.user_id != user_id:
-        raise NotFoundError("This alert could not be found.")
+        raise NotFoundError(_NOT_FOUND_MESSAGE)
     return alert
 
 
@@ -77,6 +82,14 @@ def _build_alert(session: Session, user_id: uuid.UUID, alert_id: uuid.UUID, now:
             code="tooManyAlerts",
         )
     return Alert(id=alert_id, user_id=user_id, created_at=now)
+
+
+def _set_active(session: Session, user: User, alert: Alert, is_active: bool, now: datetime) -> None:
+    if is_active and not alert.is_active:
+        active_count = select(func.count()).where(Alert.user_id == user.id, Alert.is_active)
+        require_capacity(session, user, Quota.ALERTS, active_count, now)
+        _arm_from_current_price(session, alert)
+    alert.is_active = is_active
 
 
 def _arm_from_current_price(session: Session, alert: Alert) -> None:

@@ -13,6 +13,7 @@ from tickerlight.alerts.models import Alert
 from tickerlight.alerts.pending_updates import dequeue_ticks
 from tickerlight.alerts.wording import describe_trigger
 from tickerlight.core.sql import equals_any
+from tickerlight.market.gaps import load_price_gaps
 
 
 def evaluate_pending_updates(session: Session, now: datetime) -> None:
@@ -21,13 +22,19 @@ def evaluate_pending_updates(session: Session, now: datetime) -> None:
         return
     alerts = session.scalars(select_active_alerts().where(equals_any(Alert.id, ticks_by_alert_id)))
     replays = {alert: replay_ticks(alert, ticks_by_alert_id[alert.id]) for alert in alerts}
-    triggers = [
-        Trigger(alert, tick.trading_date, describe_trigger(alert, tick))
-        for alert, replay in replays.items()
-        for tick in replay.triggers
-    ]
-    fired_ids = fire_alerts(session, triggers, now)
+    fired_ids = fire_alerts(session, _build_triggers(session, replays), now)
     _store_armed_states(session, replays, fired_ids)
+
+
+def _build_triggers(session: Session, replays: Mapping[Alert, Replay]) -> list[Trigger]:
+    alert_ticks = [(alert, tick) for alert, replay in replays.items() for tick in replay.triggers]
+    gaps = load_price_gaps(session, {alert.security_id for alert, _ in alert_ticks})
+    return [
+        Trigger(
+            alert, tick.trading_date, describe_trigger(alert, tick, gaps.get(alert.security_id))
+        )
+        for alert, tick in alert_ticks
+    ]
 
 
 def _store_armed_states(

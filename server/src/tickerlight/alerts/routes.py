@@ -1,6 +1,12 @@
 from tickerlight.accounts.authentication import get_current_user
-from tickerlight.alerts.editing import list_alerts, remove_alert, save_alert
-from tickerlight.alerts.schemas import AlertList, AlertPath, AlertRequest, AlertResponse
+from tickerlight.alerts.editing import list_alerts, remove_alert, save_alert, switch_alert
+from tickerlight.alerts.schemas import (
+    AlertList,
+    AlertPath,
+    AlertRequest,
+    AlertResponse,
+    AlertUpdateRequest,
+)
 from tickerlight.core.api import NO_CONTENT, NoContent, create_blueprint
 from tickerlight.core.clock import get_current_time
 from tickerlight.core.database import get_session
@@ -21,6 +27,15 @@ def put_alert(path: AlertPath, body: AlertRequest) -> AlertResponse:
     """Create or replace the alert with this client-generated id."""
     session = get_session()
     alert = save_alert(session, get_current_user(), path.id, body, get_current_time())
+    session.commit()
+    return AlertResponse.from_alert(alert)
+
+
+@blueprint.patch("/alerts/<id>", responses={200: AlertResponse, 402: QuotaExceededResponse})
+def update_alert(path: AlertPath, body: AlertUpdateRequest) -> AlertResponse:
+    """Switch the alert on or off."""
+    session = get_session()
+    alert = switch_alert(session, get_current_user(), path.id, body.active, get_current_time())
     session.commit()
     return AlertResponse.from_alert(alert)
 

@@ -46,6 +46,10 @@ class AlertRequest(Schema):
         return self
 
 
+class AlertUpdateRequest(Schema):
+    active: bool
+
+
 class AlertResponse(Schema):
     id: uuid.UUID
     symbol: str

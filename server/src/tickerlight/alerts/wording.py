@@ -12,7 +12,8 @@ from tickerlight.core.formatting import (
     round_half_up,
 )
 from tickerlight.market.earnings import compute_eps_surprise, describe_eps_result
-from tickerlight.market.models import EarningsReport
+from tickerlight.market.gaps import PriceGap
+from tickerlight.market.models import EarningsReport, Split
 from tickerlight.news.move_reasons import MoveExplanation
 
 
@@ -21,18 +22,19 @@ class Wording(NamedTuple):
     text: str
 
 
-def describe_trigger(alert: Alert, tick: Tick) -> Wording:
+def describe_trigger(alert: Alert, tick: Tick, gap: PriceGap | None) -> Wording:
     assert alert.value is not None, f"only an earnings alert has no value: alert_id={alert.id}"
     symbol, price = alert.security.symbol, format_price(tick.price)
+    period = f"since {format_date(gap.previous_date)}" if gap else "on the day"
     if alert.type is AlertType.DAY_MOVE_PCT:
         return Wording(
-            f"{symbol} is {_describe_change(tick.change_percent or 0)} on the day",
+            f"{symbol} is {_describe_change(tick.change_percent or 0)} {period}",
             f"It traded at {price}. You asked to hear about a move of "
             f"{alert.value.normalize():f}% or more.",
         )
     crossing = "rose above" if alert.type is AlertType.PRICE_ABOVE else "fell below"
     verb = "reached" if tick.price == alert.value else crossing
-    change = f", {_describe_change(tick.change_percent)} on the day" if tick.change_percent else ""
+    change = f", {_describe_change(tick.change_percent)} {period}" if tick.change_percent else ""
     return Wording(f"{symbol} {verb} {format_price(alert.value)}", f"It traded at {price}{change}.")
 
 
@@ -59,6 +61,15 @@ def describe_unusual_move(symbol: str, explanation: MoveExplanation) -> Wording:
     return Wording(
         f"{symbol} is {_describe_change(move.change_pct)} at {format_price(move.end_price)}",
         f"{explanation.reason} It usually moves about {usual_move} a day.",
+    )
+
+
+def describe_late_split(symbol: str, split: Split) -> Wording:
+    ratio = f"{split.new_shares.normalize():f}-for-{split.old_shares.normalize():f}"
+    return Wording(
+        f"Correction: {symbol} split {ratio} on {format_date(split.effective_date)}",
+        "A split changes the share price, not what a holding is worth. We heard of it late, so "
+        "messages since then may have mistaken it for a move. Prices and alerts are now adjusted.",
     )
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Sequence
 from typing import TypeVar
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from tickerlight.core.sql import equals_any
@@ -18,21 +18,22 @@ Rejections = dict[int, str]
 Match = tuple[int, int, RecordT]
 
 
-def lock_securities(session: Session, condition: ColumnElement[bool]) -> dict[str, int]:
-    """Return security ids by symbol, locked so that writes to one security are serialized.
+def lock_market_data(session: Session) -> None:
+    """Serialize the writers of market data until the transaction ends. Readers are not blocked.
 
-    FOR NO KEY UPDATE blocks neither readers nor inserts of rows that reference the security.
+    Row locks would deadlock, because a file of several batches cannot take them in one order.
     """
-    query = select(Security.symbol, Security.id).where(condition).order_by(Security.id)
-    return dict(session.execute(query.with_for_update(key_share=True)).all())
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtext("market_data"))))
 
 
 def match_securities(
     session: Session, records: Sequence[RecordT]
 ) -> tuple[list[Match[RecordT]], Rejections]:
-    """Lock the securities of `records`, and reject each record whose symbol is not listed."""
+    """Lock the market data, and reject each of `records` whose symbol is not listed."""
+    lock_market_data(session)
     symbols = {record.symbol for record in records}
-    ids_by_symbol = lock_securities(session, equals_any(Security.symbol, symbols))
+    query = select(Security.symbol, Security.id).where(equals_any(Security.symbol, symbols))
+    ids_by_symbol = dict(session.execute(query).all())
     matches, rejections = [], {}
     for index, record in enumerate(records):
         if record.symbol in ids_by_symbol:

@@ -14,6 +14,7 @@ from tickerlight.ingestion.bulk_writes import RowValues, copy_rows, upsert_rows
 from tickerlight.ingestion.derived_quotes import derive_quotes
 from tickerlight.ingestion.field_types import format_stored_price
 from tickerlight.ingestion.listings import create_missing_securities
+from tickerlight.ingestion.provisional_candles import extend_daily_candles
 from tickerlight.ingestion.records import CandleRecord
 from tickerlight.ingestion.splits import apply_due_splits
 from tickerlight.market.calendar import MarketCalendar, MarketState, get_calendar
@@ -27,14 +28,17 @@ def ingest_candles(session: Session, records: Sequence[CandleRecord], now: datet
     accepted = [record for index, record in enumerate(records) if index not in rejections]
     create_missing_securities(session, {record.symbol for record in accepted})
     matches, _ = match_securities(session, accepted)
-    apply_due_splits(session, get_security_ids(matches), now)
+    security_ids = get_security_ids(matches)
+    apply_due_splits(session, security_ids, now)
 
     daily_rows, intraday_rows = _build_rows(matches, now)
     _store_rows(session, IntradayCandle, IntradayCandle.start_time, intraday_rows)
+    if intraday_rows:
+        first_minute = min(row["start_time"] for row in intraday_rows)
+        extend_daily_candles(session, security_ids, first_minute, now)
     _store_rows(session, DailyCandle, DailyCandle.trading_date, daily_rows)
 
-    price_updates = derive_quotes(session, {row["security_id"] for row in daily_rows}, now)
-    record_price_updates(session, price_updates, now)
+    record_price_updates(session, derive_quotes(session, security_ids, now), now)
     return rejections
 
 

@@ -1,5 +1,6 @@
 """Stores fundamentals, quarterly financials and earnings. The latest non-empty value wins."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 from decimal import Decimal
@@ -58,7 +59,7 @@ def ingest_earnings(
 ) -> Rejections:
     matches, rejections = match_securities(session, records)
     apply_due_splits(session, get_security_ids(matches), now)
-    _delete_rescheduled_reports(session, matches)
+    _reschedule_reports(session, matches)
     rows = [
         {
             "security_id": security_id,
@@ -107,17 +108,25 @@ def _get_report_date(record: EarningsRecord) -> date:
     return get_eastern_date(reported_at) if isinstance(reported_at, datetime) else reported_at
 
 
-def _delete_rescheduled_reports(session: Session, matches: Sequence[Match[EarningsRecord]]) -> None:
-    """Delete each stored report without a result that `matches` move to a nearby date."""
-    dates_by_security: dict[int, list[date]] = {}
+def _reschedule_reports(session: Session, matches: Sequence[Match[EarningsRecord]]) -> None:
+    """Move each stored report without a result, and its estimate, to a new date near its own."""
+    new_dates: dict[int, set[date]] = defaultdict(set)
     for _, security_id, record in matches:
-        dates_by_security.setdefault(security_id, []).append(_get_report_date(record))
-    query = select(EarningsReport).where(
-        equals_any(EarningsReport.security_id, dates_by_security),
-        EarningsReport.eps_actual.is_(None),
-    )
-    for report in session.scalars(query).all():
-        new_dates = dates_by_security[report.security_id]
-        distance = min(abs(new_date - report.report_date) for new_date in new_dates)
-        if timedelta(0) < distance <= MAX_RESCHEDULING_DISTANCE:
-            session.delete(report)
+        new_dates[security_id].add(_get_report_date(record))
+    query = select(EarningsReport).where(equals_any(EarningsReport.security_id, new_dates))
+    unmatched_reports = []
+    for report in session.scalars(query):
+        if report.report_date in new_dates[report.security_id]:
+            new_dates[report.security_id].remove(report.report_date)
+        elif report.eps_actual is None:
+            unmatched_reports.append(report)
+    for report in unmatched_reports:
+        if new_date := _find_nearby_date(report.report_date, new_dates[report.security_id]):
+            new_dates[report.security_id].remove(new_date)
+            report.report_date, report.reported_at = new_date, None
+    session.flush()
+
+
+def _find_nearby_date(report_date: date, dates: set[date]) -> date | None:
+    nearby_dates = (day for day in dates if abs(day - report_date) <= MAX_RESCHEDULING_DISTANCE)
+    return min(nearby_dates, default=None)

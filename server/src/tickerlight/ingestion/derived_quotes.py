@@ -5,14 +5,14 @@ from datetime import date, datetime
 from decimal import Decimal
 from functools import cache
 
-from sqlalchemy import Select, select, true
+from sqlalchemy import Select, func, select, true
 from sqlalchemy.orm import Session
 
 from tickerlight.alerts.hooks import PriceUpdate
 from tickerlight.core.sql import equals_any
 from tickerlight.ingestion.bulk_writes import upsert_rows
 from tickerlight.market.calendar import get_calendar
-from tickerlight.market.models import DailyCandle, Quote, Security
+from tickerlight.market.models import DailyCandle, IntradayCandle, Quote, Security
 
 
 def derive_quotes(
@@ -23,9 +23,10 @@ def derive_quotes(
     stored_prices, _ = load_stored_quotes(session, security_ids)
     candles = session.execute(_select_latest_candles().where(equals_any(Security.id, security_ids)))
     rows, price_updates = [], []
-    for security_id, day, close, previous_close, volume, is_final in candles:
+    for security_id, day, close, previous_close, volume, is_final, last_minute in candles:
         # The candle of an unfinished day does not say when its last trade was.
         as_of = calendar.get_close_time(day) if is_final else calendar.get_open_time(day)
+        as_of = max(as_of, last_minute or as_of)
         if stored_price := stored_prices.get(security_id):
             as_of = max(as_of, stored_price.as_of)
         update = PriceUpdate(security_id, close, previous_close, day, as_of)
@@ -54,7 +55,7 @@ def load_stored_quotes(
 
 
 @cache
-def _select_latest_candles() -> Select[int, date, Decimal, Decimal, int, bool]:
+def _select_latest_candles() -> Select[int, date, Decimal, Decimal, int, bool, datetime]:
     newest_first = (
         select(DailyCandle)
         .where(DailyCandle.security_id == Security.id)
@@ -63,6 +64,9 @@ def _select_latest_candles() -> Select[int, date, Decimal, Decimal, int, bool]:
     )
     latest = newest_first.lateral()
     previous_close = newest_first.with_only_columns(DailyCandle.close).offset(1).scalar_subquery()
+    last_minute = select(func.max(IntradayCandle.start_time)).where(
+        IntradayCandle.security_id == Security.id
+    )
     return select(
         Security.id,
         latest.c.trading_date,
@@ -70,4 +74,5 @@ def _select_latest_candles() -> Select[int, date, Decimal, Decimal, int, bool]:
         previous_close,
         latest.c.volume,
         latest.c.is_final,
+        last_minute.scalar_subquery(),
     ).join_from(Security, latest, true())

@@ -49,12 +49,6 @@ class RecordKind(Generic[RecordT]):
         return dict(sorted(rejections.items()))
 
 
-def ingest_headlines(
-    session: Session, headlines: Sequence[HeadlineRecord], now: datetime
-) -> Rejections:
-    return store_headlines(session, headlines, now).rejections
-
-
 LISTINGS = RecordKind(records.ListingRecord, ingest_listings)
 HALTS = RecordKind(records.HaltRecord, ingest_halts)
 QUOTES = RecordKind(records.QuoteRecord, ingest_quotes)
@@ -63,4 +57,4 @@ FUNDAMENTALS = RecordKind(records.FundamentalsRecord, ingest_fundamentals)
 FINANCIALS = RecordKind(records.FinancialsRecord, ingest_financials)
 EARNINGS = RecordKind(records.EarningsRecord, ingest_earnings)
 SPLITS = RecordKind(records.SplitRecord, ingest_splits)
-NEWS = RecordKind(HeadlineRecord, ingest_headlines)
+NEWS = RecordKind(HeadlineRecord, store_headlines)

@@ -3,13 +3,12 @@
 from collections.abc import Collection, Sequence
 from datetime import datetime
 
-from sqlalchemy import delete, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import delete, insert, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from tickerlight.core.sql import equals_any
-from tickerlight.ingestion.batches import Rejections, lock_securities
+from tickerlight.ingestion.batches import Rejections, lock_market_data
 from tickerlight.ingestion.records import ListingRecord
 from tickerlight.market.directory import invalidate_directory
 from tickerlight.market.models import Security
@@ -20,6 +19,7 @@ def ingest_listings(
     session: Session, records: Sequence[ListingRecord], _now: datetime
 ) -> Rejections:
     """Store `records` in order. A field that a record leaves empty keeps its stored value."""
+    lock_market_data(session)
     rejections = {}
     for index, record in enumerate(records):
         if record.previous_symbol and not _rename_security(session, record):
@@ -28,7 +28,6 @@ def ingest_listings(
 
     symbols = {record.symbol for record in accepted}
     create_missing_securities(session, symbols)
-    lock_securities(session, equals_any(Security.symbol, symbols))
     securities = session.scalars(select(Security).where(equals_any(Security.symbol, symbols)))
     securities_by_symbol = {security.symbol: security for security in securities}
     for record in accepted:
@@ -40,10 +39,11 @@ def ingest_listings(
 
 def create_missing_securities(session: Session, symbols: Collection[str]) -> None:
     """List each unknown symbol, with the symbol as its name."""
+    lock_market_data(session)
     listed = session.scalars(select(Security.symbol).where(equals_any(Security.symbol, symbols)))
     rows = [{"symbol": symbol, "name": symbol} for symbol in sorted(set(symbols) - set(listed))]
     if rows:
-        session.execute(insert(Security).on_conflict_do_nothing(), rows)
+        session.execute(insert(Security), rows)
 
 
 def _rename_security(session: Session, record: ListingRecord) -> bool:

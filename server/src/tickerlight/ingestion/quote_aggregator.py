@@ -49,7 +49,7 @@ class QuoteAggregator:
 
     def store_rows(self, session: Session) -> None:
         upsert_rows(session, Quote, list(self._quotes.values()))
-        upsert_rows(session, DailyCandle, list(self._daily_candles.values()), _merge_prices)
+        upsert_rows(session, DailyCandle, list(self._daily_candles.values()), merge_candle_prices)
         upsert_rows(session, IntradayCandle, list(self._intraday_candles.values()), _merge_minute)
 
 
@@ -71,15 +71,16 @@ def _extend_candle(candles: CandleRows, start: date, quote: PriceUpdate) -> RowV
     return candles[key]
 
 
-def _merge_prices(statement: Insert) -> Mapping[str, object]:
+def merge_candle_prices(statement: Insert) -> Mapping[str, object]:
     stored, new = statement.table.c, statement.excluded
     return {
         "open": stored.open,
         "high": func.greatest(stored.high, new.high),
         "low": func.least(stored.low, new.low),
+        "close": new.close,
     }
 
 
 def _merge_minute(statement: Insert) -> Mapping[str, object]:
     volume = statement.table.c.volume + statement.excluded.volume
-    return {**_merge_prices(statement), "volume": volume}
+    return {**merge_candle_prices(statement), "volume": volume}

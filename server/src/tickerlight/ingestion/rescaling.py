@@ -3,14 +3,15 @@
 from collections.abc import Sequence
 from datetime import datetime, time
 
-from sqlalchemy import ColumnElement, func, update
+from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.orm import Session
 
-from tickerlight.alerts.hooks import rescale_alerts
+from tickerlight.alerts.splits import post_split_corrections, rescale_alerts
 from tickerlight.core.clock import EASTERN_TIME
 from tickerlight.core.models import Base
 from tickerlight.ingestion.derived_quotes import derive_quotes
-from tickerlight.insights.splits import rescale_open_insights
+from tickerlight.insights.grading import regrade_insights
+from tickerlight.insights.splits import rescale_insights
 from tickerlight.market.calendar import get_calendar
 from tickerlight.market.models import (
     DailyCandle,
@@ -18,6 +19,7 @@ from tickerlight.market.models import (
     ExtendedQuote,
     Fundamentals,
     IntradayCandle,
+    Quote,
     Split,
 )
 
@@ -42,18 +44,25 @@ def rescale_security(session: Session, split: Split, now: datetime) -> None:
     # Pre-market trades of the effective date are already at the new price.
     day_start = datetime.combine(split.effective_date, time.min, EASTERN_TIME)
     _rescale_rows(session, split, ExtendedQuote, ExtendedQuote.as_of < day_start)
-    for model in (DailyCandle, IntradayCandle, Fundamentals, EarningsReport):
+    candle_count = _rescale_rows(session, split, DailyCandle, DailyCandle.stored_at < effective_at)
+    for model in (IntradayCandle, Fundamentals, EarningsReport):
         _rescale_rows(session, split, model, model.stored_at < effective_at)
     derive_quotes(session, [split.security_id], now)
-    rescale_alerts(session, split.security_id, split.old_shares / split.new_shares, effective_at)
-    rescale_open_insights(
-        session, split.security_id, split.new_shares / split.old_shares, effective_at
-    )
+    rescale_alerts(session, split)
+    if candle_count and _has_post_split_quote(session, split):
+        post_split_corrections(session, split, now)
+    regrade_insights(session, rescale_insights(session, split), now)
+
+
+def _has_post_split_quote(session: Session, split: Split) -> bool:
+    query = select(Quote.trading_date).where(Quote.security_id == split.security_id)
+    return session.scalars(query).one() >= split.effective_date
 
 
 def _rescale_rows(
     session: Session, split: Split, model: type[Base], condition: ColumnElement[bool]
-) -> None:
+) -> int:
+    """Rescale the security's rows that match `condition`, and return their count."""
     columns = model.__table__.c
     values = {
         name: func.round(columns[name] * split.old_shares / split.new_shares, 6)
@@ -61,7 +70,5 @@ def _rescale_rows(
     }
     if name := _SHARE_COUNT_COLUMNS.get(model):
         values[name] = func.round(columns[name] * split.new_shares / split.old_shares)
-    session.execute(
-        update(model).where(columns.security_id == split.security_id, condition).values(values),
-        execution_options={"synchronize_session": False},
-    )
+    statement = update(model).where(columns.security_id == split.security_id, condition)
+    return session.connection().execute(statement.values(values)).rowcount

@@ -3,6 +3,7 @@ from collections.abc import Sequence
 
 from flask import request
 
+from tickerlight.accounts.authentication import get_bearer_token
 from tickerlight.core.api import INGEST_TOKEN_SCHEME, create_blueprint
 from tickerlight.core.clock import get_current_time
 from tickerlight.core.database import get_session
@@ -20,10 +21,8 @@ blueprint = create_blueprint("ingestion", __name__, security_scheme=INGEST_TOKEN
 @blueprint.before_request
 def authenticate_feed() -> None:
     """Check INGEST_TOKEN, and only then raise the body limit."""
-    scheme, _, token = request.headers.get("Authorization", "").partition(" ")
     expected_token = get_settings().ingest_token.get_secret_value()
-    is_token_valid = hmac.compare_digest(token.encode(), expected_token.encode())
-    if scheme.lower() != "bearer" or not is_token_valid:
+    if not hmac.compare_digest(get_bearer_token().encode(), expected_token.encode()):
         raise UnauthorizedError("Send INGEST_TOKEN as a Bearer token.")
     request.max_content_length = MAX_BODY_BYTES
 

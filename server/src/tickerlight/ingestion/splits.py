@@ -10,13 +10,13 @@ from tickerlight.core.sql import equals_any
 from tickerlight.ingestion.batches import (
     Rejections,
     get_security_ids,
-    lock_securities,
+    lock_market_data,
     match_securities,
 )
 from tickerlight.ingestion.records import SplitRecord
 from tickerlight.ingestion.rescaling import rescale_security
 from tickerlight.market.calendar import get_calendar
-from tickerlight.market.models import Security, Split
+from tickerlight.market.models import Split
 
 
 def ingest_splits(session: Session, records: Sequence[SplitRecord], now: datetime) -> Rejections:
@@ -38,12 +38,13 @@ def ingest_splits(session: Session, records: Sequence[SplitRecord], now: datetim
 
 
 def apply_all_due_splits(session: Session, now: datetime) -> None:
-    pending_ids = select(Split.security_id).where(Split.applied_at.is_(None))
-    apply_due_splits(session, lock_securities(session, Security.id.in_(pending_ids)).values(), now)
+    lock_market_data(session)
+    pending_ids = session.scalars(select(Split.security_id).where(Split.applied_at.is_(None)))
+    apply_due_splits(session, pending_ids.all(), now)
 
 
 def apply_due_splits(session: Session, security_ids: Collection[int], now: datetime) -> None:
-    """Apply the pending splits of the locked `security_ids` whose first session has opened."""
+    """Apply the pending splits of `security_ids` whose first session has opened."""
     apply_splits_through(session, security_ids, get_calendar().get_last_opened_date(now), now)
 
 

@@ -1,7 +1,7 @@
 """Marks calls Right, Wrong or Void once their window has ended, and tells their owners."""
 
 import uuid
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 
 from sqlalchemy import exists, func, select
@@ -14,7 +14,7 @@ from tickerlight.insights.explanations import explain_insight
 from tickerlight.insights.models import Insight, InsightState, VoidReason
 from tickerlight.insights.splits import has_unapplied_split
 from tickerlight.insights.thresholds import meets_threshold
-from tickerlight.insights.windows import Window, WindowOutcome, find_window_outcomes
+from tickerlight.insights.windows import FinalClose, Window, WindowOutcome, find_window_outcomes
 from tickerlight.market.calendar import get_eastern_date
 from tickerlight.market.models import Security
 from tickerlight.threads.live_events import LiveEvent, LiveEventName, emit_after_commit
@@ -55,22 +55,24 @@ def resolve_insights(
     session: Session, outcomes: Mapping[uuid.UUID, WindowOutcome], now: datetime
 ) -> None:
     """Record `outcomes`, keyed by insight id, on the insights that no other task has resolved."""
-    rows = session.execute(
-        select(Insight, Security, Thread.user_id, _IS_WATCHED)
-        .join(Security, Security.id == Insight.security_id)
-        .join(Thread, Thread.id == Insight.thread_id)
+    insights = session.scalars(
+        select(Insight)
         .where(equals_any(Insight.id, outcomes), Insight.state == InsightState.OPEN)
-        .with_for_update(of=Insight, skip_locked=True)
-    )
-    drafts, events = [], []
-    for insight, security, user_id, is_watched in rows:
+        .with_for_update(skip_locked=True)
+    ).all()
+    for insight in insights:
         _apply_outcome(insight, outcomes[insight.id], now)
-        payload = ThreadEvent(thread_id=insight.thread_id)
-        events.append(LiveEvent(user_id, LiveEventName.INSIGHT, payload))
-        if is_watched:
-            drafts.append(_build_result_draft(user_id, security, insight))
-    emit_after_commit(session, events)
-    post_messages(session, drafts, now)
+    _post_results(session, insights, now, is_correction=False)
+
+
+def regrade_insights(session: Session, insight_ids: Sequence[uuid.UUID], now: datetime) -> None:
+    """Grade again those of `insight_ids` that were graded before a split rescaled them."""
+    regraded_insights = []
+    for insight in session.scalars(select(Insight).where(equals_any(Insight.id, insight_ids))):
+        if insight.final_date and insight.final_price:
+            _apply_outcome(insight, FinalClose(insight.final_date, insight.final_price), now)
+            regraded_insights.append(insight)
+    _post_results(session, regraded_insights, now, is_correction=True)
 
 
 def _apply_outcome(insight: Insight, outcome: WindowOutcome, now: datetime) -> None:
@@ -83,12 +85,34 @@ def _apply_outcome(insight: Insight, outcome: WindowOutcome, now: datetime) -> N
     insight.final_price, insight.final_date = round_price(outcome.price), outcome.trading_date
 
 
-def _build_result_draft(user_id: uuid.UUID, security: Security, insight: Insight) -> MessageDraft:
+def _post_results(
+    session: Session, insights: Sequence[Insight], now: datetime, *, is_correction: bool
+) -> None:
+    rows = session.execute(
+        select(Insight, Security, Thread.user_id, _IS_WATCHED)
+        .join(Security, Security.id == Insight.security_id)
+        .join(Thread, Thread.id == Insight.thread_id)
+        .where(equals_any(Insight.id, [insight.id for insight in insights]))
+    )
+    drafts, events = [], []
+    for insight, security, user_id, is_watched in rows:
+        payload = ThreadEvent(thread_id=insight.thread_id)
+        events.append(LiveEvent(user_id, LiveEventName.INSIGHT, payload))
+        if is_watched:
+            drafts.append(_build_result_draft(user_id, security, insight, is_correction))
+    emit_after_commit(session, events)
+    post_messages(session, drafts, now)
+
+
+def _build_result_draft(
+    user_id: uuid.UUID, security: Security, insight: Insight, is_correction: bool
+) -> MessageDraft:
+    result = f"{insight.direction} call on {security.symbol} was {insight.state.capitalize()}"
     return MessageDraft(
         user_id=user_id,
         security_id=security.id,
         kind=MessageKind.INSIGHT_RESULT,
-        title=f"The {insight.direction} call on {security.symbol} was {insight.state.capitalize()}",
+        title=f"Allowing for the split, the {result}" if is_correction else f"The {result}",
         text=explain_insight(insight, security.name),
-        deduplication_key=f"insight-result:{insight.id}",
+        deduplication_key=f"insight-{'correction' if is_correction else 'result'}:{insight.id}",
     )

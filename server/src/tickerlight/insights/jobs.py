@@ -4,7 +4,7 @@ from datetime import datetime
 
 from sqlalchemy.orm import Session
 
-from tickerlight.insights.batching import split_into_batches
+from tickerlight.core.batching import split_into_batches
 from tickerlight.insights.creation import list_due_drafts, post_insights
 from tickerlight.insights.grading import list_due_outcomes, resolve_insights
 from tickerlight.insights.scanning import list_unscanned_security_ids, scan_securities

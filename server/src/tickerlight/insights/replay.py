@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tickerlight.insights.batching import split_into_batches
+from tickerlight.core.batching import split_into_batches
 from tickerlight.insights.signals import Signal, detect_signal
 from tickerlight.insights.thresholds import compute_threshold, meets_threshold
 from tickerlight.market.history import PriceHistory, load_price_histories

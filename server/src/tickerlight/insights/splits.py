@@ -1,29 +1,31 @@
 """Keeps a call and the prices that it is compared with on the same side of a split."""
 
-from datetime import date, datetime
-from decimal import Decimal
+import uuid
+from collections.abc import Sequence
+from datetime import date
 
 from sqlalchemy import Exists, SQLColumnExpression, exists, update
 from sqlalchemy.orm import Session
 
 from tickerlight.insights.models import Insight, InsightState
+from tickerlight.market.calendar import get_calendar
 from tickerlight.market.models import Split
 
 
-def rescale_open_insights(
-    session: Session, security_id: int, ratio: Decimal, effective_at: datetime
-) -> None:
-    """Divide the open calls priced before `effective_at` by `ratio`, which is 10 for 10-for-1."""
-    session.execute(
+def rescale_insights(session: Session, split: Split) -> Sequence[uuid.UUID]:
+    """Rescale the calls that `split` took effect during, and return their ids."""
+    return session.scalars(
         update(Insight)
-        .where(Insight.security_id == security_id, Insight.state == InsightState.OPEN)
-        .where(Insight.price_as_of < effective_at)
+        .where(Insight.security_id == split.security_id)
+        .where(Insight.price_as_of < get_calendar().get_open_time(split.effective_date))
+        .where((Insight.state == InsightState.OPEN) | (Insight.final_date >= split.effective_date))
         .values(
-            price_at_call=Insight.price_at_call / ratio,
-            threshold=Insight.threshold / ratio,
+            price_at_call=Insight.price_at_call * split.old_shares / split.new_shares,
+            threshold=Insight.threshold * split.old_shares / split.new_shares,
             is_split_adjusted=True,
         )
-    )
+        .returning(Insight.id)
+    ).all()
 
 
 def has_unapplied_split(security_id: SQLColumnExpression[int], trading_date: date) -> Exists:

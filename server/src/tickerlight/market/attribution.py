@@ -14,6 +14,7 @@ from sqlalchemy.orm import Session
 from tickerlight.core.formatting import round_half_up
 from tickerlight.core.sql import equals_any
 from tickerlight.market.benchmarks import StockBenchmarks, compute_returns, load_benchmarks
+from tickerlight.market.gaps import PriceGap, find_price_gap
 from tickerlight.market.history import FloatArray, PriceHistory, load_price_histories
 from tickerlight.market.models import Sector, Security
 from tickerlight.market.securities import get_latest_trading_date
@@ -59,6 +60,8 @@ class MoveAttribution:
     typical_change_pct: float | None
     typical_company_part: float | None
     relative_volume: float | None
+    # Set if a move between two consecutive candles spans trading days without a price.
+    gap: PriceGap | None = None
 
     @property
     def company_part(self) -> float:
@@ -78,8 +81,9 @@ class MoveAttribution:
     def is_unusual_move(self) -> bool:
         if self.typical_change_pct is None:
             return False
-        threshold = max(UNUSUAL_MOVE_RATIO * self.typical_change_pct, MIN_UNUSUAL_MOVE_PERCENT)
-        return abs(self.change_pct) >= threshold
+        day_count = self.gap.missing_day_count + 1 if self.gap else 1
+        threshold = UNUSUAL_MOVE_RATIO * self.typical_change_pct * math.sqrt(day_count)
+        return abs(self.change_pct) >= max(threshold, MIN_UNUSUAL_MOVE_PERCENT)
 
     @property
     def is_company_part_unusual(self) -> bool:
@@ -185,6 +189,7 @@ def _attribute_move(
         typical_change_pct=_estimate_typical_change(baseline_returns[:, 0], day_count),
         typical_company_part=_estimate_typical_change(residuals, day_count),
         relative_volume=_compute_relative_volume(history.volumes, day_count),
+        gap=find_price_gap(history) if day_count == 1 else None,
     )
 
 

@@ -79,6 +79,10 @@ class Split(Base):
     # NULL until the stored rows have been rescaled.
     applied_at: Mapped[datetime | None]
 
+    @property
+    def price_factor(self) -> Decimal:
+        return self.old_shares / self.new_shares
+
 
 class Quote(Base):
     """The latest regular-hours price. A security without this row is not offered to users."""

@@ -3,7 +3,7 @@
 import textwrap
 from collections.abc import Sequence
 
-from tickerlight.core.formatting import format_dollars, format_number, format_percent
+from tickerlight.core.formatting import format_date, format_dollars, format_number, format_percent
 from tickerlight.market.attribution import MoveAttribution, MoveDriver
 from tickerlight.market.earnings import compute_eps_surprise
 from tickerlight.market.models import EarningsReport, Sector
@@ -34,6 +34,8 @@ SECTOR_STOCK_NAMES = {
 def describe_reason(
     move: MoveAttribution, report: EarningsReport | None, headlines: Sequence[ScoredHeadline]
 ) -> str:
+    if move.gap:
+        return f"That is since {format_date(move.gap.previous_date)}: we have no prices in between."
     if report and move.start_date == move.end_date:
         return f"{_describe_reaction(move, report)} {_describe_report(report)}."
     if report and move.driver is MoveDriver.COMPANY:

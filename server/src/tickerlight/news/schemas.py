@@ -7,6 +7,7 @@ from typing import Annotated
 from pydantic import AfterValidator, AwareDatetime, Field, HttpUrl
 
 from tickerlight.core.schemas import NoNul, Schema
+from tickerlight.market.schemas import SymbolParameters
 from tickerlight.news.sentiment.labels import Sentiment
 
 _HTML_TAG = re.compile(r"</?[a-z][^<>]*>")
@@ -43,8 +44,7 @@ class NewsOrder(StrEnum):
     RELEVANCE = "relevance"
 
 
-class NewsQuery(Schema):
-    symbol: Annotated[str, Field(max_length=20), NoNul]
+class NewsQuery(SymbolParameters):
     order: NewsOrder = NewsOrder.NEWEST
     cursor: int | None = Field(default=None, ge=1, le=_MAX_HEADLINE_ID)
 

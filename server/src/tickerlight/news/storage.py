@@ -1,34 +1,23 @@
 """Stores batches of headlines, once for each story."""
 
 import uuid
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tickerlight.core.sql import build_bulk_insert, equals_any
-from tickerlight.market.directory import get_directory
-from tickerlight.market.models import Security
 from tickerlight.market.symbols import normalize_symbol
 from tickerlight.news.deduplication import compute_text_key, compute_url_key
-from tickerlight.news.linking import HeadlineLinker
-from tickerlight.news.models import Headline, HeadlineLink
+from tickerlight.news.link_storage import store_links
+from tickerlight.news.models import Headline
 from tickerlight.news.schemas import HeadlineRecord
 from tickerlight.news.sentiment.checksum import compute_model_checksum
 
 EARLIEST_PUBLICATION_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_CLOCK_SKEW = timedelta(minutes=5)
-RESCORE_BATCH_SIZE = 1000
-
-
-@dataclass(frozen=True)
-class StoredHeadlines:
-    new_count: int
-    duplicate_count: int
-    # The reason for each rejected record, by its index in the batch.
-    rejections: dict[int, str]
 
 
 @dataclass(frozen=True)
@@ -40,8 +29,11 @@ class _KeyedRecord:
 
 def store_headlines(
     session: Session, records: Sequence[HeadlineRecord], now: datetime
-) -> StoredHeadlines:
-    """Store and link `records`. A duplicate only adds its symbols to the stored headline."""
+) -> dict[int, str]:
+    """Store and link `records`, and return the reason for each rejected one by its index.
+
+    A duplicate only adds its symbols to the stored headline.
+    """
     rejections = {
         index: f"publishedAt is in the future or before 1970: {record.published_at.isoformat()}"
         for index, record in enumerate(records)
@@ -50,33 +42,10 @@ def store_headlines(
     accepted = [
         _add_keys(record) for index, record in enumerate(records) if index not in rejections
     ]
-    if not accepted:
-        return StoredHeadlines(0, 0, rejections)
-    new_count = _insert_headlines(session, accepted)
-    _upsert_links(session, _group_symbols_by_headline(session, accepted))
-    return StoredHeadlines(new_count, len(accepted) - new_count, rejections)
-
-
-def rescore_outdated_headlines(session: Session) -> int:
-    """Link and score the newest batch of headlines that another model scored. Return its size."""
-    headlines = session.scalars(
-        select(Headline)
-        .where(Headline.model_checksum != compute_model_checksum())
-        .order_by(Headline.published_at.desc())
-        .limit(RESCORE_BATCH_SIZE)
-    )
-    headlines_by_id = {headline.id: headline for headline in headlines}
-    symbols_by_headline: dict[Headline, set[str]] = {}
-    for headline in headlines_by_id.values():
-        headline.model_checksum = compute_model_checksum()
-        symbols_by_headline[headline] = set()
-    is_outdated = equals_any(HeadlineLink.headline_id, headlines_by_id)
-    links = select(HeadlineLink.headline_id, Security.symbol).join(Security).where(is_outdated)
-    for headline_id, symbol in session.execute(links):
-        symbols_by_headline[headlines_by_id[headline_id]].add(symbol)
-    session.execute(delete(HeadlineLink).where(is_outdated))
-    _upsert_links(session, symbols_by_headline)
-    return len(headlines_by_id)
+    if accepted:
+        _insert_headlines(session, accepted)
+        store_links(session, _group_symbols_by_headline(session, accepted))
+    return rejections
 
 
 def _add_keys(record: HeadlineRecord) -> _KeyedRecord:
@@ -84,8 +53,7 @@ def _add_keys(record: HeadlineRecord) -> _KeyedRecord:
     return _KeyedRecord(record, compute_url_key(record.url), text_key)
 
 
-def _insert_headlines(session: Session, items: Sequence[_KeyedRecord]) -> int:
-    """Insert the stories that are not yet stored, and return their count."""
+def _insert_headlines(session: Session, items: Sequence[_KeyedRecord]) -> None:
     # A fixed order keeps the earliest of two duplicates, and prevents deadlocks between batches.
     ordered_items = sorted(items, key=lambda item: (item.record.published_at, item.url_key))
     rows = [
@@ -100,8 +68,7 @@ def _insert_headlines(session: Session, items: Sequence[_KeyedRecord]) -> int:
         }
         for item in ordered_items
     ]
-    statement = build_bulk_insert(Headline, rows).on_conflict_do_nothing().returning(Headline.id)
-    return len(session.scalars(statement).all())
+    session.execute(build_bulk_insert(Headline, rows).on_conflict_do_nothing())
 
 
 def _group_symbols_by_headline(
@@ -121,31 +88,3 @@ def _group_symbols_by_headline(
             filter(None, map(normalize_symbol, item.record.symbols))
         )
     return symbols_by_headline
-
-
-def _upsert_links(session: Session, symbols_by_headline: Mapping[Headline, set[str]]) -> None:
-    linker = HeadlineLinker(get_directory(session))
-    rows = [
-        {
-            "headline_id": headline.id,
-            "security_id": link.security_id,
-            "published_at": headline.published_at,
-            "is_named": link.is_named,
-            "sentiment": link.prediction.sentiment,
-            "sentiment_score": link.prediction.score,
-        }
-        for headline, symbols in symbols_by_headline.items()
-        for link in linker.link_headline(headline.text, sorted(symbols))
-    ]
-    if not rows:
-        return
-    statement = build_bulk_insert(HeadlineLink, rows)
-    updated_columns = ("is_named", "sentiment", "sentiment_score")
-    session.execute(
-        statement.on_conflict_do_update(
-            index_elements=[HeadlineLink.headline_id, HeadlineLink.security_id],
-            set_={name: statement.excluded[name] for name in updated_columns},
-            # A company's name can reach the directory after its headlines were stored.
-            where=statement.excluded.is_named & ~HeadlineLink.is_named,
-        )
-    )

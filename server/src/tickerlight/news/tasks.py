@@ -4,7 +4,7 @@ from celery import shared_task
 
 from tickerlight.core.database import get_session
 from tickerlight.core.tasks import PeriodicTask, skip_if_running
-from tickerlight.news.storage import rescore_outdated_headlines
+from tickerlight.news.link_storage import rescore_outdated_headlines
 
 
 @shared_task

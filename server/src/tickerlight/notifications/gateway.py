@@ -10,6 +10,7 @@ from itertools import chain
 import requests
 from pydantic import BaseModel, Field, ValidationError
 
+from tickerlight.core.batching import split_into_batches
 from tickerlight.core.settings import EnvironmentSettings
 from tickerlight.notifications.models import DevicePlatform
 from tickerlight.notifications.push_sender import Push, PushOutcome
@@ -50,10 +51,7 @@ class GatewayPushSender:
         self._settings = settings
 
     def send_pushes(self, pushes: Sequence[Push]) -> list[PushOutcome]:
-        batches = [
-            pushes[start : start + MAX_PUSHES_PER_REQUEST]
-            for start in range(0, len(pushes), MAX_PUSHES_PER_REQUEST)
-        ]
+        batches = split_into_batches(pushes, MAX_PUSHES_PER_REQUEST)
         with ThreadPoolExecutor(MAX_CONCURRENT_REQUESTS) as executor:
             return list(chain.from_iterable(executor.map(self._send_batch, batches)))
 

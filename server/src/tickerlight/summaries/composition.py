@@ -11,7 +11,7 @@ from tickerlight.market.quotes import get_stale_cutoff
 from tickerlight.news.move_reasons import MoveExplanation, explain_moves
 from tickerlight.summaries.day_changes import DayChange, load_day_changes
 from tickerlight.summaries.schemas import SummaryMover, WatchlistSummary
-from tickerlight.summaries.wording import write_breadth, write_headline
+from tickerlight.summaries.wording import format_breadth, format_headline
 
 MAX_MOVER_COUNT = 3
 
@@ -47,8 +47,8 @@ def _compose_summary(
         trading_date=trading_date,
         is_today=is_today,
         stale=max(change.as_of for change in changes) < get_stale_cutoff(now),
-        headline=write_headline(changes, explanations[changes[0].security_id]),
-        breadth=write_breadth(changes, is_today=is_today),
+        headline=format_headline(changes, explanations[changes[0].security_id]),
+        breadth=format_breadth(changes, is_today=is_today),
         movers=[
             SummaryMover(
                 symbol=change.symbol,

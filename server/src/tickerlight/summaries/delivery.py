@@ -9,12 +9,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from tickerlight.accounts.models import User
+from tickerlight.core.batching import split_into_batches
 from tickerlight.core.clock import EASTERN_TIME
 from tickerlight.market.calendar import get_calendar, get_eastern_date
 from tickerlight.summaries.composition import build_summaries
 from tickerlight.summaries.models import DailySummary
 from tickerlight.summaries.schemas import WatchlistSummary
-from tickerlight.summaries.wording import write_message
+from tickerlight.summaries.wording import format_message
 from tickerlight.threads.models import MessageKind
 from tickerlight.threads.posting import MessageDraft, post_messages
 from tickerlight.watchlist.models import WatchlistItem
@@ -29,8 +30,8 @@ def deliver_due_summaries(session: Session, now: datetime) -> None:
     earliest_date = get_eastern_date(now - MAX_DELIVERY_DELAY)
     for delivery_date in get_calendar().list_trading_days(earliest_date, get_eastern_date(now)):
         user_ids = _list_due_user_ids(session, delivery_date, now)
-        for start in range(0, len(user_ids), USER_BATCH_SIZE):
-            _post_summaries(session, user_ids[start : start + USER_BATCH_SIZE], delivery_date, now)
+        for batch in split_into_batches(user_ids, USER_BATCH_SIZE):
+            _post_summaries(session, batch, delivery_date, now)
             session.commit()
 
 
@@ -81,6 +82,6 @@ def _build_draft(
         security_id=None,
         kind=MessageKind.DAILY_SUMMARY,
         title=summary.headline,
-        text=write_message(summary),
+        text=format_message(summary),
         deduplication_key=f"summary:{delivery_date}",
     )

@@ -14,7 +14,7 @@ NOTABLE_MOVE_PERCENT = 0.5
 MAX_NAME_PAIR_LENGTH = 20
 
 
-def write_headline(changes: Sequence[DayChange], explanation: MoveExplanation) -> str:
+def format_headline(changes: Sequence[DayChange], explanation: MoveExplanation) -> str:
     """Describe `changes`, largest first, in a few words. `explanation` is that of the largest."""
     leader = changes[0]
     if abs(leader.change_pct) < NOTABLE_MOVE_PERCENT:
@@ -29,7 +29,7 @@ def write_headline(changes: Sequence[DayChange], explanation: MoveExplanation) -
     return _describe_group(changes, move.driver) or leader_move
 
 
-def write_breadth(changes: Sequence[DayChange], *, is_today: bool) -> str:
+def format_breadth(changes: Sequence[DayChange], *, is_today: bool) -> str:
     """Say how many of `changes` went in the more common direction."""
     up_count = sum(change.change_pct > 0 for change in changes)
     down_count = sum(change.change_pct < 0 for change in changes)
@@ -46,7 +46,7 @@ def write_breadth(changes: Sequence[DayChange], *, is_today: bool) -> str:
     return f"{subject} {predicate}"
 
 
-def write_message(summary: WatchlistSummary) -> str:
+def format_message(summary: WatchlistSummary) -> str:
     day = f"{summary.trading_date:%A}, {format_date(summary.trading_date)}"
     mover_lines = [
         f"{mover.symbol} {format_percent(mover.change_pct, signed=True)} · {mover.reason}"

@@ -51,7 +51,7 @@ def list_user_threads(session: Session, user_id: uuid.UUID) -> list[ThreadRespon
     return [_build_response(row) for row in session.execute(_SELECT_THREADS, {"user_id": user_id})]
 
 
-def describe_thread(session: Session, thread: Thread) -> ThreadResponse:
+def load_thread_response(session: Session, thread: Thread) -> ThreadResponse:
     statement = _SELECT_THREADS.where(Thread.id == thread.id)
     return _build_response(session.execute(statement, {"user_id": thread.user_id}).one())
 

@@ -48,15 +48,15 @@ class LivePublisher:
 
     def emit_events(self, events: Sequence[tuple[LiveEvent, str]]) -> None:
         """Send each event to the room that it is paired with."""
-        self._submit([partial(self._emit_event, event, room) for event, room in events])
+        self._submit_operations([partial(self._emit_event, event, room) for event, room in events])
 
     def close_rooms(self, rooms: Sequence[str]) -> None:
-        self._submit([partial(self._socketio.close_room, room) for room in rooms])
+        self._submit_operations([partial(self._socketio.close_room, room) for room in rooms])
 
     def _emit_event(self, event: LiveEvent, room: str) -> None:
         self._socketio.emit(event.name, event.payload.model_dump(mode="json"), to=room)
 
-    def _submit(self, operations: Sequence[Callable[[], None]]) -> None:
+    def _submit_operations(self, operations: Sequence[Callable[[], None]]) -> None:
         deadline = time.monotonic() + MAX_PUBLISH_DELAY_SECONDS
         self._executor.submit(_run_until_deadline, operations, deadline)
 

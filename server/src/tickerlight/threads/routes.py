@@ -3,7 +3,7 @@ from tickerlight.core.api import create_blueprint
 from tickerlight.core.clock import get_current_time
 from tickerlight.core.database import get_session
 from tickerlight.market.securities import require_security
-from tickerlight.threads.listing import describe_thread, list_user_threads
+from tickerlight.threads.listing import list_user_threads, load_thread_response
 from tickerlight.threads.live_events import LiveEvent, LiveEventName, emit_after_commit
 from tickerlight.threads.messages import get_message_page, mark_messages_read
 from tickerlight.threads.models import Thread
@@ -42,13 +42,13 @@ def open_thread(body: ThreadRequest) -> ThreadResponse:
     security_id = None if body.symbol is None else require_security(session, body.symbol).id
     thread = get_or_create_thread(session, get_current_user().id, security_id, get_current_time())
     session.commit()
-    return describe_thread(session, thread)
+    return load_thread_response(session, thread)
 
 
 @blueprint.get("/threads/<threadId>", responses={200: ThreadResponse})
 def get_thread(path: ThreadPath) -> ThreadResponse:
     """Return one thread."""
-    return describe_thread(get_session(), _require_thread(path))
+    return load_thread_response(get_session(), _require_thread(path))
 
 
 @blueprint.patch("/threads/<threadId>", responses={200: ThreadResponse})
@@ -79,7 +79,7 @@ def _require_thread(path: ThreadPath) -> Thread:
 
 def _commit_thread_change(thread: Thread) -> ThreadResponse:
     session = get_session()
-    response = describe_thread(session, thread)
+    response = load_thread_response(session, thread)
     emit_after_commit(session, [LiveEvent(thread.user_id, LiveEventName.THREAD, response)])
     session.commit()
     return response

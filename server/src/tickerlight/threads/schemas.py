@@ -4,7 +4,8 @@ from typing import Annotated
 
 from pydantic import ConfigDict, Field
 
-from tickerlight.core.schemas import NoNul, Schema
+from tickerlight.core.schemas import Schema
+from tickerlight.market.schemas import SymbolText
 from tickerlight.threads.cards import DataCard
 from tickerlight.threads.models import MessageKind, MessageRole, MessageStatus
 
@@ -69,7 +70,7 @@ class ThreadPath(Schema):
 
 
 class ThreadRequest(Schema):
-    symbol: Annotated[str, Field(max_length=12), NoNul] | None
+    symbol: SymbolText | None
 
 
 class ThreadUpdateRequest(Schema):

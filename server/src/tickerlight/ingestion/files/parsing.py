@@ -2,8 +2,8 @@
 
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass, field
-from itertools import islice
 
+from tickerlight.core.batching import split_into_batches
 from tickerlight.ingestion import kinds
 from tickerlight.ingestion.files.candle_intervals import check_candle_interval
 from tickerlight.ingestion.files.cell_parsers import CellParser, build_cell_parsers
@@ -24,7 +24,7 @@ def parse_file(content: bytes, file_name: str, layout: FileLayout) -> Iterator[P
         table.cells_by_field["symbol"] = _infer_symbols(table, file_name, layout)
     parsers = build_cell_parsers(table, layout.columns)
     rows = zip(table.line_numbers, zip(*table.cells_by_field.values(), strict=True), strict=True)
-    while batch_rows := list(islice(rows, kinds.MAX_BATCH_SIZE)):
+    for batch_rows in split_into_batches(rows, kinds.MAX_BATCH_SIZE):
         batch = _parse_rows(batch_rows, parsers, layout)
         if layout.kind is kinds.CANDLES:
             check_candle_interval(batch.items_by_line.values())
