@@ -4,9 +4,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { watchlistResource } from '@/hooks/queries/watchlist';
 import { enqueueEdit } from '@/services/offline/editQueue';
 import { queryPersister } from '@/services/offline/queryPersistence';
-import { endSession } from '@/services/session';
+import { endSession, startSession } from '@/services/session';
 import type { Session } from '@/store/authStore';
-import { goOffline, goOnline, mockApi, TEST_SESSION } from '@tests/support';
+import { goOffline, goOnline, mockApi, pressButton, TEST_SESSION } from '@tests/support';
 import { closeApp } from '@tests/support/closeApp';
 import { launchApp, waitUntilCached } from '@tests/support/launchApp';
 import { mockQuotes, mockWatchlist } from '@tests/support/market';
@@ -45,7 +45,7 @@ async function signIn(session: Session) {
 }
 
 describe('launching', () => {
-  it('stays signed in after a restart', async () => {
+  test('stays signed in after a restart', async () => {
     const services = await launchApp();
     await signIn(TEST_SESSION);
     await closeApp();
@@ -55,7 +55,7 @@ describe('launching', () => {
     expect(await screen.findByText('MSFT')).toBeVisible();
   });
 
-  it('starts signed out although an earlier install left a token in the keychain', async () => {
+  test('starts signed out although an earlier install left a token in the keychain', async () => {
     const tokenStorage = new FakeTokenStorage();
     await tokenStorage.setToken('old-token');
 
@@ -64,7 +64,18 @@ describe('launching', () => {
     expect(await findSignInButton()).toBeVisible();
   });
 
-  it('starts signed out and reports the error when the token is unreadable', async () => {
+  test('does not restore an earlier token after a sign-in whose token was not stored', async () => {
+    const tokenStorage = new FakeTokenStorage();
+    await tokenStorage.setToken('old-token');
+    jest.spyOn(tokenStorage, 'setToken').mockRejectedValue(new Error('Could not encrypt'));
+    await expect(startSession(tokenStorage, OTHER_SESSION)).rejects.toThrow();
+
+    await launchApp({ services: { tokenStorage } });
+
+    expect(await findSignInButton()).toBeVisible();
+  });
+
+  test('starts signed out and reports the error when the token is unreadable', async () => {
     const error = new Error('Could not decrypt the value');
     const tokenStorage = new FakeTokenStorage();
     jest.spyOn(tokenStorage, 'getToken').mockRejectedValue(error);
@@ -75,7 +86,7 @@ describe('launching', () => {
     expect(crashReporter.errors).toContain(error);
   });
 
-  it('shows the cached data under the offline bar while the server is down', async () => {
+  test('shows the cached data under the offline bar while the server is down', async () => {
     const services = await launchToWatchlist();
     await waitUntilCached('MSFT Company');
     await closeApp();
@@ -87,7 +98,7 @@ describe('launching', () => {
     expect(screen.getByText('MSFT')).toBeVisible();
   });
 
-  it('sends an offline edit after a restart, even if the cache was discarded', async () => {
+  test('sends an offline edit after a restart, even if the cache was discarded', async () => {
     const services = await launchToWatchlist();
     await goOffline();
     addStock('AAPL');
@@ -102,7 +113,7 @@ describe('launching', () => {
 });
 
 describe('signing out', () => {
-  it('removes the cached data and the queued edits from the device', async () => {
+  test('removes the cached data and the queued edits from the device', async () => {
     await launchToWatchlist();
     await waitUntilCached('MSFT Company');
     await goOffline();
@@ -114,7 +125,17 @@ describe('signing out', () => {
     expect(JSON.stringify(storedEntries)).not.toMatch(/MSFT|AAPL|test-user/);
   });
 
-  it('revokes the token on reconnect after an offline sign-out and a restart', async () => {
+  test('removes an offer to undo an edit', async () => {
+    await launchToWatchlist();
+    await pressButton('Edit watchlist');
+    await pressButton('Remove MSFT');
+
+    await act(endSession);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+  });
+
+  test('revokes the token on reconnect after an offline sign-out and a restart', async () => {
     const requests = mockApi.post('/auth/sign-out');
     const services = await launchToWatchlist();
     await goOffline();
@@ -138,11 +159,11 @@ describe('when the session expires during an edit', () => {
     await findSignInButton();
   });
 
-  it('explains the return to Welcome', () => {
+  test('explains the return to Welcome', () => {
     expect(screen.getByText(/You’ve been signed out/)).toBeVisible();
   });
 
-  it('sends the edit once the same user signs in again', async () => {
+  test('sends the edit once the same user signs in again', async () => {
     serverSymbols = mockWatchlist(['MSFT']);
 
     await signIn({ ...TEST_SESSION, token: 'new-token' });
@@ -150,7 +171,7 @@ describe('when the session expires during an edit', () => {
     await waitFor(() => expect(serverSymbols).toEqual(['MSFT', 'AAPL']));
   });
 
-  it('does not pass the edit to another user', async () => {
+  test('does not pass the edit to another user', async () => {
     serverSymbols = mockWatchlist(['KO']);
 
     await signIn(OTHER_SESSION);
@@ -160,7 +181,7 @@ describe('when the session expires during an edit', () => {
     expect(serverSymbols).toEqual(['KO']);
   });
 
-  it('does not show the cached data to another user', async () => {
+  test('does not show the cached data to another user', async () => {
     mockApi.stall('get', '/watchlist');
 
     await signIn(OTHER_SESSION);
@@ -176,14 +197,14 @@ describe('when a screen fails to render', () => {
     mockApi.get('/watchlist', { items: [null] });
   });
 
-  it('reports the error', async () => {
+  test('reports the error', async () => {
     const { crashReporter } = await launchApp({ session: TEST_SESSION });
 
     await screen.findByText(/ran into a problem/);
     expect(crashReporter.errors[0]).toBeInstanceOf(TypeError);
   });
 
-  it('recovers on Retry', async () => {
+  test('recovers on Retry', async () => {
     await launchApp({ session: TEST_SESSION });
     await screen.findByText(/ran into a problem/);
     mockWatchlist(['MSFT']);
@@ -195,7 +216,7 @@ describe('when a screen fails to render', () => {
 });
 
 describe('the tab bar', () => {
-  it('selects the pressed tab', async () => {
+  test('selects the pressed tab', async () => {
     await launchToWatchlist();
 
     fireEvent.press(screen.getByRole('tab', { name: 'Chat' }));
@@ -203,7 +224,7 @@ describe('the tab bar', () => {
     expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Chat');
   });
 
-  it.each([
+  test.each([
     [3, '3'],
     [120, '99+'],
   ])('shows %i unread messages as "%s"', async (unreadCount, expectedText) => {

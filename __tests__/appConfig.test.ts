@@ -24,21 +24,21 @@ function readSettings(overrides: Record<string, string> = {}) {
 }
 
 describe('the production config', () => {
-  it.each(Object.keys(REQUIRED_SETTINGS))('stops with the name of a missing %s', (name) => {
+  test.each(Object.keys(REQUIRED_SETTINGS))('stops with the name of a missing %s', (name) => {
     expect(() => readSettings({ [name]: '' })).toThrow(`Missing required setting: ${name}`);
   });
 
-  it('refuses an API URL without TLS', () => {
+  test('refuses an API URL without TLS', () => {
     expect(() => readSettings({ API_URL: 'http://api.tickerlight.test' })).toThrow(
       'API_URL must start with https://',
     );
   });
 
-  it('removes the trailing slash of the API URL', () => {
+  test('removes the trailing slash of the API URL', () => {
     expect(readSettings().apiUrl).toBe('https://api.tickerlight.test');
   });
 
-  it('treats a blank Bugsnag key as unset', () => {
+  test('treats a blank Bugsnag key as unset', () => {
     expect(readSettings({ BUGSNAG_API_KEY: ' ' }).bugsnagApiKey).toBeUndefined();
   });
 });

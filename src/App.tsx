@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -44,7 +45,7 @@ export function App({ services, children }: AppProps): ReactElement {
 
 function AppContent(): ReactElement | null {
   const { isRestored, session } = useAuthStore();
-  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
 
   useDeviceStateMonitoring();
   useRequestFailureHandling();

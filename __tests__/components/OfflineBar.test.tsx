@@ -9,13 +9,13 @@ const YESTERDAY = Date.parse('2027-01-11T16:05');
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-12T12:00') }));
 
 describe('OfflineBar', () => {
-  it('is hidden while online', () => {
+  test('is hidden while online', () => {
     renderScreen(<OfflineBar updatedAt={TODAY} />);
 
     expect(screen.queryByText(/Offline/)).not.toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['Offline — as of 9:41 AM', TODAY],
     ['Offline — as of 4:05 PM, Jan 11', YESTERDAY],
     ['Offline', 0],
@@ -27,7 +27,7 @@ describe('OfflineBar', () => {
     expect(screen.getByText(expectedText)).toBeVisible();
   });
 
-  it('defaults to the time of the newest cached response', async () => {
+  test('defaults to the time of the newest cached response', async () => {
     const { queryClient } = renderScreen(<OfflineBar />);
     queryClient.setQueryData(['quotes'], [], { updatedAt: TODAY });
     queryClient.setQueryData(['threads'], [], { updatedAt: YESTERDAY });

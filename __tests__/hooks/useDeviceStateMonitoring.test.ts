@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { apiClient } from '@/services/api/client';
 import { PROBE_INTERVAL_MS } from '@/services/offline/monitorConnectivity';
 import { goOffline, goOnline, mockApi, renderHookWithProviders } from '@tests/support';
+import { resetConnection } from '@tests/support/network';
 
 async function renderLoadedQuery(refetchInterval?: number) {
   const queryFn = jest.fn(async () => 198);
@@ -16,8 +17,15 @@ async function renderLoadedQuery(refetchInterval?: number) {
   return queryFn;
 }
 
+function setAppState(status: AppStateStatus) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  act(() => calls.forEach(([, listener]) => listener(status)));
+}
+
+beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
+
 describe('connectivity', () => {
-  it('is offline while the device has no connection', async () => {
+  test('is offline while the device has no connection', async () => {
     const { result } = renderHookWithProviders(useIsOnline);
 
     await goOffline();
@@ -25,7 +33,7 @@ describe('connectivity', () => {
     expect(result.current).toBe(false);
   });
 
-  it('is offline when the API is unreachable at launch', async () => {
+  test('is offline when the API is unreachable at launch', async () => {
     mockApi.disconnect('get', '/health');
 
     const { result } = renderHookWithProviders(useIsOnline);
@@ -33,7 +41,7 @@ describe('connectivity', () => {
     await waitFor(() => expect(result.current).toBe(false));
   });
 
-  it('goes offline when a request finds the API out of service', async () => {
+  test('goes offline when a request finds the API out of service', async () => {
     await goOffline();
     const { result } = renderHookWithProviders(useIsOnline);
     await goOnline();
@@ -45,7 +53,17 @@ describe('connectivity', () => {
     await waitFor(() => expect(result.current).toBe(false));
   });
 
-  it('returns online by itself when the API recovers', async () => {
+  test('finds a connection that returned while the app was in the background', async () => {
+    const { result } = renderHookWithProviders(useIsOnline);
+    await goOffline();
+    resetConnection();
+
+    setAppState('active');
+
+    await waitFor(() => expect(result.current).toBe(true));
+  });
+
+  test('returns online by itself when the API recovers', async () => {
     jest.useFakeTimers();
     mockApi.fail('get', '/health', 503);
     const { result } = renderHookWithProviders(useIsOnline);
@@ -59,7 +77,7 @@ describe('connectivity', () => {
 });
 
 describe('queries', () => {
-  it('refetch on reconnect', async () => {
+  test('refetch on reconnect', async () => {
     const queryFn = await renderLoadedQuery();
     await goOffline();
 
@@ -68,17 +86,16 @@ describe('queries', () => {
     await waitFor(() => expect(queryFn).toHaveBeenCalledTimes(2));
   });
 
-  it.each([
+  test.each([
     ['active', 2],
     ['background', 1],
   ] as const)(
     'poll only in the foreground: %s gives %i request(s)',
     async (status, expectedCount) => {
       jest.useFakeTimers();
-      const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
       const queryFn = await renderLoadedQuery(15_000);
 
-      act(() => addEventListener.mock.calls.forEach(([, listener]) => listener(status)));
+      setAppState(status);
       await act(() => jest.advanceTimersByTimeAsync(15_000));
 
       expect(queryFn).toHaveBeenCalledTimes(expectedCount);

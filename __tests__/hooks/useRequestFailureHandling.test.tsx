@@ -21,7 +21,7 @@ describe.each([
   ['a request', () => apiClient.post('/chat', { text: 'Why did AAPL fall?' })],
   ['a stream', () => streamEvents('/chat', { text: 'Why did AAPL fall?' }).next()],
 ])('when %s fails', (_kind, sendRequest) => {
-  it('ends the session on a 401', async () => {
+  test('ends the session on a 401', async () => {
     mockApi.fail('post', '/chat', 401);
     const { services } = renderScreen(<></>);
 
@@ -31,7 +31,7 @@ describe.each([
     expect(services.tokenStorage.token).toBeNull();
   });
 
-  it('keeps the session on a network error', async () => {
+  test('keeps the session on a network error', async () => {
     mockApi.disconnect('post', '/chat');
     renderScreen(<></>);
 
@@ -40,7 +40,7 @@ describe.each([
     expect(useAuthStore.getState().session).toEqual(TEST_SESSION);
   });
 
-  it('keeps a new session on a late 401 for the previous one', async () => {
+  test('keeps a new session on a late 401 for the previous one', async () => {
     const newSession = { token: 'other-token', userId: 'other-user' };
     mockApi.respond('post', '/chat', () => {
       useAuthStore.setState({ session: newSession });
@@ -53,7 +53,7 @@ describe.each([
     expect(useAuthStore.getState().session).toEqual(newSession);
   });
 
-  it('closes the open sheet and opens the Paywall on a 402', async () => {
+  test('closes the open sheet and opens the Paywall on a 402', async () => {
     mockApi.fail('post', '/chat', 402, { code: 'quotaExceeded', quota: 'questions' });
     renderScreen(<OpenSheet />);
 
@@ -65,7 +65,7 @@ describe.each([
     expect(screen.queryByText('New alert', { includeHiddenElements: true })).toBeNull();
   });
 
-  it('leaves a breadcrumb without the token, the body or the message', async () => {
+  test('leaves a breadcrumb without the token, the body or the message', async () => {
     mockApi.fail('post', '/chat', 409, { code: 'conflict', message: 'ada@example.com' });
     const { services } = renderScreen(<></>);
 
@@ -77,7 +77,7 @@ describe.each([
   });
 });
 
-it('leaves one breadcrumb, without the query string, for a retried request', async () => {
+test('leaves one breadcrumb, without the query string, for a retried request', async () => {
   mockApi.disconnect('get', '/symbols');
   const { services } = renderScreen(<></>);
 

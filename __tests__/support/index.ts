@@ -1,7 +1,8 @@
 export { buildAccount, buildQuotas } from './builders';
 export { getFakeSocket } from './FakeSocket';
-export { mockApi, type RecordedRequest } from './mockApi';
+export { mockApi } from './mockApi';
 export { goOffline, goOnline } from './network';
+export { pressButton } from './pressButton';
 export {
   getCurrentRoute,
   renderHookWithProviders,

@@ -5,7 +5,7 @@ import { appConfig } from '@/config';
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
-export type RecordedRequest = {
+type RecordedRequest = {
   path: string;
   params: PathParams;
   query: Record<string, string>;

@@ -12,18 +12,23 @@ export function subscribeToConnection(listener: ConnectionListener) {
   return () => listeners.delete(listener);
 }
 
+/** Replaces `NetInfo.refresh`. */
+export async function reportConnection() {
+  listeners.forEach((listener) => listener({ isConnected: !offlineFetchSpy }));
+}
+
 /** Turns airplane mode on: NetInfo reports no connection, and every request fails. */
 export async function goOffline() {
   offlineFetchSpy = jest
     .spyOn(globalThis, 'fetch')
     .mockRejectedValue(new TypeError('fetch failed'));
-  await act(async () => listeners.forEach((listener) => listener({ isConnected: false })));
+  await act(reportConnection);
 }
 
 /** Turns airplane mode off. The app is online once its probe of the API has succeeded. */
 export async function goOnline() {
   resetConnection();
-  await act(async () => listeners.forEach((listener) => listener({ isConnected: true })));
+  await act(reportConnection);
 }
 
 export function resetConnection() {

@@ -16,6 +16,11 @@
       #root {
         display: flex;
       }
+      /* A phone draws no focus ring around a TextInput. */
+      input,
+      textarea {
+        outline: none;
+      }
       /* A multiline TextInput grows with its text, as it does on a phone. */
       textarea {
         field-sizing: content;

@@ -1,3 +1,4 @@
+import NetInfo from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -11,6 +12,8 @@ export function useDeviceStateMonitoring(): void {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) => {
       focusManager.setFocused(status !== 'background');
+      // iOS reports no change of the connection to an app in the background.
+      if (status === 'active') void NetInfo.refresh();
     });
     return () => subscription.remove();
   }, []);

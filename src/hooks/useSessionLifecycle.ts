@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 
+import { hideToast } from '@/components/ui';
 import { useServices } from '@/services/ServicesContext';
 import { restoreSession, revokeStoredToken } from '@/services/session';
-import { useAuthStore } from '@/store/authStore';
+import { onSessionEnd, useAuthStore } from '@/store/authStore';
 
 import { useIsOnline } from './useIsOnline';
 
@@ -11,6 +12,9 @@ export function useSessionLifecycle(): void {
   const { crashReporter, tokenStorage } = useServices();
   const { isRestored, session } = useAuthStore();
   const isOnline = useIsOnline();
+
+  // A toast's Undo must not edit the next account.
+  useEffect(() => onSessionEnd(hideToast), []);
 
   useEffect(() => {
     if (isRestored) return;

@@ -42,7 +42,8 @@ function createActions(
       showToast({ message, tone: 'error' });
       return;
     }
-    enqueueEdit(watchlistResource, { type: 'put', stock: { symbol, name, sparkline: [] } });
+    const stock = { symbol, name, sparkline: [] };
+    if (!enqueueEdit(watchlistResource, { type: 'put', stock })) return;
     playSuccessHaptic();
     showToast({ message: `${symbol} added to your watchlist` });
     requestPushPermission();
@@ -52,7 +53,7 @@ function createActions(
     const position = stocks.findIndex((stock) => stock.symbol === symbol);
     const stock = stocks[position];
     if (!stock) return;
-    enqueueEdit(watchlistResource, { type: 'delete', stock });
+    if (!enqueueEdit(watchlistResource, { type: 'delete', stock })) return;
     playSelectionHaptic();
     showToast({
       message: `${symbol} removed`,
@@ -73,6 +74,5 @@ function createActions(
 }
 
 function moveStock(stock: WatchedStock, position: number): void {
-  enqueueEdit(watchlistResource, { type: 'put', stock, position });
-  playSelectionHaptic();
+  if (enqueueEdit(watchlistResource, { type: 'put', stock, position })) playSelectionHaptic();
 }

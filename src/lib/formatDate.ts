@@ -16,6 +16,13 @@ function createEasternFormatter(options: Intl.DateTimeFormatOptions): (instant: 
 /** Formats an ISO instant as its date in New York: "Dec 31". */
 export const formatEasternDate = createEasternFormatter({ month: 'short', day: 'numeric' });
 
+/** Formats an ISO instant as its date and year in New York: "Feb 3, 2022". */
+export const formatEasternFullDate = createEasternFormatter({
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+});
+
 /** Formats an ISO instant as its weekday in New York: "Mon". */
 export const formatEasternWeekday = createEasternFormatter({ weekday: 'short' });
 

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AlertsScreen } from '@/features/alerts/AlertsScreen';
 import { LiveUpdates } from '@/features/chat/LiveUpdates';
@@ -39,7 +40,11 @@ export function SignedInNavigator(): ReactElement {
         <RootStack.Screen name="SavedScreens" component={SavedScreensScreen} />
         <RootStack.Screen name="Settings" component={SettingsScreen} />
         <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-        <RootStack.Group screenOptions={{ presentation: 'modal' }}>
+        <RootStack.Group
+          screenOptions={{ presentation: 'modal' }}
+          // iOS presents a modal outside the root provider's view, and with other insets.
+          screenLayout={({ children }) => <SafeAreaProvider>{children}</SafeAreaProvider>}
+        >
           <RootStack.Screen name="Search" component={SearchScreen} />
           <RootStack.Screen name="Paywall" component={PaywallScreen} />
         </RootStack.Group>

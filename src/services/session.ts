@@ -27,11 +27,10 @@ export async function restoreSession(tokenStorage: TokenStorage): Promise<void> 
 
 /** Stores `session` and signs in. Edits that another user queued are discarded first. */
 export async function startSession(tokenStorage: TokenStorage, session: Session): Promise<void> {
-  if ((await AsyncStorage.getItem(USER_ID_KEY)) !== session.userId) {
-    await clearUserData();
-    await AsyncStorage.setItem(USER_ID_KEY, session.userId);
-  }
+  if ((await AsyncStorage.getItem(USER_ID_KEY)) !== session.userId) await clearUserData();
+  // The token is first: with a userId, an earlier user's unrevoked token would be restored.
   await tokenStorage.setToken(session.token);
+  await AsyncStorage.setItem(USER_ID_KEY, session.userId);
   useAuthStore.setState({ session, isExpired: false });
 }
 

@@ -4,6 +4,7 @@ export const darkColors = {
   card: '#1a1a2e',
   pressed: '#252540',
   track: '#2e2e4a',
+  skeleton: 'rgba(190, 190, 255, 0.13)',
   border: 'rgba(255, 255, 255, 0.08)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   elevated: '#252540',
@@ -32,6 +33,7 @@ export const lightColors: Record<ColorName, string> = {
   card: '#ffffff',
   pressed: '#f1f5f9',
   track: '#e2e8f0',
+  skeleton: 'rgba(51, 65, 110, 0.13)',
   border: '#e2e8f0',
   backdrop: 'rgba(15, 23, 42, 0.45)',
   elevated: '#ffffff',
@@ -55,18 +57,18 @@ export const lightColors: Record<ColorName, string> = {
 /** A tone pairs a text colour with the fill on which it keeps a contrast of 4.5:1. */
 export type Tone = 'neutral' | 'accent' | 'gain' | 'loss' | 'warning';
 
-export type ToneColors = Record<Tone, { text: string; fill: string }>;
+type ToneColors = Record<Tone, { text: string; fill: string }>;
 
 export const darkTones: ToneColors = {
   neutral: { text: darkColors.secondaryText, fill: darkColors.pressed },
-  accent: { text: darkColors.accent, fill: darkColors.accentTint },
+  accent: { text: darkColors.accent, fill: '#2e2052' },
   gain: { text: '#6ee7b7', fill: '#0d3a30' },
   loss: { text: '#fca5a5', fill: '#4a1a24' },
   warning: { text: '#fcd34d', fill: '#4a2a0c' },
 };
 
 export const lightTones: ToneColors = {
-  neutral: { text: lightColors.secondaryText, fill: lightColors.pressed },
+  neutral: { text: lightColors.secondaryText, fill: '#e9eef5' },
   accent: { text: lightColors.accent, fill: lightColors.accentTint },
   gain: { text: '#065f46', fill: '#d1fae5' },
   loss: { text: '#991b1b', fill: '#fee2e2' },

@@ -4,7 +4,14 @@ import * as Haptics from 'expo-haptics';
 import { AlertButton } from '@/features/alerts/AlertButton';
 import { useQuote } from '@/hooks/queries/market';
 import type { Alert } from '@/services/api/alerts';
-import { getCurrentRoute, goOffline, goOnline, mockApi, renderScreen } from '@tests/support';
+import {
+  getCurrentRoute,
+  goOffline,
+  goOnline,
+  mockApi,
+  pressButton,
+  renderScreen,
+} from '@tests/support';
 import { buildAlert, buildFullQuota, mockAlerts } from '@tests/support/alerts';
 import {
   buildDailyCandles,
@@ -15,11 +22,7 @@ import {
 
 function QuotedAlertButton() {
   useQuote('AAPL');
-  return <AlertButton symbol="AAPL" />;
-}
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
+  return <AlertButton symbol="AAPL" chartRange="3M" />;
 }
 
 function typePrice(text: string) {
@@ -29,7 +32,11 @@ function typePrice(text: string) {
 async function openEditor(alerts: Alert[] = []) {
   const items = buildDailyCandles([95, 96, 104, 97, 98, 100]);
   mockQuotes([buildQuote({ price: 100 })]);
-  mockApi.get('/candles', { interval: '1d', warmupCount: 0, items });
+  mockApi.get('/candles', ({ query }) => ({
+    interval: '1d',
+    warmupCount: 0,
+    items: query.range === '3M' ? items : [],
+  }));
   mockApi.get(
     '/fundamentals',
     buildFundamentals({ high52Week: 120, nextEarningsDate: '2027-01-28' }),
@@ -37,13 +44,13 @@ async function openEditor(alerts: Alert[] = []) {
   const listAlerts = mockAlerts(alerts);
   const { services } = renderScreen(<QuotedAlertButton />);
 
-  pressButton('Set an alert for AAPL');
+  await pressButton('Set an alert for AAPL');
   for (const text of [/free alerts in use/, 'Resistance', '52-week high'])
     await screen.findByText(text);
   return { listAlerts, services };
 }
 
-test('suggests the nearest resistance with its distance from the price', async () => {
+test('suggests the nearest resistance of the chart range, with its distance from the price', async () => {
   await openEditor();
 
   expect(screen.getByText('$104.00 is 4.0% above the current price of $100.00')).toBeOnTheScreen();
@@ -84,7 +91,7 @@ test('shows a field error instead of saving an invalid price', async () => {
   await openEditor();
   typePrice('0');
 
-  pressButton('Save alert');
+  await pressButton('Save alert');
 
   expect(screen.getByRole('alert', { name: /at least/ })).toBeOnTheScreen();
   expect(screen.getByText('0 of 5 free alerts in use')).toBeOnTheScreen();
@@ -99,7 +106,7 @@ test.each([
   const { listAlerts } = await openEditor();
   fireEvent.press(screen.getByRole('radio', { name }));
 
-  pressButton('Save alert');
+  await pressButton('Save alert');
 
   await waitFor(() =>
     expect(listAlerts()).toMatchObject([{ symbol: 'AAPL', ...expectedCondition }]),
@@ -110,7 +117,7 @@ test('saving plays a haptic', async () => {
   const notificationAsync = jest.spyOn(Haptics, 'notificationAsync');
   await openEditor();
 
-  pressButton('Save alert');
+  await pressButton('Save alert');
 
   expect(notificationAsync).toHaveBeenCalledTimes(1);
 });
@@ -119,7 +126,7 @@ test('the first alert asks for push permission', async () => {
   mockApi.put('/devices');
   const { services } = await openEditor();
 
-  pressButton('Save alert');
+  await pressButton('Save alert');
 
   await waitFor(async () => expect(await services.push.permission()).toBe('granted'));
 });
@@ -127,17 +134,17 @@ test('the first alert asks for push permission', async () => {
 test('saving the condition of an inactive alert switches that alert on', async () => {
   const { listAlerts } = await openEditor([buildAlert({ value: 104, active: false })]);
 
-  pressButton('Save alert');
+  await pressButton('Save alert');
 
   await waitFor(() => expect(listAlerts()).toMatchObject([{ id: 'alert-1', active: true }]));
 });
 
 test('edits an existing alert of the stock', async () => {
   const { listAlerts } = await openEditor([buildAlert()]);
-  pressButton(/^AAPL: Above \$110\.00/);
+  await pressButton(/^AAPL: Above \$110\.00/);
   typePrice('115');
 
-  pressButton('Save alert');
+  await pressButton('Save alert');
 
   await waitFor(() => expect(listAlerts()).toMatchObject([{ id: 'alert-1', value: 115 }]));
 });
@@ -145,7 +152,7 @@ test('edits an existing alert of the stock', async () => {
 test('a sixth alert opens the Paywall and is not stored', async () => {
   const { listAlerts } = await openEditor(buildFullQuota());
 
-  pressButton('Save alert');
+  await pressButton('Save alert');
 
   await waitFor(() =>
     expect(getCurrentRoute()).toEqual({ name: 'Paywall', params: { quota: 'alerts' } }),
@@ -156,10 +163,10 @@ test('a sixth alert opens the Paywall and is not stored', async () => {
 test('keeps an unsaved price after the sheet closes', async () => {
   await openEditor();
   typePrice('123');
-  pressButton('Close');
+  await pressButton('Close');
   await waitFor(() => expect(screen.queryByLabelText('Alert price')).not.toBeOnTheScreen());
 
-  pressButton('Set an alert for AAPL');
+  await pressButton('Set an alert for AAPL');
 
   expect(await screen.findByLabelText('Alert price')).toHaveDisplayValue('123');
 });
@@ -167,7 +174,7 @@ test('keeps an unsaved price after the sheet closes', async () => {
 test('an alert saved offline is sent on reconnect', async () => {
   const { listAlerts } = await openEditor();
   await goOffline();
-  pressButton('Save alert');
+  await pressButton('Save alert');
   await screen.findByText(/starts once you’re back online/);
 
   await goOnline();

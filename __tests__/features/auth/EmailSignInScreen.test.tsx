@@ -10,7 +10,7 @@ function submitEmail(email: string) {
 }
 
 describe('EmailSignInScreen', () => {
-  it('requests a code for the trimmed, lower-case address and asks for it', async () => {
+  test('requests a code for the trimmed, lower-case address and asks for it', async () => {
     const requests = mockApi.post('/auth/email/start');
 
     submitEmail('  Ada@Example.com ');
@@ -20,7 +20,7 @@ describe('EmailSignInScreen', () => {
     expect(requests.map(({ body }) => body)).toEqual([{ email: 'ada@example.com' }]);
   });
 
-  it.each(['', 'ada', 'ada@example', 'ada lovelace@example.com'])(
+  test.each(['', 'ada', 'ada@example', 'ada lovelace@example.com'])(
     'rejects "%s" without a request',
     async (email) => {
       const requests = mockApi.post('/auth/email/start');
@@ -32,7 +32,7 @@ describe('EmailSignInScreen', () => {
     },
   );
 
-  it('shows the reason for a refusal and keeps the address', async () => {
+  test('shows the reason for a refusal and keeps the address', async () => {
     mockApi.fail('post', '/auth/email/start', 429, { message: 'Too many codes. Try later.' });
 
     submitEmail('ada@example.com');
@@ -41,7 +41,7 @@ describe('EmailSignInScreen', () => {
     expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('ada@example.com');
   });
 
-  it('says that the server is unreachable while offline', async () => {
+  test('says that the server is unreachable while offline', async () => {
     await goOffline();
 
     submitEmail('ada@example.com');
@@ -49,7 +49,7 @@ describe('EmailSignInScreen', () => {
     expect(await screen.findByText(/Can’t reach Tickerlight/)).toBeVisible();
   });
 
-  it('disables the button while the request is pending', async () => {
+  test('disables the button while the request is pending', async () => {
     mockApi.stall('post', '/auth/email/start');
 
     submitEmail('ada@example.com');

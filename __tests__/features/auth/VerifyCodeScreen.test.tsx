@@ -19,7 +19,7 @@ function advanceSeconds(seconds: number) {
 }
 
 describe('entering the code', () => {
-  it('signs in as soon as the sixth digit is entered', async () => {
+  test('signs in as soon as the sixth digit is entered', async () => {
     const requests = mockApi.post('/auth/email/verify', TEST_SESSION);
     renderVerifyCodeScreen();
 
@@ -29,7 +29,7 @@ describe('entering the code', () => {
     expect(requests.map(({ body }) => body)).toEqual([{ email, code: '481516' }]);
   });
 
-  it('disables the button while the code is incomplete', () => {
+  test('disables the button while the code is incomplete', () => {
     renderVerifyCodeScreen();
 
     enterCode('48151');
@@ -37,7 +37,7 @@ describe('entering the code', () => {
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeDisabled();
   });
 
-  it('shows the reason for a refused code', async () => {
+  test('shows the reason for a refused code', async () => {
     mockApi.fail('post', '/auth/email/verify', 400, { message: 'That code is wrong.' });
     renderVerifyCodeScreen();
 
@@ -46,7 +46,7 @@ describe('entering the code', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent('That code is wrong.');
   });
 
-  it('clears the error when the code is edited', async () => {
+  test('clears the error when the code is edited', async () => {
     mockApi.fail('post', '/auth/email/verify', 400);
     renderVerifyCodeScreen();
     enterCode('481516');
@@ -57,7 +57,7 @@ describe('entering the code', () => {
     await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
   });
 
-  it('submits the same code again after a network failure', async () => {
+  test('submits the same code again after a network failure', async () => {
     mockApi.disconnect('post', '/auth/email/verify');
     renderVerifyCodeScreen();
     enterCode('481516');
@@ -69,7 +69,7 @@ describe('entering the code', () => {
     await waitFor(() => expect(useAuthStore.getState().session).toEqual(TEST_SESSION));
   });
 
-  it('offers the field to one-time-code autofill', () => {
+  test('offers the field to one-time-code autofill', () => {
     renderVerifyCodeScreen();
 
     expect(screen.getByLabelText('6-digit code')).toHaveProp('autoComplete', 'one-time-code');
@@ -79,7 +79,7 @@ describe('entering the code', () => {
 describe('resending the code', () => {
   beforeEach(() => jest.useFakeTimers());
 
-  it('counts down before it can be resent', () => {
+  test('counts down before it can be resent', () => {
     renderVerifyCodeScreen();
 
     advanceSeconds(29);
@@ -88,7 +88,7 @@ describe('resending the code', () => {
     expect(screen.queryByRole('button', { name: 'Resend code' })).not.toBeOnTheScreen();
   });
 
-  it('counts the time during which the app was suspended', () => {
+  test('counts the time during which the app was suspended', () => {
     renderVerifyCodeScreen();
 
     jest.setSystemTime(Date.now() + 60_000);
@@ -97,7 +97,7 @@ describe('resending the code', () => {
     expect(screen.getByRole('button', { name: 'Resend code' })).toBeEnabled();
   });
 
-  it('requests a new code and restarts the countdown', async () => {
+  test('requests a new code and restarts the countdown', async () => {
     const requests = mockApi.post('/auth/email/start');
     renderVerifyCodeScreen();
     advanceSeconds(30);
@@ -108,7 +108,7 @@ describe('resending the code', () => {
     expect(requests.map(({ body }) => body)).toEqual([{ email }]);
   });
 
-  it('shows the reason for a refused request', async () => {
+  test('shows the reason for a refused request', async () => {
     mockApi.fail('post', '/auth/email/start', 429, { message: 'Too many codes.' });
     renderVerifyCodeScreen();
     advanceSeconds(30);

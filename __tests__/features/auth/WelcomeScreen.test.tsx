@@ -16,13 +16,13 @@ function pressGoogleButton() {
 }
 
 describe('WelcomeScreen', () => {
-  it('shows the disclaimer', () => {
+  test('shows the disclaimer', () => {
     renderWelcomeScreen();
 
     expect(screen.getByText(/Not financial advice/)).toBeVisible();
   });
 
-  it.each([
+  test.each([
     ['Terms', 'https://tickerlight.test/terms'],
     ['Privacy', 'https://tickerlight.test/privacy'],
   ])('opens the configured %s page', (name, expectedUrl) => {
@@ -33,7 +33,7 @@ describe('WelcomeScreen', () => {
     expect(openBrowserAsync).toHaveBeenLastCalledWith(expectedUrl);
   });
 
-  it('leads to e-mail sign-in', () => {
+  test('leads to e-mail sign-in', () => {
     renderWelcomeScreen();
 
     fireEvent.press(screen.getByRole('button', { name: 'Continue with e-mail' }));
@@ -41,7 +41,7 @@ describe('WelcomeScreen', () => {
     expect(getCurrentRoute().name).toBe('EmailSignIn');
   });
 
-  it('exchanges the Google ID token for a session', async () => {
+  test('exchanges the Google ID token for a session', async () => {
     const requests = mockApi.post('/auth/google', TEST_SESSION);
     const { services } = renderWelcomeScreen();
     services.googleSignIn.selectEmail = async () => 'ada@example.com';
@@ -52,7 +52,7 @@ describe('WelcomeScreen', () => {
     expect(requests[0]?.body).toEqual({ idToken: 'fake-google:ada@example.com' });
   });
 
-  it('shows no error when Google sign-in is cancelled', async () => {
+  test('shows no error when Google sign-in is cancelled', async () => {
     const { services, queryClient } = renderWelcomeScreen();
     services.googleSignIn.selectEmail = async () => null;
 
@@ -63,7 +63,7 @@ describe('WelcomeScreen', () => {
     expect(useAuthStore.getState().session).toBeNull();
   });
 
-  it('suggests e-mail when Google fails', async () => {
+  test('suggests e-mail when Google fails', async () => {
     const { services } = renderWelcomeScreen();
     services.googleSignIn.selectEmail = () => Promise.reject(new Error('invalid_client'));
 
@@ -72,7 +72,7 @@ describe('WelcomeScreen', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/continue with e-mail/);
   });
 
-  it('shows the reason for a refused ID token', async () => {
+  test('shows the reason for a refused ID token', async () => {
     mockApi.fail('post', '/auth/google', 401, { message: 'Verify your Google e-mail first.' });
     renderWelcomeScreen();
 

@@ -1,7 +1,7 @@
 import { parseCodeInput } from '@/features/auth/parseCodeInput';
 
 describe('parseCodeInput', () => {
-  it.each([
+  test.each([
     ['appends a typed digit', '48', '481', '481'],
     ['removes a deleted digit', '481516', '48151', '48151'],
     ['ignores a letter', '48', '48a', '48'],

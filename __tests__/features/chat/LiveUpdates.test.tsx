@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { navigationRef } from '@/navigation/navigationRef';
-import { getCurrentRoute, getFakeSocket, mockApi, TEST_SESSION } from '@tests/support';
+import { getCurrentRoute, getFakeSocket, mockApi, pressButton, TEST_SESSION } from '@tests/support';
 import { launchApp } from '@tests/support/launchApp';
 import {
   buildAlertMessage,
@@ -119,6 +119,17 @@ describe('push', () => {
     act(() => push.tapNotification({ threadId: THREAD_ID }));
 
     await waitFor(() => expect(getCurrentRoute()).toEqual(THREAD_ROUTE));
+  });
+
+  test('tapping a notification closes a sheet that would cover its thread', async () => {
+    const { push } = await launchSignedInApp();
+    act(() => navigationRef.navigate('Tabs', { screen: 'Screener' }));
+    await pressButton('Trend: Any trend');
+
+    act(() => push.tapNotification({ threadId: THREAD_ID }));
+
+    await waitFor(() => expect(getCurrentRoute()).toEqual(THREAD_ROUTE));
+    expect(screen.queryByText('Sideways', { includeHiddenElements: true })).toBeNull();
   });
 
   test('the notification that launched the app opens its thread', async () => {

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { HomeScreen } from '@/features/home/HomeScreen';
-import { goOffline, goOnline, mockApi, renderScreen } from '@tests/support';
+import { goOffline, goOnline, mockApi, pressButton, renderScreen } from '@tests/support';
 import { buildQuote, mockQuotes, mockWatchlist } from '@tests/support/market';
 
 async function renderEditor() {
@@ -11,20 +11,16 @@ async function renderEditor() {
   const storedSymbols = mockWatchlist(['AAPL', 'NVDA', 'XOM']);
   renderScreen(HomeScreen, { name: 'Home' });
   await screen.findByText('$102.00');
-  pressButton('Edit watchlist');
+  await pressButton('Edit watchlist');
   return { storedSymbols };
-}
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 test('Undo restores a removed stock at its position', async () => {
   const { storedSymbols } = await renderEditor();
-  pressButton('Remove NVDA');
+  await pressButton('Remove NVDA');
   await waitFor(() => expect(storedSymbols).toEqual(['AAPL', 'XOM']));
 
-  pressButton('Undo');
+  await pressButton('Undo');
 
   await waitFor(() => expect(storedSymbols).toEqual(['AAPL', 'NVDA', 'XOM']));
 });
@@ -45,7 +41,7 @@ test('dragging a row past the end makes it last', async () => {
 test('the arrow moves a stock to the top', async () => {
   const { storedSymbols } = await renderEditor();
 
-  pressButton('Move XOM to the top');
+  await pressButton('Move XOM to the top');
 
   await waitFor(() => expect(storedSymbols).toEqual(['XOM', 'AAPL', 'NVDA']));
 });
@@ -64,8 +60,8 @@ test('an offline removal keeps the prices of the other rows', async () => {
   await renderEditor();
   await goOffline();
 
-  pressButton('Remove NVDA');
-  pressButton('Done');
+  await pressButton('Remove NVDA');
+  await pressButton('Done');
 
   await screen.findByText('Stale');
   expect(screen.getByText('$102.00')).toBeOnTheScreen();
@@ -75,7 +71,7 @@ test('an offline removal keeps the prices of the other rows', async () => {
 test('an offline edit is sent on reconnect', async () => {
   const { storedSymbols } = await renderEditor();
   await goOffline();
-  pressButton('Remove NVDA');
+  await pressButton('Remove NVDA');
 
   await goOnline();
 

@@ -2,7 +2,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { PaywallScreen } from '@/features/paywall/PaywallScreen';
 import type { QuotaName } from '@/services/api/ApiError';
-import { buildQuotas, goOffline, mockApi, renderScreen } from '@tests/support';
+import {
+  buildQuotas,
+  getCurrentRoute,
+  goOffline,
+  mockApi,
+  pressButton,
+  renderScreen,
+} from '@tests/support';
 
 import { FakeBillingService } from '../../../dev/fakes/FakeBillingService';
 
@@ -16,12 +23,8 @@ function createBilling(overrides: Partial<FakeBillingService>) {
   return Object.assign(new FakeBillingService(), overrides);
 }
 
-async function pressButton(name: RegExp) {
-  fireEvent.press(await screen.findByText(name));
-}
-
 describe('PaywallScreen', () => {
-  it.each([
+  test.each([
     ['questions', 'You’ve asked today’s 10 free questions'],
     ['screens', 'You’ve run today’s 3 free screens'],
     ['alerts', 'You’re using all 5 free alerts'],
@@ -31,7 +34,15 @@ describe('PaywallScreen', () => {
     expect(await screen.findByRole('header', { name: expectedTitle })).toBeVisible();
   });
 
-  it('says when a daily limit resets', async () => {
+  test('the alerts limit links to the list of alerts', async () => {
+    renderPaywall(undefined, 'alerts');
+
+    await pressButton('Manage alerts');
+
+    expect(getCurrentRoute().name).toBe('Alerts');
+  });
+
+  test('says when a daily limit resets', async () => {
     const resetsAt = new Date(Date.now() + 6 * 3_600_000).toISOString();
     mockApi.get('/quotas', { ...buildQuotas(), resetsAt });
 
@@ -40,7 +51,7 @@ describe('PaywallScreen', () => {
     expect(await screen.findByText('They reset at midnight ET, in 6 hours.')).toBeVisible();
   });
 
-  it('derives the saving and the monthly cost from the store’s prices', async () => {
+  test('derives the saving and the monthly cost from the store’s prices', async () => {
     renderPaywall();
 
     expect(await screen.findByRole('radio', { checked: true })).toHaveTextContent(
@@ -48,18 +59,18 @@ describe('PaywallScreen', () => {
     );
   });
 
-  it('buys the selected plan', async () => {
+  test('buys the selected plan', async () => {
     const requests = mockApi.post('/entitlements/verify', PREMIUM);
     renderPaywall();
 
-    await pressButton(/^Monthly/);
+    fireEvent.press(await screen.findByRole('radio', { name: 'Monthly' }));
     await pressButton(/^Subscribe for \$7\.99 a month/);
 
     expect(await screen.findByText('You have Premium')).toBeVisible();
     expect(requests[0]?.body).toMatchObject({ receipt: expect.stringContaining('monthly') });
   });
 
-  it('shows no message after a cancelled purchase', async () => {
+  test('shows no message after a cancelled purchase', async () => {
     const billing = createBilling({ purchaseOutcome: 'cancelled' });
     const purchase = jest.spyOn(billing, 'purchase');
     renderPaywall(billing);
@@ -71,7 +82,7 @@ describe('PaywallScreen', () => {
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['pending', /waiting for approval/],
     ['failed', /The store couldn’t complete this/],
   ] as const)('explains a %s purchase', async (purchaseOutcome, expectedMessage) => {
@@ -82,7 +93,7 @@ describe('PaywallScreen', () => {
     expect(await screen.findByText(expectedMessage)).toBeVisible();
   });
 
-  it('shows the server’s refusal of a receipt', async () => {
+  test('shows the server’s refusal of a receipt', async () => {
     mockApi.fail('post', '/entitlements/verify', 422, {
       code: 'invalidReceipt',
       message: 'Refused.',
@@ -94,7 +105,7 @@ describe('PaywallScreen', () => {
     expect(await screen.findByText('Refused.')).toBeVisible();
   });
 
-  it('moves a restored subscription to this account', async () => {
+  test('moves a restored subscription to this account', async () => {
     const requests = mockApi.post('/entitlements/verify', PREMIUM);
     const billing = new FakeBillingService();
     const { receipt } = billing.addTransaction();
@@ -106,7 +117,7 @@ describe('PaywallScreen', () => {
     expect(requests[0]?.body).toEqual({ store: 'appStore', receipt, transfer: true });
   });
 
-  it('says so when there is nothing to restore', async () => {
+  test('says so when there is nothing to restore', async () => {
     renderPaywall();
 
     await pressButton(/^Restore/);
@@ -114,13 +125,13 @@ describe('PaywallScreen', () => {
     expect(await screen.findByText(/didn’t find an active subscription/)).toBeVisible();
   });
 
-  it('says that purchases are unavailable without plans', async () => {
+  test('says that purchases are unavailable without plans', async () => {
     renderPaywall(createBilling({ plans: [] }));
 
     expect(await screen.findByText('Purchases are unavailable')).toBeVisible();
   });
 
-  it('disables the purchase while offline', async () => {
+  test('disables the purchase while offline', async () => {
     renderPaywall();
     await screen.findByText('Yearly');
 

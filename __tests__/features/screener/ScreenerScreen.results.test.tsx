@@ -1,13 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildQuotas, getCurrentRoute, mockApi } from '@tests/support';
+import { buildQuotas, getCurrentRoute, mockApi, pressButton } from '@tests/support';
 
 import {
   buildInterpretation,
   buildResult,
   buildRun,
   mockScreenerApi,
-  pressButton,
   QUERY,
   renderScreener,
   RSI_FILTER,
@@ -41,13 +40,14 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeVisible();
 });
 
-test('a result opens Ticker Detail', async () => {
-  mockScreenerApi();
+test('a result opens Ticker Detail, with the results to step through', async () => {
+  mockScreenerApi({ results: [buildResult(), buildResult({ rank: 2, symbol: 'ADBE' })] });
   await runQuery();
 
   await pressButton(/CRM/);
 
-  expect(getCurrentRoute()).toMatchObject({ name: 'TickerDetail', params: { symbol: 'CRM' } });
+  const params = { symbol: 'CRM', symbols: ['CRM', 'ADBE'] };
+  expect(getCurrentRoute()).toEqual({ name: 'TickerDetail', params });
 });
 
 test('the info sheet explains the score as a fit and not a rating', async () => {
@@ -76,6 +76,15 @@ test('a definition in the route runs once', async () => {
 
   await screen.findByText('CRM');
   expect(runRequests).toHaveLength(1);
+});
+
+test('a requestId in the route replays that run', async () => {
+  const { runRequests } = mockScreenerApi();
+
+  renderScreener({ definition: SAVED_SCREEN.definition, requestId: 'request-1' });
+
+  await screen.findByText('CRM');
+  expect(runRequests[0]?.body).toMatchObject({ requestId: 'request-1' });
 });
 
 test('a changed criterion offers an update instead of spending a run', async () => {

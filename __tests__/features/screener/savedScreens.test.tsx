@@ -1,15 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SavedScreensScreen } from '@/features/screener/SavedScreensScreen';
-import { getCurrentRoute, mockApi, renderScreen } from '@tests/support';
+import { getCurrentRoute, mockApi, pressButton, renderScreen } from '@tests/support';
 
-import { mockScreenerApi, pressButton, QUERY, runQuery, SAVED_SCREEN } from './screenerFixtures';
+import { mockScreenerApi, QUERY, renderScreener, runQuery, SAVED_SCREEN } from './screenerFixtures';
 
 const { definition, summary } = SAVED_SCREEN;
 
+const RECENT_SCREEN = { definition, summary, matchCount: 4, lastRunAt: SAVED_SCREEN.createdAt };
+
 function renderSavedScreens(items = [SAVED_SCREEN]) {
-  const recentScreen = { definition, summary, matchCount: 4, lastRunAt: SAVED_SCREEN.createdAt };
-  mockApi.get('/screens/recent', { items: [recentScreen] });
+  mockApi.get('/screens/recent', { items: [{ ...RECENT_SCREEN, summary: 'RSI under 25' }] });
   mockApi.get('/screens/saved', { items });
   renderScreen(SavedScreensScreen, { name: 'SavedScreens' });
 }
@@ -73,6 +74,17 @@ test.each([
   expect(getCurrentRoute()).toMatchObject({
     params: { screen: 'Screener', params: { definition } },
   });
+});
+
+test('the Screener tab lists a saved screen under its name, and not again as recent', async () => {
+  mockApi.get('/screens/recent', { items: [RECENT_SCREEN] });
+  mockApi.get('/screens/saved', { items: [SAVED_SCREEN] });
+
+  const { queryClient } = renderScreener();
+
+  await screen.findByRole('button', { name: 'Run Tech dips' });
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  expect(screen.queryByText('Recent')).not.toBeOnTheScreen();
 });
 
 test('a saved screen can be renamed', async () => {

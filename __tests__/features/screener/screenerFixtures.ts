@@ -10,7 +10,7 @@ import type {
   ScreenResult,
   ScreenRun,
 } from '@/services/api/screener';
-import { mockApi, renderScreen } from '@tests/support';
+import { mockApi, pressButton, renderScreen } from '@tests/support';
 
 export const QUERY = 'oversold tech';
 
@@ -101,10 +101,6 @@ export function renderScreener(params?: TabParamList['Screener']) {
 
 export function getQueryInput() {
   return screen.getByLabelText('Describe the stocks you want');
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 export function enterQuery() {

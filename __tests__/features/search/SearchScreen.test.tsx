@@ -1,8 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { recordRecentSearch } from '@/features/search/recentSearchesStore';
 import { SearchScreen } from '@/features/search/SearchScreen';
-import { getCurrentRoute, mockApi, renderScreen } from '@tests/support';
+import { MAX_QUEUED_EDIT_COUNT } from '@/services/offline/editQueue';
+import { useEditQueueStore } from '@/store/editQueueStore';
+import { getCurrentRoute, goOffline, mockApi, renderScreen } from '@tests/support';
 import { buildQuote, mockWatchlist } from '@tests/support/market';
 
 const MATCHES_BY_QUERY: Record<string, object[]> = {
@@ -87,6 +89,18 @@ test('a watchlist of 100 stocks refuses another and says why', async () => {
     screen.getByText('Your watchlist is full at 100 stocks. Remove one to add AAPL.'),
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add AAPL to watchlist' })).toBeOnTheScreen();
+});
+
+test('a stock that the full edit queue refuses is not announced as added', async () => {
+  renderSearch();
+  await screen.findByText('Nvidia');
+  await goOffline();
+  const edit = { resourceName: 'alerts', edit: {} };
+  act(() => void useEditQueueStore.setState({ edits: Array(MAX_QUEUED_EDIT_COUNT).fill(edit) }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Add NVDA to watchlist' }));
+
+  expect(screen.getByText(/Too many changes/)).toBeOnTheScreen();
 });
 
 test('a chosen stock becomes a recent search', async () => {

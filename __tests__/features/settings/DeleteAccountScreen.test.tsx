@@ -11,17 +11,17 @@ function renderAndType(text: string) {
 }
 
 describe('DeleteAccountScreen', () => {
-  it.each(['', 'DELET', 'delete'])('does not accept "%s" as confirmation', (text) => {
+  test.each(['', 'DELET', 'delete'])('does not accept "%s" as confirmation', (text) => {
     expect(renderAndType(text)).toBeDisabled();
   });
 
-  it('says that store billing must be cancelled separately', () => {
+  test('says that store billing must be cancelled separately', () => {
     renderAndType('');
 
     expect(screen.getByText(/cancel it separately in the App Store/)).toBeVisible();
   });
 
-  it('ends the session once the account is deleted', async () => {
+  test('ends the session once the account is deleted', async () => {
     mockApi.delete('/account');
 
     fireEvent.press(renderAndType('DELETE'));
@@ -29,7 +29,7 @@ describe('DeleteAccountScreen', () => {
     await waitFor(() => expect(useAuthStore.getState().session).toBeNull());
   });
 
-  it('keeps the session when the deletion fails', async () => {
+  test('keeps the session when the deletion fails', async () => {
     mockApi.fail('delete', '/account', 500, { code: 'internalServerError', message: 'Try again.' });
 
     fireEvent.press(renderAndType('DELETE'));

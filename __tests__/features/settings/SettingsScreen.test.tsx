@@ -1,12 +1,20 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { watchlistResource } from '@/hooks/queries/watchlist';
 import { enqueueEdit } from '@/services/offline/editQueue';
 import type { PushPermission } from '@/services/push/PushService';
 import { useAuthStore } from '@/store/authStore';
-import { buildAccount, getCurrentRoute, goOffline, mockApi, renderScreen } from '@tests/support';
+import {
+  buildAccount,
+  getCurrentRoute,
+  goOffline,
+  mockApi,
+  pressButton,
+  renderScreen,
+} from '@tests/support';
 
 import { FakePushService } from '../../../dev/fakes/FakePushService';
 
@@ -16,8 +24,13 @@ function renderSettings(permission: PushPermission = 'granted') {
   return push;
 }
 
-async function pressText(text: string | RegExp) {
-  fireEvent.press(await screen.findByText(text));
+async function pickOtherTime(date: Date) {
+  jest
+    .requireActual('@react-native-community/datetimepicker/jest')
+    .mockAndroidDialogDateChange(date);
+  await pressButton('Other time');
+  if (Platform.OS === 'ios')
+    fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, date);
 }
 
 beforeEach(() => {
@@ -26,7 +39,7 @@ beforeEach(() => {
 });
 
 describe('SettingsScreen', () => {
-  it('saves the notifications switch', async () => {
+  test('saves the notifications switch', async () => {
     const requests = mockApi.patch('/account', { ...buildAccount(), pushEnabled: false });
     renderSettings();
 
@@ -35,7 +48,7 @@ describe('SettingsScreen', () => {
     await waitFor(() => expect(requests[0]?.body).toEqual({ pushEnabled: false }));
   });
 
-  it('restores the switch when the change is not saved', async () => {
+  test('restores the switch when the change is not saved', async () => {
     mockApi.fail('patch', '/account', 500, { code: 'internalServerError', message: 'Try again.' });
     renderSettings();
 
@@ -45,7 +58,7 @@ describe('SettingsScreen', () => {
     expect(await screen.findByRole('switch', { checked: true })).toBeVisible();
   });
 
-  it('asks for permission when notifications are first switched on', async () => {
+  test('asks for permission when notifications are first switched on', async () => {
     mockApi.patch('/account', buildAccount());
     const push = renderSettings('undetermined');
 
@@ -55,53 +68,62 @@ describe('SettingsScreen', () => {
     expect(push.registrations).toEqual([push.pushToken]);
   });
 
-  it('links to the system settings when permission is denied', async () => {
+  test('links to the system settings when permission is denied', async () => {
     renderSettings('denied');
 
-    await pressText('Allow');
+    await pressButton('Allow');
 
     expect(Linking.openSettings).toHaveBeenCalled();
   });
 
-  it('saves the daily summary time', async () => {
+  test('saves the daily summary time', async () => {
     const requests = mockApi.patch('/account', { ...buildAccount(), summaryTime: '16:30' });
     renderSettings();
 
-    await pressText('Daily summary');
-    await pressText('After the close');
-    await pressText('Save time');
+    await pressButton('Daily summary');
+    await pressButton('After the close');
+    await pressButton('Save time');
 
     await waitFor(() => expect(requests[0]?.body).toEqual({ summaryTime: '16:30' }));
   });
 
-  it('offers Premium to a free account', async () => {
+  test('shows the time that is chosen in the system’s picker', async () => {
+    renderSettings();
+    await pressButton('Daily summary');
+
+    await pickOtherTime(new Date(2027, 0, 12, 7, 15));
+
+    expect(await screen.findByText('7:15 AM ET')).toBeOnTheScreen();
+  });
+
+  test('offers Premium to a free account', async () => {
     renderSettings();
 
-    await pressText('Get Premium');
+    await pressButton('Get Premium');
 
     expect(getCurrentRoute()?.name).toBe('Paywall');
   });
 
-  it('manages a subscription in the store that sold it', async () => {
+  test('manages a subscription in the store that sold it', async () => {
     const subscription = { store: 'playStore', productId: '', expiresAt: '2027-02-10T17:00:00Z' };
     mockApi.get('/account', { ...buildAccount(), entitlement: 'premium' });
     mockApi.get('/entitlements', { entitlement: 'premium', subscription });
     renderSettings();
 
-    await pressText('Manage subscription');
+    await pressButton('Manage subscription');
 
     expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('play.google.com'));
   });
 
-  it('signs out', async () => {
+  test('signs out', async () => {
     renderSettings();
 
-    await pressText('Sign out');
+    await pressButton('Sign out');
 
     await waitFor(() => expect(useAuthStore.getState().session).toBeNull());
   });
 
-  it('asks before a sign-out that would discard offline edits', async () => {
+  test('asks before a sign-out that would discard offline edits', async () => {
     renderSettings();
     await screen.findByText('Free plan');
     await goOffline();
@@ -112,7 +134,7 @@ describe('SettingsScreen', () => {
       }),
     );
 
-    await pressText('Sign out');
+    await pressButton('Sign out');
 
     expect(await screen.findByText(/You would lose 1 change/)).toBeOnTheScreen();
   });

@@ -8,7 +8,7 @@ import { FakeBillingService } from '../../../dev/fakes/FakeBillingService';
 const PREMIUM = { entitlement: 'premium', subscription: null };
 
 describe('useTransactionSync', () => {
-  it('records an interrupted purchase at launch without taking it from another account', async () => {
+  test('records an interrupted purchase at launch without taking it from another account', async () => {
     const requests = mockApi.post('/entitlements/verify', PREMIUM);
     const billing = new FakeBillingService();
     const { receipt } = billing.addTransaction();
@@ -19,7 +19,7 @@ describe('useTransactionSync', () => {
     expect(requests[0]?.body).toEqual({ store: 'appStore', receipt, transfer: false });
   });
 
-  it('records a transaction that the store reports later', async () => {
+  test('records a transaction that the store reports later', async () => {
     mockApi.post('/entitlements/verify', PREMIUM);
     const billing = new FakeBillingService();
     const { queryClient } = renderHookWithProviders(useTransactionSync, { services: { billing } });

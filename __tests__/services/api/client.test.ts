@@ -7,7 +7,7 @@ import { useAuthStore } from '@/store/authStore';
 import { mockApi, TEST_SESSION } from '@tests/support';
 
 describe('apiClient', () => {
-  it('sends the session token as a Bearer header', async () => {
+  test('sends the session token as a Bearer header', async () => {
     useAuthStore.setState({ session: TEST_SESSION });
     const requests = mockApi.get('/watchlist', { items: [] });
 
@@ -16,7 +16,7 @@ describe('apiClient', () => {
     expect(requests[0]?.headers.authorization).toBe('Bearer test-token');
   });
 
-  it('sends no Authorization header while signed out', async () => {
+  test('sends no Authorization header while signed out', async () => {
     const requests = mockApi.post('/auth/email/start');
 
     await apiClient.post('/auth/email/start');
@@ -24,20 +24,20 @@ describe('apiClient', () => {
     expect(requests[0]?.headers).not.toHaveProperty('authorization');
   });
 
-  it('rejects with the status, code and message of the response', async () => {
+  test('rejects with the status, code and message of the response', async () => {
     const error = { code: 'watchlistFull', message: 'Your watchlist is full.' };
     mockApi.fail('put', '/watchlist/AAPL', 409, error);
 
     await expect(apiClient.put('/watchlist/AAPL')).rejects.toMatchObject({ status: 409, ...error });
   });
 
-  it('replaces the error page of a proxy with a message for the user', async () => {
+  test('replaces the error page of a proxy with a message for the user', async () => {
     mockApi.respond('get', '/watchlist', () => HttpResponse.html('<h1>Bad</h1>', { status: 502 }));
 
     await expect(apiClient.get('/watchlist')).rejects.toThrow('Something went wrong.');
   });
 
-  it.each([
+  test.each([
     ['get', 3],
     ['put', 3],
     ['delete', 3],
@@ -54,7 +54,7 @@ describe('apiClient', () => {
     },
   );
 
-  it('does not retry a request that got a response', async () => {
+  test('does not retry a request that got a response', async () => {
     const requests = mockApi.fail('get', '/alerts', 500);
 
     await expect(apiClient.get('/alerts')).rejects.toThrow();
@@ -62,7 +62,7 @@ describe('apiClient', () => {
     expect(requests).toHaveLength(1);
   });
 
-  it('retries with the original token after another account has signed in', async () => {
+  test('retries with the original token after another account has signed in', async () => {
     useAuthStore.setState({ session: TEST_SESSION });
     const requests = mockApi.respond('put', '/watchlist/AAPL', () => {
       useAuthStore.setState({ session: { token: 'other-token', userId: 'other-user' } });
@@ -74,7 +74,7 @@ describe('apiClient', () => {
     expect(requests[2]?.headers.authorization).toBe('Bearer test-token');
   });
 
-  it('does not turn a cancellation into a network error', async () => {
+  test('does not turn a cancellation into a network error', async () => {
     const requests = mockApi.stall('get', '/symbols');
     const controller = new AbortController();
     const response = apiClient.get('/symbols', { signal: controller.signal });
@@ -87,7 +87,7 @@ describe('apiClient', () => {
 });
 
 describe('getErrorMessage', () => {
-  it('hides the message of an error that is not from the API', () => {
+  test('hides the message of an error that is not from the API', () => {
     const error = new TypeError('undefined is not a function');
 
     expect(getErrorMessage(error)).toBe('Something went wrong. Please try again.');

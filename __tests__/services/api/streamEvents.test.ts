@@ -9,7 +9,7 @@ async function collectEvents(signal?: AbortSignal) {
 }
 
 describe('streamEvents', () => {
-  it('posts the body with the session token', async () => {
+  test('posts the body with the session token', async () => {
     useAuthStore.setState({ session: TEST_SESSION });
     const stream = mockApi.stream('/chat');
     stream.close();
@@ -21,7 +21,7 @@ describe('streamEvents', () => {
     ]);
   });
 
-  it('yields an event before the response ends', async () => {
+  test('yields an event before the response ends', async () => {
     mockApi.stream('/chat').emit({ type: 'started' });
 
     const { value } = await streamEvents('/chat', {}).next();
@@ -29,7 +29,7 @@ describe('streamEvents', () => {
     expect(value).toEqual({ type: 'started' });
   });
 
-  it('joins lines and characters that are split across chunks', async () => {
+  test('joins lines and characters that are split across chunks', async () => {
     const stream = mockApi.stream('/chat');
     const bytes = new TextEncoder().encode('{"text":"−2.4%"}\n\n{"text":"1.8×"}');
     bytes.forEach((byte) => stream.write(Uint8Array.of(byte)));
@@ -38,13 +38,13 @@ describe('streamEvents', () => {
     expect(await collectEvents()).toEqual([{ text: '−2.4%' }, { text: '1.8×' }]);
   });
 
-  it('rejects with the error of a refused request', async () => {
+  test('rejects with the error of a refused request', async () => {
     mockApi.fail('post', '/chat', 402, { code: 'quotaExceeded', quota: 'questions' });
 
     await expect(collectEvents()).rejects.toMatchObject({ status: 402, quota: 'questions' });
   });
 
-  it('rejects with a network error when the connection breaks', async () => {
+  test('rejects with a network error when the connection breaks', async () => {
     const stream = mockApi.stream('/chat');
     const events = streamEvents('/chat', {});
     stream.emit({ type: 'started' });
@@ -55,7 +55,7 @@ describe('streamEvents', () => {
     await expect(events.next()).rejects.toMatchObject({ code: 'networkError' });
   });
 
-  it('does not turn an abort into a network error', async () => {
+  test('does not turn an abort into a network error', async () => {
     mockApi.stall('post', '/chat');
 
     await expect(collectEvents(AbortSignal.abort())).rejects.toMatchObject({ name: 'AbortError' });

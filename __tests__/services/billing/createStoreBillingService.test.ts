@@ -12,11 +12,11 @@ function createNativeModule() {
 }
 
 describe('createStoreBillingService', () => {
-  it('has no plans without the native module', async () => {
+  test('has no plans without the native module', async () => {
     expect(await createStoreBillingService(null).getPlans()).toEqual([]);
   });
 
-  it('lists the yearly plan first, whatever order the store returns', async () => {
+  test('lists the yearly plan first, whatever order the store returns', async () => {
     const nativeModule = createNativeModule();
     nativeModule.getProducts.mockResolvedValue([
       { id: 'tickerlight_premium_monthly' },
@@ -28,7 +28,7 @@ describe('createStoreBillingService', () => {
     expect(plans.map(({ period }) => period)).toEqual(['year', 'month']);
   });
 
-  it.each([
+  test.each([
     ['restore', 1],
     ['entitlement', 0],
   ] as const)('%s asks the store to sync %i times', async (method, expectedCallCount) => {

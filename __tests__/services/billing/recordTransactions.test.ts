@@ -4,7 +4,7 @@ import { mockApi } from '@tests/support';
 import { FakeBillingService } from '../../../dev/fakes/FakeBillingService';
 
 describe('recordTransactions', () => {
-  it('leaves a transaction unfinished when the server did not record it', async () => {
+  test('leaves a transaction unfinished when the server did not record it', async () => {
     mockApi.fail('post', '/entitlements/verify', 500, { code: 'internalServerError', message: '' });
     const billing = new FakeBillingService();
 
@@ -14,7 +14,7 @@ describe('recordTransactions', () => {
     expect(billing.finishedTransactions).toEqual([]);
   });
 
-  it('finishes a recorded transaction that has expired', async () => {
+  test('finishes a recorded transaction that has expired', async () => {
     mockApi.post('/entitlements/verify', { entitlement: 'free', subscription: null });
     const billing = new FakeBillingService();
     const transaction = billing.addTransaction();

@@ -16,7 +16,7 @@ jest.mock('@bugsnag/delivery-expo', () => () => ({
 const breadcrumb = { method: 'GET', path: '/symbols', status: 500, code: 'failed' };
 
 describe('without an API key', () => {
-  it('accepts reports without starting Bugsnag', () => {
+  test('accepts reports without starting Bugsnag', () => {
     const start = jest.spyOn(Bugsnag, 'start');
     const reporter = startCrashReporter(undefined);
 
@@ -40,14 +40,14 @@ describe('with an API key', () => {
     return mockSentEvents.pop();
   }
 
-  it('sends the error with its component stack', async () => {
+  test('sends the error with its component stack', async () => {
     const event = await sendReport();
 
     expect(event?.errors[0]?.errorMessage).toBe('Render failed');
     expect(event?.getMetadata('react')).toEqual({ componentStack: 'at HomeScreen' });
   });
 
-  it('attaches the failed requests', async () => {
+  test('attaches the failed requests', async () => {
     reporter.recordFailedRequest(breadcrumb);
 
     const event = await sendReport();
@@ -55,7 +55,7 @@ describe('with an API key', () => {
     expect(event?.breadcrumbs.at(-1)).toMatchObject({ type: 'request', metadata: breadcrumb });
   });
 
-  it('does not record the URLs of requests by itself', async () => {
+  test('does not record the URLs of requests by itself', async () => {
     mockApi.get('/symbols', { items: [] });
     await apiClient.get('/symbols', { params: { query: 'berkshire' } });
 

@@ -48,7 +48,7 @@ function getAuthorizationParameters() {
 }
 
 describe('authSessionGoogleSignIn', () => {
-  it('resolves to the ID token for which the code is exchanged', async () => {
+  test('resolves to the ID token for which the code is exchanged', async () => {
     mockRedirect({ code: 'authorization-code' });
     const requestBodies = mockTokenEndpoint();
 
@@ -60,7 +60,7 @@ describe('authSessionGoogleSignIn', () => {
     ]);
   });
 
-  it('asks for the e-mail address with the client of the platform', async () => {
+  test('asks for the e-mail address with the client of the platform', async () => {
     openBrowser.mockResolvedValue({ type: WebBrowserResultType.CANCEL });
 
     await authSessionGoogleSignIn.requestIdToken();
@@ -73,7 +73,7 @@ describe('authSessionGoogleSignIn', () => {
     });
   });
 
-  it('sends the PKCE verifier that matches its challenge', async () => {
+  test('sends the PKCE verifier that matches its challenge', async () => {
     mockRedirect({ code: 'authorization-code' });
     const requestBodies = mockTokenEndpoint();
 
@@ -84,7 +84,7 @@ describe('authSessionGoogleSignIn', () => {
     expect(getAuthorizationParameters().code_challenge).toBe(expectedChallenge);
   });
 
-  it.each([WebBrowserResultType.CANCEL, WebBrowserResultType.DISMISS])(
+  test.each([WebBrowserResultType.CANCEL, WebBrowserResultType.DISMISS])(
     'resolves to null on the browser result "%s"',
     async (type) => {
       openBrowser.mockResolvedValue({ type });
@@ -93,13 +93,13 @@ describe('authSessionGoogleSignIn', () => {
     },
   );
 
-  it('resolves to null when the user declines consent', async () => {
+  test('resolves to null when the user declines consent', async () => {
     mockRedirect({ error: 'access_denied' });
 
     expect(await authSessionGoogleSignIn.requestIdToken()).toBeNull();
   });
 
-  it('rejects a redirect with another state', async () => {
+  test('rejects a redirect with another state', async () => {
     mockRedirect({ code: 'authorization-code', state: 'other-state' });
 
     await expect(authSessionGoogleSignIn.requestIdToken()).rejects.toThrow('state_mismatch');

@@ -33,7 +33,7 @@ async function waitForEmptyQueue(timeout?: number) {
 }
 
 describe('the edit queue', () => {
-  it('shows an offline edit at once', async () => {
+  test('shows an offline edit at once', async () => {
     const { getSymbols } = await renderWatchlist();
     await goOffline();
 
@@ -42,7 +42,7 @@ describe('the edit queue', () => {
     expect(getSymbols()).toEqual(['MSFT', 'AAPL']);
   });
 
-  it('replays offline edits once each, in order, on reconnect', async () => {
+  test('replays offline edits once each, in order, on reconnect', async () => {
     const receivedEdits: string[] = [];
     mockApi.put('/watchlist/:symbol', ({ params }) => receivedEdits.push(`put ${params.symbol}`));
     mockApi.delete('/watchlist/AAPL', () => receivedEdits.push('delete AAPL'));
@@ -58,7 +58,7 @@ describe('the edit queue', () => {
     expect(receivedEdits).toEqual(['put AAPL', 'delete AAPL', 'put NVDA']);
   });
 
-  it('holds an edit until the previous one is confirmed', async () => {
+  test('holds an edit until the previous one is confirmed', async () => {
     const requests = mockApi.stall('put', '/watchlist/:symbol');
     await renderWatchlist();
 
@@ -69,7 +69,7 @@ describe('the edit queue', () => {
     expect(requests.map(({ path }) => path)).toEqual(['/watchlist/AAPL']);
   });
 
-  it('keeps showing a pending edit over a refetched response', async () => {
+  test('keeps showing a pending edit over a refetched response', async () => {
     mockApi.stall('put', '/watchlist/AAPL');
     const { getSymbols, queryClient } = await renderWatchlist();
     editWatchlist('put', 'AAPL');
@@ -80,7 +80,7 @@ describe('the edit queue', () => {
     await waitFor(() => expect(getSymbols()).toEqual(['KO', 'AAPL']));
   });
 
-  it('keeps showing a confirmed edit until the refetch arrives', async () => {
+  test('keeps showing a confirmed edit until the refetch arrives', async () => {
     mockApi.put('/watchlist/AAPL');
     const { getSymbols } = await renderWatchlist();
 
@@ -90,7 +90,7 @@ describe('the edit queue', () => {
     expect(getSymbols()).toEqual(['MSFT', 'AAPL']);
   });
 
-  it('invalidates the dependent queries of a confirmed edit', async () => {
+  test('invalidates the dependent queries of a confirmed edit', async () => {
     mockApi.put('/watchlist/AAPL');
     const { queryClient } = await renderWatchlist();
     queryClient.setQueryData(threadKeys.list, []);
@@ -101,7 +101,7 @@ describe('the edit queue', () => {
     expect(queryClient.getQueryState(threadKeys.list)?.isInvalidated).toBe(true);
   });
 
-  it('rolls back only the refused edit, with a message', async () => {
+  test('rolls back only the refused edit, with a message', async () => {
     mockApi.fail('put', '/watchlist/GONE', 404, { message: 'No U.S. stock found' });
     mockApi.put('/watchlist/AAPL');
     const { getSymbols } = await renderWatchlist();
@@ -114,7 +114,7 @@ describe('the edit queue', () => {
     expect(screen.getByText('Couldn’t save GONE. No U.S. stock found')).toBeVisible();
   });
 
-  it.each([429, 500, 503])('sends an edit again after a %i response', async (status) => {
+  test.each([429, 500, 503])('sends an edit again after a %i response', async (status) => {
     jest.useFakeTimers();
     const failedRequests = mockApi.fail('put', '/watchlist/AAPL', status);
     await renderWatchlist();
@@ -127,7 +127,7 @@ describe('the edit queue', () => {
     expect(acceptedRequests).toHaveLength(1);
   });
 
-  it('rolls back an edit that keeps causing a server error', async () => {
+  test('rolls back an edit that keeps causing a server error', async () => {
     jest.useFakeTimers();
     const requests = mockApi.fail('put', '/watchlist/AAPL', 500);
     const { getSymbols } = await renderWatchlist();
@@ -139,7 +139,7 @@ describe('the edit queue', () => {
     expect(getSymbols()).toEqual(['MSFT']);
   });
 
-  it('refuses an edit when it is full', async () => {
+  test('refuses an edit when it is full', async () => {
     await goOffline();
     renderScreen(<></>);
     for (let index = 0; index < MAX_QUEUED_EDIT_COUNT; index++) editWatchlist('put', 'MSFT');

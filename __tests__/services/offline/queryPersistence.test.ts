@@ -4,11 +4,8 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
-import {
-  createPersistOptions,
-  MAX_CACHE_AGE_MS,
-  MAX_CACHE_BYTES,
-} from '@/services/offline/queryPersistence';
+import { createPersistOptions } from '@/services/offline/queryPersistence';
+import { MAX_CACHE_AGE_MS, MAX_CACHE_BYTES } from '@/services/offline/querySerialization';
 
 /** Two of these exceed the size limit. */
 const LARGE_DATA = 'x'.repeat(MAX_CACHE_BYTES * 0.6);
@@ -34,13 +31,13 @@ function listQueryKeys(queryClient: QueryClient) {
 }
 
 describe('the stored query cache', () => {
-  it('is not restored for another user', async () => {
+  test('is not restored for another user', async () => {
     cache.setQueryData(['watchlist'], ['AAPL']);
 
     expect(listQueryKeys(await saveAndRestoreCache('grace'))).toEqual([]);
   });
 
-  it('keeps the data of a query whose refetch failed', async () => {
+  test('keeps the data of a query whose refetch failed', async () => {
     cache.setQueryData(['watchlist'], ['AAPL']);
     await cache.prefetchQuery({
       queryKey: ['watchlist'],
@@ -55,27 +52,27 @@ describe('the stored query cache', () => {
     });
   });
 
-  it('omits a query that opts out', async () => {
+  test('omits a query that opts out', async () => {
     cache.setQueryDefaults(['search'], { meta: { persistence: 'none' } });
     cache.setQueryData(['search'], ['AAPL']);
 
     expect(listQueryKeys(await saveAndRestoreCache())).toEqual([]);
   });
 
-  it('omits a query that is older than the age limit', async () => {
+  test('omits a query that is older than the age limit', async () => {
     cache.setQueryData(['chart'], [], { updatedAt: Date.now() - MAX_CACHE_AGE_MS - 1 });
 
     expect(listQueryKeys(await saveAndRestoreCache())).toEqual([]);
   });
 
-  it('drops the oldest query at the size limit', async () => {
+  test('drops the oldest query at the size limit', async () => {
     cache.setQueryData(['oldChart'], LARGE_DATA, { updatedAt: Date.now() - 1000 });
     cache.setQueryData(['newChart'], LARGE_DATA);
 
     expect(listQueryKeys(await saveAndRestoreCache())).toEqual(['newChart']);
   });
 
-  it('prefers an essential query to a newer one at the size limit', async () => {
+  test('prefers an essential query to a newer one at the size limit', async () => {
     cache.setQueryDefaults(['watchlist'], { meta: { persistence: 'essential' } });
     cache.setQueryData(['chart'], LARGE_DATA);
     cache.setQueryData(['watchlist'], LARGE_DATA, { updatedAt: Date.now() - 1000 });
@@ -83,13 +80,24 @@ describe('the stored query cache', () => {
     expect(listQueryKeys(await saveAndRestoreCache())).toEqual(['watchlist']);
   });
 
-  it('measures the size limit in bytes', async () => {
+  test('measures the size limit in bytes', async () => {
     cache.setQueryData(['messages'], '株'.repeat(MAX_CACHE_BYTES / 2));
 
     expect(listQueryKeys(await saveAndRestoreCache())).toEqual([]);
   });
 
-  it('keeps the first two pages of an infinite query', async () => {
+  test('serializes unchanged data only once', async () => {
+    const toJSON = jest.fn(() => []);
+    cache.setQueryData(['chart'], { toJSON });
+    await saveAndRestoreCache();
+
+    cache.setQueryData(['quote'], { price: 198 });
+    await saveAndRestoreCache();
+
+    expect(toJSON).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps the first two pages of an infinite query', async () => {
     cache.setQueryData(['messages'], { pages: ['a', 'b', 'c'], pageParams: [null, 60, 30] });
 
     const restoredCache = await saveAndRestoreCache();

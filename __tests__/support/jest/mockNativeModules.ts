@@ -20,6 +20,7 @@ jest.mock(
 jest.mock('@react-native-community/netinfo', () => ({
   ...jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
   addEventListener: jest.requireActual('../network').subscribeToConnection,
+  refresh: jest.requireActual('../network').reportConnection,
 }));
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -1,13 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { TabParamList } from '@/navigation/types';
+import { pressButton } from '@tests/support/pressButton';
 
 import { listEmails } from './server';
-
-/** Waits for the button to appear and be enabled, then presses it. */
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 export async function openTab(name: keyof TabParamList) {
   fireEvent.press(await screen.findByRole('tab', { name: new RegExp(`^${name}`) }));
@@ -20,6 +16,7 @@ export async function signInByEmail(email: string) {
   await pressButton('Send code');
 
   const codeField = await screen.findByLabelText('6-digit code');
+  await waitFor(async () => expect(await listEmails(email)).not.toHaveLength(0));
   const emails = await listEmails(email);
   fireEvent.changeText(codeField, emails.at(-1)?.body.match(/\d{6}/)?.[0]);
   await screen.findByRole('tab', { name: 'Home', selected: true });

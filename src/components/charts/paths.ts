@@ -1,7 +1,7 @@
 import type { Scale, Series } from './scales';
 
 /** Rounds to a tenth of a point, which is finer than a pixel and keeps path strings short. */
-export function roundCoordinate(coordinate: number): number {
+function roundCoordinate(coordinate: number): number {
   return Math.round(coordinate * 10) / 10;
 }
 

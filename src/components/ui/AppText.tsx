@@ -57,6 +57,8 @@ export function AppText(props: AppTextProps): ReactElement {
         style={[
           flex ? { flex: 1 } : { flexShrink: 1 },
           variant && getVariantStyle(theme, variant),
+          // iOS does not scale lineHeight, so a rounding error in the height can give a 4-point font.
+          textProps.adjustsFontSizeToFit && { lineHeight: undefined },
           color && { color: theme.colors[color] },
           weight && { fontFamily: theme.fonts[weight] },
           align && { textAlign: align },

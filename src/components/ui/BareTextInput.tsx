@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { Platform, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { MAX_FONT_SCALE, type TextVariant } from '@/theme';
@@ -16,8 +16,6 @@ export function BareTextInput({
   const textStyle: TextStyle = {
     minWidth: 0,
     padding: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     color: colors.text,
     fontFamily: fonts[typography[variant].weight],
     fontSize: typography[variant].size,
@@ -27,7 +25,10 @@ export function BareTextInput({
     <TextInput
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.mutedText}
-      selectionColor={colors.accent}
+      // Android draws selectionColor opaque behind the selected text.
+      selectionColor={Platform.OS === 'android' ? colors.accentBorder : colors.accent}
+      selectionHandleColor={colors.accent}
+      cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       {...inputProps}
       style={[textStyle, style]}

@@ -41,6 +41,7 @@ export function AlertList({ alerts, onEdit }: AlertListProps): ReactElement {
       ListHeaderComponent={NotificationsOffBanner}
       ListFooterComponent={AlertRules}
       contentContainerStyle={{ paddingHorizontal: sizes.gutter }}
+      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={usePullToRefresh([alertKeys.all, marketKeys.all])}
     />
   );

@@ -3,6 +3,7 @@ import { styled } from 'styled-components/native';
 
 import { AppText, BareTextInput, Chip, Row, Stack } from '@/components/ui';
 import { useCachedQuote } from '@/hooks/queries/market';
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 
 import { AlertHint } from './AlertHint';
 import { getConditionHint } from './alertText';
@@ -31,6 +32,7 @@ export function AlertValueField({
 }: AlertValueFieldProps): ReactElement {
   const quote = useCachedQuote(symbol);
   const { value, error } = parseAlertValue(type, text);
+  useErrorAnnouncement(isSubmitted ? error : null);
 
   return (
     <Stack gap="md">
@@ -54,6 +56,7 @@ export function AlertValueField({
             align="center"
             color={isSubmitted ? 'loss' : 'secondaryText'}
             accessibilityRole={isSubmitted ? 'alert' : 'text'}
+            aria-live="polite"
           >
             {error}
           </AppText>

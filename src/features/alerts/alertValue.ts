@@ -5,8 +5,7 @@ import type { AlertType } from '@/services/api/alerts';
 export type ValueAlertType = Exclude<AlertType, 'earnings'>;
 
 /** `value` is null for an earnings alert, which has none. */
-export type ParsedValue =
-  { value: number | null; error?: never } | { value?: never; error: string };
+type ParsedValue = { value: number | null; error?: never } | { value?: never; error: string };
 
 const PRICE_RULES = {
   noun: 'price',

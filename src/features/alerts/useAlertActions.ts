@@ -7,6 +7,7 @@ import { useRequestPushPermission } from '@/hooks/usePushPermission';
 import { playSelectionHaptic, playSuccessHaptic } from '@/lib/haptics';
 import type { Alert, AlertCondition, AlertInput } from '@/services/api/alerts';
 import { enqueueEdit } from '@/services/offline/editQueue';
+import { setBlockedAction } from '@/store/blockedActionStore';
 
 import { useAlertQuota } from './useAlertQuota';
 
@@ -34,34 +35,42 @@ export function useAlertActions(): AlertActions {
     );
   }
 
-  function openPaywall(): void {
+  function runWithinQuota(action: () => void): void {
+    if (!quota?.isFull) return action();
+    setBlockedAction(action);
     void waitForSheetsToClose().then(() => navigation.navigate('Paywall', { quota: 'alerts' }));
   }
 
   function saveAlert(alertId: string, condition: AlertCondition): void {
     const storedAlert = findAlert(alertId, condition);
-    if (quota?.isFull && !storedAlert?.active) return openPaywall();
+    const alert = { ...condition, id: storedAlert?.id ?? alertId, active: true };
+    if (storedAlert?.active) storeAlert(alert);
+    else runWithinQuota(() => storeAlert(alert));
+  }
 
-    enqueuePut({ ...condition, id: storedAlert?.id ?? alertId, active: true });
+  function storeAlert(alert: AlertInput): void {
+    if (!enqueuePut(alert)) return;
     playSuccessHaptic();
     showToast({
       message: isOnline
-        ? `${condition.symbol} alert saved`
+        ? `${alert.symbol} alert saved`
         : 'Alert saved. It starts once you’re back online.',
     });
     requestPushPermission();
   }
 
   function setAlertActive(alert: Alert, active: boolean): void {
-    if (active && quota?.isFull) openPaywall();
-    else enqueuePut({ ...alert, active });
+    const switchAlert = () =>
+      enqueueEdit(alertsResource, { type: 'switch', alert: { ...alert, active } });
+    if (active) runWithinQuota(switchAlert);
+    else switchAlert();
   }
 
   return { findAlert, saveAlert, setAlertActive, removeAlert };
 }
 
 function removeAlert(alert: Alert): void {
-  enqueueEdit(alertsResource, { type: 'delete', alert });
+  if (!enqueueEdit(alertsResource, { type: 'delete', alert })) return;
   playSelectionHaptic();
   showToast({
     message: `${alert.symbol} alert deleted`,
@@ -69,10 +78,10 @@ function removeAlert(alert: Alert): void {
   });
 }
 
-function enqueuePut(alert: AlertInput): void {
-  enqueueEdit(alertsResource, { type: 'put', alert });
+function enqueuePut(alert: AlertInput): boolean {
+  return enqueueEdit(alertsResource, { type: 'put', alert });
 }
 
-function hasCondition(alert: Alert, { symbol, type, value }: AlertCondition): boolean {
+export function hasCondition(alert: Alert, { symbol, type, value }: AlertCondition): boolean {
   return alert.symbol === symbol && alert.type === type && alert.value === value;
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View, type TextStyle } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { AppText, BareTextInput, Row, Stack } from '@/components/ui';
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 import type { ColorName } from '@/theme';
 
 import { CODE_LENGTH, parseCodeInput } from './parseCodeInput';
@@ -15,6 +16,7 @@ type CodeFieldProps = { code: string; error: string | null; onChange: (code: str
 /** One cell per digit, under a single invisible input that provides typing, paste and autofill. */
 export function CodeField({ code, error, onChange }: CodeFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  useErrorAnnouncement(error);
 
   function getBorderColor(index: number): ColorName {
     if (error !== null) return 'loss';

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, type ReactElement } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useRef, type ReactElement } from 'react';
 import type { RefreshControlProps, ViewStyle } from 'react-native';
 
 import { QuoteTime } from '@/components/QuoteTime';
@@ -15,6 +15,7 @@ import {
   Stack,
   TextLink,
 } from '@/components/ui';
+import { PopularStocks } from '@/features/search/PopularStocks';
 import { DailySummaryCard } from '@/features/summary/DailySummaryCard';
 import { useNewestQuote } from '@/hooks/queries/market';
 import { useWatchlistActions } from '@/hooks/useWatchlistActions';
@@ -25,6 +26,7 @@ import { sizes, spacing } from '@/theme';
 import { SwipeToRemove } from './SwipeToRemove';
 import { WatchlistRow } from './WatchlistRow';
 
+const MAX_SIZE_WITH_SUGGESTIONS = 2;
 const CONTENT_STYLE: ViewStyle = { paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm };
 
 type WatchlistProps = {
@@ -40,24 +42,39 @@ export function Watchlist({
   refreshControl,
   onEdit,
 }: WatchlistProps): ReactElement {
+  const navigation = useNavigation();
   const { removeStock } = useWatchlistActions();
   const newestQuote = useNewestQuote(stocks.map(getSymbol));
   const staleDate = newestQuote?.stale ? newestQuote.tradingDate : null;
+  const listRef = useRef<FlashListRef<WatchedStock>>(null);
+  useScrollToTop(listRef);
+
+  const openStock = useCallback(
+    (symbol: string) =>
+      navigation.navigate('TickerDetail', { symbol, symbols: stocks.map(getSymbol) }),
+    [navigation, stocks],
+  );
 
   const renderRow = useCallback(
     ({ item: stock, index }: ListRenderItemInfo<WatchedStock>) => (
       <ListCardItem isFirst={index === 0} isLast={index === stocks.length - 1}>
         {/* The key keeps a recycled cell from inheriting the swipe offset of a removed row. */}
         <SwipeToRemove key={stock.symbol} onRemove={() => removeStock(stock.symbol)}>
-          <WatchlistRow stock={stock} staleDate={staleDate} hasRefreshFailed={hasRefreshFailed} />
+          <WatchlistRow
+            stock={stock}
+            staleDate={staleDate}
+            hasRefreshFailed={hasRefreshFailed}
+            onPress={openStock}
+          />
         </SwipeToRemove>
       </ListCardItem>
     ),
-    [hasRefreshFailed, removeStock, staleDate, stocks.length],
+    [hasRefreshFailed, openStock, removeStock, staleDate, stocks.length],
   );
 
   return (
     <FlashList
+      ref={listRef}
       data={stocks}
       keyExtractor={getSymbol}
       renderItem={renderRow}
@@ -67,7 +84,7 @@ export function Watchlist({
       ListHeaderComponent={
         <Header newestQuote={newestQuote} hasRefreshFailed={hasRefreshFailed} onEdit={onEdit} />
       }
-      ListFooterComponent={Footer}
+      ListFooterComponent={<Footer suggestsStocks={stocks.length <= MAX_SIZE_WITH_SUGGESTIONS} />}
     />
   );
 }
@@ -90,13 +107,13 @@ function Header({ newestQuote, hasRefreshFailed, onEdit }: HeaderProps): ReactEl
           {listQuote && <QuoteTime quote={listQuote} hasRefreshFailed={hasRefreshFailed} />}
           {!listQuote && !hasRefreshFailed && <Skeleton width={180} height={18} />}
         </Stack>
-        <TextLink label="Edit" accessibilityLabel="Edit watchlist" onPress={onEdit} />
+        <TextLink alignsEnd label="Edit" accessibilityLabel="Edit watchlist" onPress={onEdit} />
       </Row>
     </>
   );
 }
 
-function Footer(): ReactElement {
+function Footer({ suggestsStocks }: { suggestsStocks: boolean }): ReactElement {
   const navigation = useNavigation();
   return (
     <Stack gap="sm" paddingY="sm">
@@ -109,6 +126,11 @@ function Footer(): ReactElement {
       <AppText variant="footnote" color="secondaryText" align="center">
         The small charts show the last 30 trading days.
       </AppText>
+      {suggestsStocks && (
+        <Stack paddingY="md">
+          <PopularStocks onOpen={(symbol) => navigation.navigate('TickerDetail', { symbol })} />
+        </Stack>
+      )}
       <Disclaimer align="center" />
     </Stack>
   );

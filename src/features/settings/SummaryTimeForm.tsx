@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
@@ -17,10 +17,16 @@ export function SummaryTimeForm({ initialTime, onSave }: SummaryTimeFormProps): 
   const [time, setTime] = useState(initialTime);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function selectPickedTime(date: Date): void {
-    // Android's picker is a dialog that closes on selection; that of iOS is an inline wheel.
-    if (Platform.OS === 'android') setIsPickerOpen(false);
-    setTime(serializeSummaryTime(date));
+  const pickerProps = {
+    mode: 'time',
+    value: parseSummaryTime(time),
+    onValueChange: (_event: unknown, date: Date) => setTime(serializeSummaryTime(date)),
+  } as const;
+
+  function openPicker(): void {
+    // As a component, Android's dialog would return to `value` on every render.
+    if (Platform.OS === 'android') DateTimePickerAndroid.open(pickerProps);
+    else setIsPickerOpen(true);
   }
 
   return (
@@ -43,17 +49,11 @@ export function SummaryTimeForm({ initialTime, onSave }: SummaryTimeFormProps): 
             onPress={() => setTime(suggestion.time)}
           />
         ))}
-        <Chip label="Other time" icon="time-outline" onPress={() => setIsPickerOpen(true)} />
+        <Chip label="Other time" icon="time-outline" onPress={openPicker} />
       </Row>
       {isPickerOpen && (
         <Stack align="center">
-          <DateTimePicker
-            mode="time"
-            display={Platform.OS === 'ios' ? 'spinner' : 'default'}
-            value={parseSummaryTime(time)}
-            onValueChange={(_event, date) => selectPickedTime(date)}
-            onDismiss={() => setIsPickerOpen(false)}
-          />
+          <DateTimePicker {...pickerProps} display="spinner" />
         </Stack>
       )}
       <Button label="Save time" onPress={() => onSave(time)} />

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { AppText, Badge, PressableScale } from '@/components/ui';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
 import { formatSignedPercent } from '@/lib/formatNumber';
 import type { SummaryMover } from '@/services/api/summary';
 import { getChangeTone } from '@/theme';
@@ -15,7 +14,7 @@ const MIN_TWO_COLUMN_WIDTH = 350;
 
 export function MoverRow({ mover }: { mover: SummaryMover }): ReactElement {
   const navigation = useNavigation();
-  const isStacked = useWindowDimensions().width / useFontScale() < MIN_TWO_COLUMN_WIDTH;
+  const isStacked = useScaledWindowWidth() < MIN_TWO_COLUMN_WIDTH;
   const change = formatSignedPercent(mover.changePct, 1);
 
   return (

@@ -58,11 +58,16 @@ function flattenPages(data: MessagePages | undefined): Message[] {
   return [...(data?.pages ?? [])].reverse().flatMap((page) => page.items);
 }
 
-/** A message that is older than every loaded page is left out. */
+/**
+ * Leaves out a `message` that is older than every loaded page. The stream and the socket both
+ * deliver an answer, in either order, so a finished one is never replaced by an unfinished one.
+ */
 function upsertMessage(pages: MessagePage[], message: Message): MessagePage[] {
   const targetPage = pages.find(({ nextCursor }) => message.sequence >= (nextCursor ?? 0));
   return pages.map((page) => {
     if (page !== targetPage) return page;
+    const cachedMessage = page.items.find(({ id }) => id === message.id);
+    if (cachedMessage?.status === 'done' && message.status !== 'done') return page;
     const items = [...page.items.filter(({ id }) => id !== message.id), message];
     return { ...page, items: items.sort((first, second) => first.sequence - second.sequence) };
   });

@@ -16,7 +16,7 @@ import {
   type Thread,
 } from '@/services/api/threads';
 
-export type ThreadTarget = { threadId: string } | { symbol: string | null };
+type ThreadTarget = { threadId: string } | { symbol: string | null };
 
 export const threadKeys = {
   all: ['threads'],

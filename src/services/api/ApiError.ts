@@ -39,10 +39,6 @@ export class ApiError extends Error {
     return new ApiError(null, { code: 'networkError', message: NETWORK_ERROR_MESSAGE });
   }
 
-  get isNetworkError(): boolean {
-    return this.status === null;
-  }
-
   /** Whether the request failed because the API could not be reached or was out of service. */
   get isUnavailable(): boolean {
     return this.status === null || [502, 503, 504].includes(this.status);
@@ -52,4 +48,9 @@ export class ApiError extends Error {
 /** Returns the text to show the user for any thrown value. */
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : UNKNOWN_ERROR_MESSAGE;
+}
+
+/** A 402 opens the Paywall, so the caller shows no error for it. */
+export function isQuotaError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 402;
 }

@@ -6,8 +6,8 @@ export type FailedRequestBreadcrumb = {
   code: string;
 };
 
-export interface CrashReporter {
+export type CrashReporter = {
   /** Reports an error that the app caught. `componentStack` locates a rendering error. */
   reportError(error: Error, componentStack?: string): void;
   recordFailedRequest(breadcrumb: FailedRequestBreadcrumb): void;
-}
+};

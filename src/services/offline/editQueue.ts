@@ -23,18 +23,23 @@ export interface EditableResource<TData, TEdit> {
   describeRefusal(edit: TEdit): string;
 }
 
-/** Shows `edit` at once and sends it, in order, as soon as the API is reachable. */
+/**
+ * Shows `edit` at once and sends it, in order, as soon as the API is reachable.
+ *
+ * Returns false, and shows an error toast, if the queue is full.
+ */
 export function enqueueEdit<TData, TEdit>(
   resource: EditableResource<TData, TEdit>,
   edit: TEdit,
-): void {
+): boolean {
   const { edits } = useEditQueueStore.getState();
   if (edits.length >= MAX_QUEUED_EDIT_COUNT) {
     const message = `${resource.describeRefusal(edit)} Too many changes are waiting to sync.`;
     showToast({ message, tone: 'error' });
-    return;
+    return false;
   }
   useEditQueueStore.setState({ edits: [...edits, { resourceName: resource.name, edit }] });
+  return true;
 }
 
 /**

@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
-import { MAX_CACHE_AGE_MS } from './queryPersistence';
+import { MAX_CACHE_AGE_MS } from './querySerialization';
 
 const STALE_TIME_MS = 30_000;
 

@@ -1,6 +1,6 @@
 /** Keeps the session token between launches. */
-export interface TokenStorage {
+export type TokenStorage = {
   getToken(): Promise<string | null>;
   setToken(token: string): Promise<void>;
   removeToken(): Promise<void>;
-}
+};

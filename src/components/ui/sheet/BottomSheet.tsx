@@ -8,12 +8,10 @@ type BottomSheetProps = SheetContent & {
   visible: boolean;
   /** Requests closing: from the close button, the backdrop, a drag or Android's back button. */
   onClose: () => void;
-  /** Runs once the Modal is dismissed, when it is safe to navigate or to open another sheet. */
-  onClosed?: () => void;
 };
 
 /** A modal sheet. Keep it mounted and toggle `visible`; its children mount only while it shows. */
-export function BottomSheet({ onClosed, ...sheetProps }: BottomSheetProps): ReactElement | null {
+export function BottomSheet(sheetProps: BottomSheetProps): ReactElement | null {
   const [isPresented, setIsPresented] = useState(sheetProps.visible);
   // As a key, it gives a new Modal to a sheet that was reopened during its dismissal.
   const [dismissalCount, setDismissalCount] = useState(0);
@@ -22,14 +20,13 @@ export function BottomSheet({ onClosed, ...sheetProps }: BottomSheetProps): Reac
   function handleDismiss(): void {
     setIsPresented(false);
     setDismissalCount(dismissalCount + 1);
-    onClosed?.();
   }
 
   if (!isPresented) return null;
   return <SheetModal key={dismissalCount} {...sheetProps} onDismiss={handleDismiss} />;
 }
 
-type SheetModalProps = Omit<BottomSheetProps, 'onClosed'> & { onDismiss: () => void };
+type SheetModalProps = BottomSheetProps & { onDismiss: () => void };
 
 function SheetModal({ onDismiss, ...panelProps }: SheetModalProps): ReactElement {
   const [hasExited, setHasExited] = useState(false);

@@ -1,16 +1,20 @@
 import { memo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { spacing } from '@/theme';
+import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
+import { breakpoints, spacing } from '@/theme';
 
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
-import { Row, Stack } from '../Stack';
+import { Row } from '../Stack';
+import { ModalToast } from '../toast/ToastHost';
+import { useBottomPadding } from '../useBottomPadding';
+import { SheetBody } from './SheetBody';
 import { useSheetMotion } from './useSheetMotion';
 
 export type SheetContent = PropsWithChildren<{
@@ -42,6 +46,8 @@ export function SheetPanel({
   children,
 }: SheetPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
+  const gutter = useScaledWindowWidth() < breakpoints.compact ? 'lg' : 'xl';
   const { dragGesture, backdropStyle, panelStyle, measurePanel } = useSheetMotion({
     visible,
     onDragClose: onClose,
@@ -52,7 +58,7 @@ export function SheetPanel({
     <GestureHandlerRootView>
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
+        keyboardVerticalOffset={spacing.md - paddingBottom}
         style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + spacing.xl }}
       >
         <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
@@ -62,13 +68,13 @@ export function SheetPanel({
           <Panel
             accessibilityViewIsModal
             onAccessibilityEscape={onClose}
-            style={{ paddingBottom: insets.bottom, pointerEvents: visible ? 'auto' : 'none' }}
+            style={{ paddingBottom, pointerEvents: visible ? 'auto' : 'none' }}
           >
             <Freezable isFrozen={!visible}>
               <GestureDetector gesture={dragGesture}>
                 <View collapsable={false}>
                   <DragHandle />
-                  <TitleRow>
+                  <TitleRow $gutter={spacing[gutter]}>
                     <AppText variant="heading" accessibilityRole="header" flex>
                       {title}
                     </AppText>
@@ -82,14 +88,14 @@ export function SheetPanel({
                   </TitleRow>
                 </View>
               </GestureDetector>
-              <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-                <Section gap="lg">{children}</Section>
-              </ScrollView>
-              {Boolean(footer) && <Section gap="sm">{footer}</Section>}
+              <SheetBody gutter={gutter} footer={footer}>
+                {children}
+              </SheetBody>
             </Freezable>
           </Panel>
         </Animated.View>
       </KeyboardAvoidingView>
+      {visible && <ModalToast />}
     </GestureHandlerRootView>
   );
 }
@@ -116,10 +122,7 @@ const DragHandle = styled.View`
   opacity: 0.5;
 `;
 
-const TitleRow = styled(Row)`
-  padding: ${spacing.sm}px ${spacing.md}px ${spacing.sm}px ${spacing.xl}px;
-`;
-
-const Section = styled(Stack)`
-  padding: 0 ${spacing.xl}px ${spacing.lg}px;
+const TitleRow = styled(Row)<{ $gutter: number }>`
+  padding: ${spacing.sm}px ${({ $gutter }) => $gutter}px;
+  margin-right: ${-spacing.md}px;
 `;

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { styled, ThemeProvider, useTheme } from 'styled-components/native';
 
-import { darkTheme, motion, sizes, spacing } from '@/theme';
+import { darkTheme, lightTheme, motion, sizes, spacing } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -41,8 +41,14 @@ export function ToastHost(): ReactElement | null {
   );
 }
 
+/** Draws the toast again in a Modal, which on Android is a window that covers the ToastHost. */
+export function ModalToast(): ReactElement | null {
+  const toast = useToastStore((state) => state.toast);
+  return toast && Platform.OS === 'android' ? <ToastView {...toast} /> : null;
+}
+
 function ToastView({ message, tone, action }: Toast): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   const isError = tone === 'error';
 
@@ -57,8 +63,8 @@ function ToastView({ message, tone, action }: Toast): ReactElement {
       style={{ position: 'absolute', left: sizes.gutter, right: sizes.gutter, bottom }}
     >
       <Animated.View entering={FadeInDown.duration(motion.transitionDuration)}>
-        {/* The toast is dark in both themes, which sets it apart from light cards. */}
-        <ThemeProvider theme={darkTheme}>
+        {/* The inverse theme sets the toast apart from the cards under it. */}
+        <ThemeProvider theme={isDark ? lightTheme : darkTheme}>
           <Container gap="md" paddingX="lg" style={{ boxShadow: `0 8px 24px ${colors.shadow}` }}>
             <Icon
               name={isError ? 'alert-circle' : 'checkmark-circle'}

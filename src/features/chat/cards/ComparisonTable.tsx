@@ -1,8 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { AppText, Divider, Row, Stack } from '@/components/ui';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
 import type { Schemas } from '@/services/api/types';
 
 import { FigureText } from './FigureText';
@@ -12,7 +11,7 @@ const MIN_WINDOW_WIDTH_PER_COLUMN = 95;
 
 export function ComparisonTable({ card }: { card: Schemas['ComparisonCard'] }): ReactElement {
   const { symbols, rows } = card;
-  const scaledWidth = useWindowDimensions().width / useFontScale();
+  const scaledWidth = useScaledWindowWidth();
   const hasLabelColumn = scaledWidth >= (symbols.length + 1) * MIN_WINDOW_WIDTH_PER_COLUMN;
   const cellProps = {
     variant: 'caption',

@@ -1,4 +1,4 @@
-export type TextSegment =
+type TextSegment =
   { type: 'text' | 'figure'; text: string } | { type: 'citation'; cardNumber: number };
 
 /** Matches "[n]", and the word before it if that word has a digit. */

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText, BottomBar, PromptInput, Row } from '@/components/ui';
 import { useQuotas } from '@/hooks/queries/account';
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Thread } from '@/services/api/threads';
 import type { Schemas } from '@/services/api/types';
@@ -21,6 +22,7 @@ export function Composer({ thread, sender }: ComposerProps): ReactElement {
   const draft = useChatStore((state) => state.draftsByThreadId[thread.id] ?? '');
   const isOnline = useIsOnline();
   const quota = useQuotas().data?.questions;
+  useErrorAnnouncement(sender.errorMessage);
   const question = draft.trim();
   // The server counts code points, not UTF-16 units.
   const length = [...question].length;

@@ -10,7 +10,6 @@ import {
 import type { ExplanationTerm } from '@/services/api/assistant';
 import type { Fundamentals } from '@/services/api/market';
 
-
 const NOT_AVAILABLE = 'Not available';
 
 const REPORT_TIMINGS = {
@@ -19,7 +18,7 @@ const REPORT_TIMINGS = {
   afterClose: 'After the close',
 };
 
-export type FundamentalTile = {
+type FundamentalTile = {
   term: ExplanationTerm;
   label: string;
   value: string;
