@@ -10,9 +10,10 @@ from dev.demo_account import seed_market_with_demo_account
 from dev.settings import DevelopmentSettings, ImportedDataSettings, load_development_settings
 from dev.simulation.feed import seed_market
 from tickerlight.core.clock import get_current_time
-from tickerlight.core.connectivity import check_database_connection, check_redis_connection
+from tickerlight.core.connectivity import find_database_failure, find_redis_failure
 from tickerlight.core.database import get_session
 from tickerlight.ingestion.commands import run_import
+from tickerlight.migrate import migrate_database
 
 commands = AppGroup("dev", help="Manage the development database.")
 
@@ -23,11 +24,12 @@ commands = AppGroup("dev", help="Manage the development database.")
 def prepare_database(seed: bool, demo: bool) -> None:
     """Create the database if it is absent, migrate it and load market data."""
     settings = load_development_settings()
-    check_database_connection(databases.get_maintenance_url(settings.database_url))
-    check_redis_connection(settings.redis_url)
+    maintenance_url = databases.get_maintenance_url(settings.database_url)
+    if failure := find_database_failure(maintenance_url) or find_redis_failure(settings.redis_url):
+        raise SystemExit(failure)
     databases.create_database_if_absent(settings.database_url)
     _claim_database(settings)
-    databases.migrate_database(settings.database_url)
+    migrate_database(settings.database_url)
     if seed:
         _load_market_data(settings, demo)
 

@@ -1,12 +1,10 @@
-"""Creates, migrates and drops the databases of development, tests and benchmarks."""
+"""Creates and drops the databases of development, tests and benchmarks."""
 
-from alembic import command
-from alembic.config import Config
 from psycopg import Connection, connect, sql
 from redis import Redis
 from sqlalchemy import URL, make_url
 
-from dev.settings import SERVER_DIRECTORY
+from tickerlight.migrate import migrate_database as migrate_database
 
 
 def get_maintenance_url(database_url: str) -> URL:
@@ -46,16 +44,6 @@ def set_database_comment(database_url: str, comment: str) -> None:
     identifier = sql.Identifier(_get_database_name(database_url))
     with _connect_to_server(database_url) as connection:
         connection.execute(sql.SQL("COMMENT ON DATABASE {} IS {}").format(identifier, comment))
-
-
-def build_alembic_config(database_url: str) -> Config:
-    return Config(
-        toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database_url": database_url}
-    )
-
-
-def migrate_database(database_url: str) -> None:
-    command.upgrade(build_alembic_config(database_url), "head")
 
 
 def _get_database_name(database_url: str) -> str:

@@ -19,6 +19,8 @@ from tickerlight.app import create_app
 from tickerlight.core.database import get_session
 from tickerlight.core.models import Base
 from tickerlight.core.settings import Settings
+from tickerlight.migrate import migrate_database
+from tickerlight.registry import RATE_LIMITS
 from tickerlight.services import Services
 
 REDIS_URL = os.environ.get("REDIS_URL") or "redis://127.0.0.1:6379/0"
@@ -41,7 +43,7 @@ def database_url():
     database_url = url.render_as_string(hide_password=False)
     databases.create_database_if_absent(database_url)
     try:
-        databases.migrate_database(database_url)
+        migrate_database(database_url)
         yield database_url
     finally:
         databases.drop_database(database_url)
@@ -101,8 +103,13 @@ def services(clock, mailer, google_token_verifier, receipt_verifiers, push_sende
 
 
 @pytest.fixture
-def app(settings, services):
-    app = create_app(settings, services)
+def rate_limits():
+    return RATE_LIMITS
+
+
+@pytest.fixture
+def app(settings, services, rate_limits):
+    app = create_app(settings, services, rate_limits=rate_limits)
     app.testing = True
     app.test_client_class = IsolatedClient
     with app.app_context():

@@ -3,7 +3,7 @@
 from alembic import context
 
 import tickerlight.registry  # noqa: F401  Importing every domain registers its models.
-from tickerlight.core.connectivity import check_database_connection
+from tickerlight.core.connectivity import find_database_failure
 from tickerlight.core.database import create_database_engine
 from tickerlight.core.models import Base
 from tickerlight.core.settings import DatabaseSettings, load_settings
@@ -11,7 +11,8 @@ from tickerlight.core.settings import DatabaseSettings, load_settings
 database_url = (
     context.config.attributes.get("database_url") or load_settings(DatabaseSettings).database_url
 )
-check_database_connection(database_url)
+if failure := find_database_failure(database_url):
+    raise SystemExit(failure)
 
 engine = create_database_engine(database_url)
 with engine.begin() as connection:

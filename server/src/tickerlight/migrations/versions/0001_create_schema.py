@@ -434,6 +434,7 @@ def upgrade() -> None:
             ["security_id"], ["securities.id"], name=op.f("fk_quotes_security_id")
         ),
         sa.PrimaryKeyConstraint("security_id", name=op.f("pk_quotes")),
+        postgresql_with={"fillfactor": 45},
     )
     op.create_index(op.f("ix_quotes_trading_date"), "quotes", ["trading_date"], unique=False)
     op.create_table(
