@@ -10,6 +10,7 @@ from tickerlight.billing.play_store import PlayStoreSettings, PlayStoreVerifier
 from tickerlight.billing.receipts import ReceiptVerifier
 from tickerlight.core.api import Api
 from tickerlight.core.clock import SystemClock
+from tickerlight.core.logs import redact_logged_exceptions
 from tickerlight.core.settings import Settings, load_settings
 from tickerlight.notifications.gateway import GatewayPushSender, PushGatewaySettings
 from tickerlight.services import Services
@@ -29,6 +30,7 @@ class ProductionSettings(
 
 def create_production_app() -> Api:
     settings = load_settings(ProductionSettings)
+    redact_logged_exceptions()
     services = Services(
         clock=SystemClock(),
         mailer=SmtpMailer(settings),

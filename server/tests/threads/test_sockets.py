@@ -4,6 +4,7 @@ from queue import Queue
 
 import pytest
 import socketio
+from redis import Redis
 
 from dev.settings import DevelopmentSettings
 from tests.support.accounts import create_client, create_token
@@ -121,3 +122,16 @@ def test_sign_out_on_another_device_leaves_the_connection_open(session, user, cl
     post_message(session, user)
 
     assert connection.receive_event()[0] == "messageSaved"
+
+
+def test_connection_is_closed_after_a_redis_outage_so_that_the_app_refetches(
+    session, user, settings, connection
+):
+    post_message(session, user)
+    connection.receive_event()
+
+    with Redis.from_url(settings.redis_url) as redis:
+        ids_by_name = {client["name"]: client["id"] for client in redis.client_list("pubsub")}
+        redis.client_kill_filter(ids_by_name[f"{settings.namespace}:live-events"])
+
+    assert connection.receive_event() == ("disconnect", "server disconnect")

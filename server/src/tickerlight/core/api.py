@@ -47,6 +47,7 @@ class Api(OpenAPI):
         )
         self.openapi_version = "3.1.0"
         self.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
+        self.after_request(_forbid_caching)
 
     def make_response(self, rv: ResponseReturnValue | BaseModel) -> Response:
         if isinstance(rv, BaseModel):
@@ -63,7 +64,7 @@ def create_blueprint(
         import_name,
         abp_tags=[{"name": name}],
         abp_security=[{security_scheme: []}] if security_scheme else None,
-        abp_responses={422: ErrorResponse, "default": ErrorResponse},
+        abp_responses={422: ErrorResponse},
         operation_id_callback=lambda name, path, method: to_camel(name),
     )
 
@@ -73,6 +74,12 @@ def describe_validation_error(error: ValidationError) -> str:
     problem = error.errors(include_url=False, include_input=False)[0]
     field_path = ".".join(str(part) for part in problem["loc"]) or "body"
     return f"{field_path}: {problem['msg'].removeprefix('Value error, ')}"
+
+
+def _forbid_caching(response: Response) -> Response:
+    """Keep responses out of a phone's HTTP cache, which outlives sign-out and account deletion."""
+    response.cache_control.no_store = True
+    return response
 
 
 def _raise_invalid_request(error: ValidationError) -> NoReturn:

@@ -7,8 +7,23 @@ from sqlalchemy import URL, Engine, create_engine, event, make_url
 from sqlalchemy.orm import Session, SessionTransaction
 
 CONNECT_TIMEOUT_SECONDS = 5
-# JIT compilation takes longer than the whole-market queries whose estimated cost triggers it.
-_SESSION_OPTIONS = "-c timezone=UTC -c jit=off"
+_SESSION_SETTINGS = {
+    "timezone": "UTC",
+    # JIT compilation takes longer than the whole-market queries whose estimated cost triggers it.
+    "jit": "off",
+    # PostgreSQL releases the locks of a lost host after a minute, instead of after two hours.
+    "tcp_keepalives_idle": 30,
+    "tcp_keepalives_interval": 10,
+    "tcp_keepalives_count": 3,
+}
+_CONNECT_ARGUMENTS = {
+    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+    # A query to a lost host fails after a minute.
+    "keepalives_idle": 30,
+    "keepalives_interval": 10,
+    "tcp_user_timeout": 60_000,
+    "options": " ".join(f"-c {name}={value}" for name, value in _SESSION_SETTINGS.items()),
+}
 _CALLBACKS_KEY = "after_commit_callbacks"
 
 
@@ -20,7 +35,7 @@ def create_database_engine(database_url: str | URL) -> Engine:
         pool_pre_ping=True,
         # Statement parameters hold users' text, which must not reach the logs.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": _SESSION_OPTIONS},
+        connect_args=_CONNECT_ARGUMENTS,
     )
 
 

@@ -3,8 +3,17 @@
 from decimal import Decimal
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, PlainSerializer, WithJsonSchema
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    ConfigDict,
+    GetJsonSchemaHandler,
+    GetPydanticSchema,
+    PlainSerializer,
+)
 from pydantic.alias_generators import to_camel
+from pydantic.json_schema import JsonSchemaValue
+from pydantic_core import CoreSchema
 
 
 class Schema(BaseModel):
@@ -25,11 +34,18 @@ def _reject_nul(text: str) -> str:
     return text
 
 
+def _build_number_schema(schema: CoreSchema, handler: GetJsonSchemaHandler) -> JsonSchemaValue:
+    """Keep the number branch, with its bounds, of pydantic's number-or-string schema."""
+    json_schema = handler(schema)
+    branches: list[JsonSchemaValue] = json_schema.get("anyOf", [json_schema])
+    return branches[0]
+
+
 # PostgreSQL cannot store NUL. Annotate client text: Annotated[str, Field(max_length=9), NoNul].
 NoNul = AfterValidator(_reject_nul)
 
 JsonDecimal = Annotated[
     Decimal,
     PlainSerializer(float, return_type=float, when_used="json"),
-    WithJsonSchema({"type": "number"}),
+    GetPydanticSchema(get_pydantic_json_schema=_build_number_schema),
 ]

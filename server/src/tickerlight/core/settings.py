@@ -1,12 +1,18 @@
 """Settings, read from environment variables of the same name in upper case."""
 
+import sys
+from contextlib import suppress
 from datetime import date
 from typing import Annotated, TypeVar
 
 from flask import current_app
-from pydantic import BeforeValidator, Field, SecretStr, ValidationError
+from pydantic import AfterValidator, BeforeValidator, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
+
+# gunicorn stops if a worker exits with this status, and restarts it forever after status 1.
+INVALID_SETTINGS_EXIT_STATUS = 4
 
 ItemT = TypeVar("ItemT")
 
@@ -17,7 +23,16 @@ def _split_on_commas(value: object) -> object:
     return value
 
 
+def _validate_server_url(url: str) -> str:
+    # The parser's own message quotes the rejected part, which can be the password.
+    with suppress(ArgumentError):
+        if "@" not in (make_url(url).host or ""):
+            return url
+    raise ValueError("the port must be a number, and the password must be percent-encoded")
+
+
 CommaSeparated = Annotated[list[ItemT], NoDecode, BeforeValidator(_split_on_commas)]
+ServerUrl = Annotated[str, AfterValidator(_validate_server_url)]
 
 
 class EnvironmentSettings(BaseSettings):
@@ -27,13 +42,13 @@ class EnvironmentSettings(BaseSettings):
 
 
 class DatabaseSettings(EnvironmentSettings):
-    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
+    database_url: ServerUrl = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
 
 
 class Settings(DatabaseSettings):
     """What `create_app` needs. Each external service declares its own settings group."""
 
-    redis_url: str = Field(pattern=r"^rediss?://", repr=False)
+    redis_url: ServerUrl = Field(pattern=r"^rediss?://", repr=False)
     secret_key: SecretStr = Field(min_length=32)
     ingest_token: SecretStr = Field(min_length=16)
     cors_origins: CommaSeparated[str] = []
@@ -61,7 +76,8 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
         return settings_class()
     except ValidationError as error:
         problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
-        raise SystemExit(f"Invalid settings. {'; '.join(problems)}") from None
+        print(f"Invalid settings. {'; '.join(problems)}", file=sys.stderr)
+        raise SystemExit(INVALID_SETTINGS_EXIT_STATUS) from None
 
 
 def get_settings() -> Settings:

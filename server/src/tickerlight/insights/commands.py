@@ -4,6 +4,7 @@ from statistics import fmean
 import click
 from flask.cli import AppGroup
 
+from tickerlight.core.connectivity import exit_on_database_failure
 from tickerlight.core.database import get_session
 from tickerlight.insights.models import SetupName
 from tickerlight.insights.replay import ReplayedCall, replay_stored_histories
@@ -12,6 +13,7 @@ commands = AppGroup("insights", help="Evaluate insight setups.")
 
 
 @commands.command("replay")
+@exit_on_database_failure()
 def replay_insights() -> None:
     """Print each setup's hit rate over the stored history, beside its base rate."""
     calls = list(replay_stored_histories(get_session()))

@@ -5,27 +5,20 @@ import uuid
 
 from flask import Flask
 from flask_socketio import SocketIO, join_room
-from socketio import RedisManager
 from sqlalchemy.exc import SQLAlchemyError
 
 from tickerlight.accounts.auth_sessions import auth_sessions_revoked, authenticate_token
 from tickerlight.core.clock import get_current_time
+from tickerlight.core.connectivity import REDIS_SOCKET_OPTIONS
 from tickerlight.core.database import get_session
 from tickerlight.core.settings import Settings
-from tickerlight.core.tasks import REDIS_TIMEOUT_SECONDS
 from tickerlight.threads.live_events import LivePublisher, get_live_publisher, get_room
+from tickerlight.threads.redis_manager import DisconnectingRedisManager
 
 logger = logging.getLogger(__name__)
 
 # A client sends nothing but its token.
 MAX_CLIENT_PACKET_BYTES = 4096
-
-
-class _DisconnectingRedisManager(RedisManager):  # type: ignore[misc]
-    def basic_close_room(self, room: str, namespace: str) -> None:
-        """Disconnect the members of `room`. Every API process runs this when a room is closed."""
-        for socket_id, _ in list(self.get_participants(namespace, room)):
-            self.server.disconnect(socket_id, namespace, ignore_queue=True)
 
 
 def init_live_updates(app: Flask) -> None:
@@ -35,13 +28,10 @@ def init_live_updates(app: Flask) -> None:
         app,
         async_mode="gevent",
         transports=["websocket"],
-        client_manager=_DisconnectingRedisManager(
+        client_manager=DisconnectingRedisManager(
             settings.redis_url,
             channel=f"{settings.namespace}:live-events",
-            redis_options={
-                "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-                "socket_timeout": REDIS_TIMEOUT_SECONDS,
-            },
+            redis_options=REDIS_SOCKET_OPTIONS,
         ),
         # React Native sends the API's public URL as Origin, which is unknown behind a proxy. The
         # origin check protects cookies, and this endpoint accepts only an explicit token.
