@@ -1,10 +1,12 @@
 import socket
 
 import pytest
+from sqlalchemy import event
 
 from tests.support.clock import parse_eastern_time
 from tests.support.ingestion import select_rows, select_values
 from tests.support.market import create_stock
+from tickerlight.core.database import get_engine
 from tickerlight.ingestion import news_feeds
 from tickerlight.ingestion.tasks import poll_news_feeds
 from tickerlight.news.models import Headline
@@ -75,6 +77,18 @@ def test_unresponsive_feed_times_out_without_logging_its_url(settings, monkeypat
         poll_news_feeds()
 
     assert caplog.messages == ["NEWS_FEED_URLS[0] failed: ReadTimeout"]
+
+
+def test_feed_is_stored_while_an_earlier_one_hangs(serve_feed, settings, caplog):
+    with socket.create_server(("127.0.0.1", 0)) as server:
+        settings.news_feed_urls = [f"http://127.0.0.1:{server.getsockname()[1]}"]
+        serve_feed(ATOM)
+        # The commit of the second feed ends the first download before its timeout.
+        event.listen(get_engine(), "commit", lambda _connection: server.close())
+
+        poll_news_feeds()
+
+    assert "NEWS_FEED_URLS[0] failed: ConnectionError" in caplog.messages
 
 
 def test_response_that_names_a_local_file_is_not_opened(serve_feed, session, tmp_path):

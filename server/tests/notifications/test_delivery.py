@@ -93,6 +93,21 @@ def test_push_of_an_interrupted_worker_is_sent_after_its_claim_ends(
     assert len(deliver_pushes(push_sender)) == 1
 
 
+def test_push_keeps_its_own_collapse_id_when_retried(session, user, clock, push_sender):
+    post_message(session, user)
+    post_message(session, user)
+
+    with patch.object(push_sender, "send_pushes", wraps=push_sender.send_pushes) as send_pushes:
+        fail_delivery(push_sender)
+        clock.now += CLAIM_DURATION
+        deliver_pending_pushes()
+
+    first_ids, retried_ids = (
+        {push.collapse_id for push in call.args[0]} for call in send_pushes.call_args_list
+    )
+    assert (len(first_ids), retried_ids) == (2, first_ids)
+
+
 def test_expired_push_is_dropped(session, user, clock, push_sender):
     post_message(session, user)
 

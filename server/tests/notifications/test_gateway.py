@@ -25,6 +25,7 @@ def test_ios_notification_has_the_apns_topic_and_an_object_payload(gateway_sende
             **COMMON_FIELDS,
             "platform": 1,
             "topic": "com.tickerlight.app",
+            "collapse_id": "7",
             "data": {"body": {"threadId": "thread-1"}},
         }
     ]
@@ -37,7 +38,7 @@ def test_android_notification_has_no_topic_and_a_string_payload(gateway_sender, 
         {
             **COMMON_FIELDS,
             "platform": 2,
-            "android": {"notification": {"channel_id": "default"}},
+            "android": {"notification": {"channel_id": "default", "tag": "7"}},
             "data": {"body": '{"threadId": "thread-1"}'},
         }
     ]

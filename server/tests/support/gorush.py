@@ -7,7 +7,7 @@ from tickerlight.notifications.push_sender import Push
 
 
 def build_push(push_token="phone", platform=DevicePlatform.IOS):
-    return Push(push_token, platform, "Title", "Body", {"threadId": "thread-1"})
+    return Push("7", push_token, platform, "Title", "Body", {"threadId": "thread-1"})
 
 
 class FakeGorush:

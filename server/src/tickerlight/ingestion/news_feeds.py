@@ -5,7 +5,7 @@ import logging
 import re
 import time
 from collections.abc import Sequence
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import ThreadPoolExecutor, as_completed
 from datetime import datetime
 
 import feedparser
@@ -31,8 +31,9 @@ class FeedError(Exception):
 def poll_feeds(session: Session, urls: Sequence[str], now: datetime) -> None:
     """Store and commit each feed's headlines. A feed that fails is logged and skipped."""
     with ThreadPoolExecutor(MAX_CONCURRENT_DOWNLOADS) as executor:
-        downloads = [executor.submit(_download_feed, url) for url in urls]
-        for index, download in enumerate(downloads):
+        indexes = {executor.submit(_download_feed, url): index for index, url in enumerate(urls)}
+        for download in as_completed(indexes):
+            index = indexes[download]
             try:
                 items = parse_feed(download.result())
             except FeedError as error:

@@ -16,6 +16,8 @@ from tickerlight.market.sector_returns import refresh_sector_returns
 
 logger = logging.getLogger(__name__)
 
+FEED_POLL_INTERVAL = timedelta(minutes=2)
+
 
 @shared_task
 @skip_if_running
@@ -33,7 +35,9 @@ def import_bucket() -> None:
         refresh_derived_tables(session, get_current_time())
 
 
-@shared_task
+# A server that sends its headers byte by byte evades the timeout of a download.
+@shared_task(time_limit=FEED_POLL_INTERVAL.seconds)
+@skip_if_running
 def poll_news_feeds() -> None:
     poll_feeds(get_session(), get_settings().news_feed_urls, get_current_time())
 
@@ -71,7 +75,7 @@ def _log_result(uri: str, result: FileResult) -> None:
 
 PERIODIC_TASKS = [
     PeriodicTask(import_bucket, timedelta(minutes=5)),
-    PeriodicTask(poll_news_feeds, timedelta(minutes=2)),
+    PeriodicTask(poll_news_feeds, FEED_POLL_INTERVAL),
     PeriodicTask(apply_splits, timedelta(minutes=1)),
     PeriodicTask(purge_intraday_candles, timedelta(hours=1)),
     PeriodicTask(recompute_sector_returns, timedelta(hours=1)),

@@ -79,7 +79,9 @@ def _claim_due_pushes(session: Session, now: datetime) -> list[_ClaimedPush]:
         .order_by(claimed.c.id)
     )
     return [
-        _ClaimedPush(push_id, device_id, Push(push_token, platform, title, body, data))
+        _ClaimedPush(
+            push_id, device_id, Push(str(push_id), push_token, platform, title, body, data)
+        )
         for push_id, device_id, title, body, data, push_token, platform in rows
     ]
 

@@ -12,6 +12,8 @@ from tickerlight.notifications.models import DevicePlatform
 
 @dataclass(frozen=True)
 class Push:
+    # The same in every attempt, so that a phone shows a repeated push once.
+    collapse_id: str
     push_token: str
     platform: DevicePlatform
     title: str

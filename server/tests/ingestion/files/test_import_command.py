@@ -1,4 +1,6 @@
 from decimal import Decimal
+from pathlib import Path
+from unittest.mock import patch
 
 import pytest
 
@@ -137,6 +139,17 @@ def test_later_symbol_list_still_wins_after_an_earlier_one_changes(import_files,
     import_files({"symbols/a.csv": "Symbol,Name,Sector\nACME,Acme,Finance"})
 
     assert select_rows(session, Security.name, Security.sector) == [("Acme", "Energy")]
+
+
+def test_interrupted_import_resumes_with_the_overriding_symbol_list(import_files, session):
+    import_files({"symbols/a.csv": "Symbol\nACME", "symbols/b.csv": "Symbol,Sector\nACME,Energy"})
+    changed_list = "Symbol,Sector\nACME,Finance"
+    with patch.object(Path, "read_bytes", side_effect=[changed_list.encode(), KeyboardInterrupt]):
+        import_files({"symbols/a.csv": changed_list})
+
+    import_files({})
+
+    assert select_values(session, Security.sector) == ["Energy"]
 
 
 def test_directory_without_data_files_is_an_error(import_files):

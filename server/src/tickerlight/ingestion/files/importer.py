@@ -4,9 +4,10 @@ from dataclasses import dataclass, field
 from datetime import datetime
 
 from botocore.exceptions import BotoCoreError, ClientError
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
+from tickerlight.core.sql import equals_any
 from tickerlight.ingestion.bulk_writes import upsert_rows
 from tickerlight.ingestion.files.layouts import LAYOUTS_BY_DIRECTORY
 from tickerlight.ingestion.files.parsing import parse_file
@@ -31,7 +32,10 @@ class FileResult:
 
 
 def list_pending_files(session: Session, location: str, *, force: bool = False) -> list[SourceFile]:
-    """Return the new and changed files under `location`, or all if `force`, in import order."""
+    """Return the new and changed files under `location`, or all if `force`, in import order.
+
+    Commits the removal of their fingerprints, so that they stay pending after an interruption.
+    """
     query = select(ImportedFile.uri, ImportedFile.fingerprint)
     fingerprints = {} if force else dict(session.execute(query).all())
     pending_files: list[SourceFile] = []
@@ -40,6 +44,9 @@ def list_pending_files(session: Session, location: str, *, force: bool = False) 
         overrides_pending_file = bool(pending_files) and get_directory_name(file) == "symbols"
         if overrides_pending_file or fingerprints.get(file.uri) != file.fingerprint:
             pending_files.append(file)
+    pending_uris = [file.uri for file in pending_files]
+    session.execute(delete(ImportedFile).where(equals_any(ImportedFile.uri, pending_uris)))
+    session.commit()
     return pending_files
 
 
