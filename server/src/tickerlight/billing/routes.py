@@ -7,6 +7,7 @@ from tickerlight.billing.tasks import refresh_play_subscription
 from tickerlight.core.api import create_blueprint
 from tickerlight.core.clock import get_current_time
 from tickerlight.core.database import get_session
+from tickerlight.core.errors import ErrorResponse
 from tickerlight.core.tasks import enqueue_after_commit
 
 blueprint = create_blueprint("billing", __name__)
@@ -18,7 +19,7 @@ def get_entitlement() -> EntitlementResponse:
     return _build_entitlement_response(get_current_user())
 
 
-@blueprint.post("/entitlements/verify", responses={200: EntitlementResponse})
+@blueprint.post("/entitlements/verify", responses={200: EntitlementResponse, 409: ErrorResponse})
 def verify_receipt(body: ReceiptRequest) -> EntitlementResponse:
     """Verify and record a store receipt. After a 200 the app may finish the transaction."""
     session, user = get_session(), get_current_user()

@@ -2,6 +2,7 @@ from tickerlight.accounts.authentication import get_current_user
 from tickerlight.core.api import NO_CONTENT, NoContent, create_blueprint
 from tickerlight.core.clock import get_current_time
 from tickerlight.core.database import get_session
+from tickerlight.core.errors import ErrorResponse
 from tickerlight.quotas.schemas import QuotaExceededResponse
 from tickerlight.screener.history import list_recent_screens
 from tickerlight.screener.interpretation import interpret_screen
@@ -28,7 +29,10 @@ def parse_screen(body: ScreenDefinition) -> ScreenInterpretation:
     return interpret_screen(body)
 
 
-@blueprint.post("/screens/run", responses={200: ScreenRunResponse, 402: QuotaExceededResponse})
+@blueprint.post(
+    "/screens/run",
+    responses={200: ScreenRunResponse, 402: QuotaExceededResponse, 409: ErrorResponse},
+)
 def create_screen_run(body: ScreenRunRequest) -> ScreenRunResponse:
     """Rank the stocks that fit a screen. A repeated `requestId` replays the stored result."""
     session = get_session()
@@ -49,7 +53,7 @@ def get_saved_screens() -> SavedScreenList:
     return SavedScreenList(items=list_saved_screens(get_session(), get_current_user().id))
 
 
-@blueprint.put("/screens/saved/<id>", responses={200: SavedScreenResponse})
+@blueprint.put("/screens/saved/<id>", responses={200: SavedScreenResponse, 409: ErrorResponse})
 def put_saved_screen(path: SavedScreenPath, body: SavedScreenRequest) -> SavedScreenResponse:
     """Save or rename a screen. The app generates `id`."""
     session = get_session()

@@ -2,6 +2,7 @@ from tickerlight.accounts.authentication import get_current_user
 from tickerlight.core.api import create_blueprint
 from tickerlight.core.clock import get_current_time
 from tickerlight.core.database import get_session
+from tickerlight.core.errors import ErrorResponse
 from tickerlight.market.schemas import SymbolParameters
 from tickerlight.market.securities import require_security
 from tickerlight.market.sparklines import load_sparklines
@@ -21,7 +22,7 @@ def get_watchlist() -> WatchlistResponse:
     return _build_response()
 
 
-@blueprint.put("/watchlist/<path:symbol>", responses={200: WatchlistResponse})
+@blueprint.put("/watchlist/<path:symbol>", responses={200: WatchlistResponse, 409: ErrorResponse})
 def put_watchlist_item(path: SymbolParameters, query: WatchlistPositionQuery) -> WatchlistResponse:
     """Add a stock and create its thread, or move a watched stock to `position`."""
     session, user, now = get_session(), get_current_user(), get_current_time()
