@@ -4,8 +4,6 @@ from psycopg import Connection, connect, sql
 from redis import Redis
 from sqlalchemy import URL, make_url
 
-from tickerlight.migrate import migrate_database as migrate_database
-
 
 def get_maintenance_url(database_url: str) -> URL:
     """Return the URL of the `postgres` database on the server of `database_url`."""
