@@ -126,7 +126,7 @@ export function mockWatchlist(initialSymbols: string[]) {
 }
 
 /** Gives the price chart the width that a device would measure. */
-export async function measurePriceChart() {
+export async function measurePriceChart(width = 358) {
   const chart = await screen.findByRole('image', { name: /price chart/ });
-  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 358, height: 308 } } });
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width, height: 308 } } });
 }

@@ -8,8 +8,8 @@ import type { ScreenDefinition } from '@/services/api/screener';
 export type TabParamList = {
   Home: undefined;
   Chat: undefined;
-  /** `query` prefills the text; `definition` replaces the whole form and runs. */
-  Screener: { query?: string; definition?: ScreenDefinition } | undefined;
+  /** `definition` fills the form and runs. The `requestId` of an earlier run replays that run. */
+  Screener: { definition?: ScreenDefinition; requestId?: string } | undefined;
 };
 
 export type RootStackParamList = {
@@ -18,8 +18,9 @@ export type RootStackParamList = {
   VerifyCode: { email: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Search: undefined;
-  TickerDetail: { symbol: string };
-  /** A null `symbol` opens the general thread. `question` prefills the composer. */
+  /** `symbols` is the list that `symbol` was opened from, which the screen can step through. */
+  TickerDetail: { symbol: string; symbols?: string[] };
+  /** A null `symbol` opens the general thread. `question` is asked once it has opened. */
   Thread: { threadId: string } | { symbol: string | null; question?: string };
   Alerts: undefined;
   SavedScreens: undefined;

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ThreadListScreen } from '@/features/chat/ThreadListScreen';
 import type { Thread } from '@/services/api/threads';
-import { getCurrentRoute, mockApi, renderScreen } from '@tests/support';
+import { getCurrentRoute, mockApi, pressButton, renderScreen } from '@tests/support';
 import { buildThread } from '@tests/support/threads';
 
 function renderStockThread(overrides: Partial<Thread> = {}) {
@@ -60,4 +60,12 @@ test('without a stock thread, an example opens the general thread', async () => 
   fireEvent.press(await screen.findByRole('button', { name: question }));
 
   expect(getCurrentRoute()).toEqual({ name: 'Thread', params: { symbol: null, question } });
+});
+
+test('the header opens the list of alerts', async () => {
+  await renderStockThread();
+
+  await pressButton('Manage alerts');
+
+  expect(getCurrentRoute().name).toBe('Alerts');
 });

@@ -14,14 +14,20 @@ beforeEach(() => {
 
 afterEach(() => act(() => focusManager.setFocused(undefined)));
 
-test('a stock without a thread gets one, with the question in its composer', async () => {
+test('a stock without a thread gets one', async () => {
   mockApi.get('/threads', { items: [] });
   const requests = mockApi.put('/threads', buildThread({ symbol: 'NVDA' }));
 
-  renderScreen(ThreadScreen, { name: 'Thread', params: { symbol: 'NVDA', question: 'Why?' } });
+  renderScreen(ThreadScreen, { name: 'Thread', params: { symbol: 'NVDA' } });
 
-  expect(await screen.findByDisplayValue('Why?')).toBeOnTheScreen();
+  expect(await screen.findByPlaceholderText('Ask about NVDA')).toBeOnTheScreen();
   expect(requests[0]?.body).toEqual({ symbol: 'NVDA' });
+});
+
+test('a thread that ends with an alert suggests questions about its stock', async () => {
+  await renderThread({ symbol: 'NVDA' });
+
+  expect(screen.getByRole('button', { name: 'Why did NVDA move today?' })).toBeOnTheScreen();
 });
 
 test('an unknown symbol shows the reason', async () => {

@@ -4,12 +4,12 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { HomeScreen } from '@/features/home/HomeScreen';
 import type { MarketStatus, Quote } from '@/services/api/market';
-import { getCurrentRoute, mockApi, renderScreen } from '@tests/support';
+import { getCurrentRoute, mockApi, pressButton, renderScreen } from '@tests/support';
 import { buildMarketStatus, buildQuote, mockQuotes, mockWatchlist } from '@tests/support/market';
 
 function renderHome(quotes: Quote[], market: Partial<MarketStatus> = {}) {
   mockApi.get('/summary', { summary: null });
-  mockApi.get('/symbols', { items: [buildQuote({ symbol: 'NVDA', name: 'Nvidia' })] });
+  mockApi.get('/symbols', { items: [buildQuote({ symbol: 'KO', name: 'Coca-Cola', price: 70 })] });
   mockWatchlist(quotes.map(({ symbol }) => symbol));
   const quoteRequests = mockQuotes(quotes, buildMarketStatus(market));
   renderScreen(HomeScreen, { name: 'Home' });
@@ -25,7 +25,16 @@ test('an empty watchlist offers search and popular stocks', async () => {
 
   expect(await screen.findByText('Add your first stock')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Search ticker or company' })).toBeOnTheScreen();
-  expect(await screen.findByRole('button', { name: 'Add NVDA to watchlist' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Add KO to watchlist' })).toBeOnTheScreen();
+});
+
+test('popular stocks remain after the first one is added', async () => {
+  renderHome([]);
+
+  await pressButton('Add KO to watchlist');
+
+  expect(await screen.findByText('Your stocks')).toBeOnTheScreen();
+  expect(screen.getByText('Popular stocks')).toBeOnTheScreen();
 });
 
 test('one request fills every row with its price and day change', async () => {
@@ -40,12 +49,15 @@ test('one request fills every row with its price and day change', async () => {
   expect(quoteRequests.map(({ query }) => query.symbols)).toEqual(['AAPL,NVDA']);
 });
 
-test('pressing a row opens its detail', async () => {
-  renderHome([buildQuote()]);
+test('pressing a row opens its detail, with the watchlist to step through', async () => {
+  renderHome([buildQuote(), buildQuote({ symbol: 'NVDA' })]);
 
   fireEvent.press(await screen.findByText('AAPL'));
 
-  expect(getCurrentRoute()).toEqual({ name: 'TickerDetail', params: { symbol: 'AAPL' } });
+  expect(getCurrentRoute()).toEqual({
+    name: 'TickerDetail',
+    params: { symbol: 'AAPL', symbols: ['AAPL', 'NVDA'] },
+  });
 });
 
 test('swiping a row to the left removes it and offers Undo', async () => {

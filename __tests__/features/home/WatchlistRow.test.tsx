@@ -25,6 +25,7 @@ test('a poll renders only the row whose quote changed', async () => {
             stock={{ symbol, name: symbol, sparkline: [] }}
             staleDate={null}
             hasRefreshFailed={false}
+            onPress={jest.fn()}
           />
         </Profiler>
       ))}

@@ -1,13 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { CallsSummary } from '@/features/insights/CallsSummary';
-import { mockApi, renderScreen } from '@tests/support';
-import { buildInsight, buildThreadInsights } from '@tests/support/insights';
+import { mockApi, pressButton, renderScreen } from '@tests/support';
+import { buildGradedInsight, buildInsight, buildThreadInsights } from '@tests/support/insights';
+import { mockWatchlist } from '@tests/support/market';
 
 const INSIGHTS_PATH = '/threads/thread-1/insights';
 
 function renderSummary() {
-  renderScreen(<CallsSummary threadId="thread-1" />);
+  renderScreen(<CallsSummary threadId="thread-1" symbol="NVDA" name="Nvidia" />);
 }
 
 test('counts the Right, Wrong and Open calls', async () => {
@@ -52,4 +53,27 @@ test('loads the summary on Retry after a failure', async () => {
   fireEvent.press(retryButton);
 
   expect(await screen.findByLabelText('1 Open')).toBeOnTheScreen();
+});
+
+test('opens a sheet that explains calls and lists each one', async () => {
+  const insights = [buildInsight({ id: 'insight-2' }), buildGradedInsight()];
+  mockApi.get(INSIGHTS_PATH, buildThreadInsights(insights));
+  renderSummary();
+
+  await pressButton('No resolved calls yet');
+
+  expect(screen.getByText(/That day’s close marks it Right or Wrong/)).toBeOnTheScreen();
+  expect(screen.getByText('Open · tracking +2.0%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Final price: $104.00 (+4.0%)')).toBeOnTheScreen();
+});
+
+test('the sheet of an unwatched stock offers to watch it', async () => {
+  const storedSymbols = mockWatchlist([]);
+  mockApi.get(INSIGHTS_PATH, buildThreadInsights([]));
+  renderSummary();
+  await pressButton('No resolved calls yet');
+
+  await pressButton('Watch NVDA to get calls');
+
+  await waitFor(() => expect(storedSymbols).toEqual(['NVDA']));
 });

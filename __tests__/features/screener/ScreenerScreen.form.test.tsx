@@ -6,7 +6,6 @@ import {
   enterQuery,
   getQueryInput,
   mockScreenerApi,
-  QUERY,
   renderScreener,
   SECTOR_FILTER,
 } from './screenerFixtures';

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { TickerDetailScreen } from '@/features/ticker/TickerDetailScreen';
 import type { Quote } from '@/services/api/market';
-import { getCurrentRoute, mockApi, renderScreen } from '@tests/support';
+import { getCurrentRoute, mockApi, pressButton, renderScreen } from '@tests/support';
 import {
   buildDailyCandles,
   buildFundamentals,
@@ -99,4 +99,58 @@ test('a symbol without a quote is not found', async () => {
   renderTickerDetail({ symbol: 'NVDA' });
 
   expect(await screen.findByText('No U.S. stock found')).toBeOnTheScreen();
+});
+
+describe('opened from a list', () => {
+  const SYMBOLS = ['AAPL', 'NVDA', 'MSFT'];
+
+  function renderListedStock(symbol: string, symbols = SYMBOLS) {
+    mockQuotes(
+      SYMBOLS.map((listedSymbol) => buildQuote({ symbol: listedSymbol, name: 'Company' })),
+    );
+    renderScreen(TickerDetailScreen, { name: 'TickerDetail', params: { symbol, symbols } });
+  }
+
+  test.each([
+    ['Next stock, MSFT', '3 of 3 · Company'],
+    ['Previous stock, AAPL', '1 of 3 · Company'],
+  ])('%p steps to %p', async (name, expectedSubtitle) => {
+    renderListedStock('NVDA');
+
+    await pressButton(name);
+
+    expect(await screen.findByText(expectedSubtitle)).toBeOnTheScreen();
+  });
+
+  test('a step keeps the chart range', async () => {
+    renderListedStock('AAPL');
+    fireEvent.press(await screen.findByRole('radio', { name: '3 months' }));
+
+    await pressButton('Next stock, NVDA');
+
+    expect(await screen.findByRole('image', { name: /^NVDA price chart/ })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: '3 months' })).toBeChecked();
+  });
+
+  test('the chart of the next stock is prefetched', async () => {
+    const requests = mockApi.stall('get', '/candles');
+
+    renderListedStock('AAPL');
+
+    await waitFor(() => expect(requests.map(({ query }) => query.symbol)).toContain('NVDA'));
+  });
+
+  test('the last stock has no next step', async () => {
+    renderListedStock('MSFT');
+
+    expect(await screen.findByRole('button', { name: 'Next stock' })).toBeDisabled();
+  });
+
+  test('a list of one stock offers no steps', async () => {
+    renderListedStock('AAPL', ['AAPL']);
+
+    await screen.findByText('Company · Nasdaq');
+
+    expect(screen.queryByRole('button', { name: /^Next stock/ })).not.toBeOnTheScreen();
+  });
 });

@@ -2,12 +2,15 @@ import { useState, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui';
 import { useAlerts } from '@/hooks/queries/alerts';
+import type { ChartRange } from '@/services/api/market';
 
 import { createEmptyDraft } from './alertDraft';
 import { AlertEditorSheet } from './AlertEditorSheet';
 
+type AlertButtonProps = { symbol: string; chartRange: ChartRange };
+
 /** The bell of Ticker Detail, filled while the stock has an active alert, with its editor. */
-export function AlertButton({ symbol }: { symbol: string }): ReactElement {
+export function AlertButton({ symbol, chartRange }: AlertButtonProps): ReactElement {
   const alerts = useAlerts().data ?? [];
   const [draft, setDraft] = useState(() => createEmptyDraft(symbol));
   const [isEditorOpen, setIsEditorOpen] = useState(false);
@@ -31,6 +34,7 @@ export function AlertButton({ symbol }: { symbol: string }): ReactElement {
       <AlertEditorSheet
         visible={isEditorOpen}
         draft={draft}
+        chartRange={chartRange}
         onChange={setDraft}
         onClose={() => setIsEditorOpen(false)}
       />

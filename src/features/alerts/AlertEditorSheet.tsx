@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { BottomSheet } from '@/components/ui';
 import { useAlerts } from '@/hooks/queries/alerts';
 import type { Alert } from '@/services/api/alerts';
+import type { ChartRange } from '@/services/api/market';
 
 import { createDraftFromAlert, createEmptyDraft, type AlertDraft } from './alertDraft';
 import { AlertEditorFooter } from './AlertEditorFooter';
@@ -19,6 +20,8 @@ type AlertEditorSheetProps = {
   visible: boolean;
   /** The parent holds the draft, so that it outlives a closed sheet and the Paywall. */
   draft: AlertDraft;
+  /** The range whose support and resistance are suggested. */
+  chartRange?: ChartRange;
   onChange: (draft: AlertDraft) => void;
   onClose: () => void;
 };
@@ -26,13 +29,14 @@ type AlertEditorSheetProps = {
 export function AlertEditorSheet({
   visible,
   draft,
+  chartRange = '1Y',
   onChange,
   onClose,
 }: AlertEditorSheetProps): ReactElement {
   const { id, symbol, type, textByType, isSubmitted = false } = draft;
   const storedAlert = useAlerts().data?.find((alert) => alert.id === id);
   const { saveAlert, removeAlert } = useAlertActions();
-  const quickPicks = useQuickPicks(symbol, type);
+  const quickPicks = useQuickPicks(symbol, type, chartRange);
   const text = textByType[type] ?? quickPicks[0]?.text ?? '';
 
   function updateDraft(changes: Partial<AlertDraft>): void {

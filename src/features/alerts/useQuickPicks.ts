@@ -2,6 +2,7 @@ import { useCachedQuote, useFundamentals } from '@/hooks/queries/market';
 import { usePriceLevels } from '@/hooks/usePriceLevels';
 import { formatPrice, formatSignedPercent } from '@/lib/formatNumber';
 import type { AlertType } from '@/services/api/alerts';
+import type { ChartRange } from '@/services/api/market';
 
 import { formatAlertValue } from './alertValue';
 
@@ -11,9 +12,9 @@ const DAY_MOVE_PERCENTS = [3, 5, 10];
 export type QuickPick = { label: string; text: string };
 
 /** Suggests values for an alert. Levels that the price has already reached are left out. */
-export function useQuickPicks(symbol: string, type: AlertType): QuickPick[] {
+export function useQuickPicks(symbol: string, type: AlertType, range: ChartRange): QuickPick[] {
   const price = useCachedQuote(symbol)?.price;
-  const { support, resistance } = usePriceLevels(symbol);
+  const { support, resistance } = usePriceLevels(symbol, range);
   const fundamentals = useFundamentals(symbol).data;
 
   if (type === 'dayMovePct') {

@@ -12,7 +12,8 @@ const GENERAL_EXAMPLES: Example[] = [
   { icon: 'school-outline', question: 'What is a P/E ratio?' },
 ];
 
-function getStockExamples(symbol: string): Example[] {
+export function listExamples(symbol: string | null): Example[] {
+  if (symbol === null) return GENERAL_EXAMPLES;
   return [
     { icon: 'pulse', question: `Why did ${symbol} move today?` },
     { icon: 'podium-outline', question: 'How were its last earnings?' },
@@ -32,10 +33,9 @@ export function ExampleQuestions({
   disabled,
   onSelect,
 }: ExampleQuestionsProps): ReactElement {
-  const examples = symbol === null ? GENERAL_EXAMPLES : getStockExamples(symbol);
   return (
     <ListCard>
-      {examples.map(({ icon, question }) => (
+      {listExamples(symbol).map(({ icon, question }) => (
         <PressableRow
           key={question}
           accessibilityLabel={question}

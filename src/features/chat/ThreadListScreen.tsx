@@ -6,6 +6,7 @@ import type { ViewStyle } from 'react-native';
 import { OfflineBar } from '@/components/OfflineBar';
 import { QueryContent } from '@/components/QueryContent';
 import {
+  IconButton,
   IconCircle,
   ListCard,
   ListCardItem,
@@ -28,6 +29,7 @@ import { ThreadRow } from './ThreadRow';
 const CONTENT_STYLE: ViewStyle = { padding: sizes.gutter, paddingTop: spacing.sm };
 
 export function ThreadListScreen(): ReactElement {
+  const navigation = useNavigation();
   const query = useThreads();
   const refreshControl = usePullToRefresh([threadKeys.list]);
   const listRef = useRef<FlashListRef<Thread>>(null);
@@ -35,12 +37,22 @@ export function ThreadListScreen(): ReactElement {
 
   const skeleton = (
     <Stack style={CONTENT_STYLE}>
-      <ListSkeleton label="Loading conversations" />
+      <ListSkeleton label="Loading conversations" hasAvatars />
     </Stack>
   );
   return (
     <Screen edges={TOP_EDGES}>
-      <ScreenHeader title="Chat" subtitle="Answers, alerts and calls for your stocks" />
+      <ScreenHeader
+        title="Chat"
+        subtitle="Answers, alerts and calls"
+        actions={
+          <IconButton
+            icon="notifications-outline"
+            label="Manage alerts"
+            onPress={() => navigation.navigate('Alerts')}
+          />
+        }
+      />
       <OfflineBar updatedAt={query.dataUpdatedAt} />
       <QueryContent query={query} skeleton={skeleton} errorTitle="Couldn’t load your chats">
         {(threads) => (

@@ -1,25 +1,19 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { OfflineBar } from '@/components/OfflineBar';
 import { ErrorState, Screen, ScreenHeader, TOP_EDGES } from '@/components/ui';
 import { useThread } from '@/hooks/queries/threads';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { getErrorMessage } from '@/services/api/ApiError';
-import { setDraft } from '@/store/chatStore';
 
 import { Conversation } from './thread/Conversation';
 import { MessagesSkeleton } from './thread/MessagesSkeleton';
 import { ThreadHeader } from './thread/ThreadHeader';
 
 export function ThreadScreen({ route, navigation }: RootStackScreenProps<'Thread'>): ReactElement {
-  const { thread, error, retry } = useThread(route.params);
-  const threadId = thread?.id;
-  const symbolParams = 'symbol' in route.params ? route.params : undefined;
-  const question = symbolParams?.question;
-
-  useEffect(() => {
-    if (threadId && question) setDraft(threadId, question);
-  }, [threadId, question]);
+  const { params } = route;
+  const symbol = 'symbol' in params ? params.symbol : null;
+  const { thread, error, retry } = useThread('threadId' in params ? params : { symbol });
 
   if (thread) {
     return (
@@ -31,7 +25,7 @@ export function ThreadScreen({ route, navigation }: RootStackScreenProps<'Thread
   }
   return (
     <Screen edges={TOP_EDGES}>
-      <ScreenHeader title={symbolParams?.symbol ?? 'Chat'} onBack={() => navigation.goBack()} />
+      <ScreenHeader title={symbol ?? 'Chat'} onBack={() => navigation.goBack()} />
       <OfflineBar />
       {error ? (
         <ErrorState

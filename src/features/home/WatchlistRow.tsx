@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 
 import { Sparkline } from '@/components/charts';
@@ -21,6 +20,7 @@ type WatchlistRowProps = {
   /** The trading date that the list already labels as stale, so that its rows need no badge. */
   staleDate: string | null;
   hasRefreshFailed: boolean;
+  onPress: (symbol: string) => void;
 };
 
 /** Subscribes to its own quote, so that a poll renders only the rows whose quote changed. */
@@ -28,15 +28,15 @@ export const WatchlistRow = memo(function WatchlistRow({
   stock,
   staleDate,
   hasRefreshFailed,
+  onPress,
 }: WatchlistRowProps): ReactElement {
-  const navigation = useNavigation();
   const sparklineWidth = useSparklineWidth();
   const quote = useCachedQuote(stock.symbol);
   const warning =
     quote && getQuoteWarning({ ...quote, stale: quote.stale && quote.tradingDate !== staleDate });
 
   return (
-    <PressableRow onPress={() => navigation.navigate('TickerDetail', { symbol: stock.symbol })}>
+    <PressableRow testID="watchlist-row" onPress={() => onPress(stock.symbol)}>
       <StockName {...stock} />
       {warning ? (
         <Stack align="center">

@@ -1,14 +1,29 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 
 import { QueryContent } from '@/components/QueryContent';
-import { AppText, Card, Divider, Row, Skeleton, SkeletonGroup, Stack } from '@/components/ui';
+import {
+  AppText,
+  Card,
+  Divider,
+  Icon,
+  PressableScale,
+  Row,
+  Skeleton,
+  SkeletonGroup,
+  Stack,
+} from '@/components/ui';
 import { useThreadInsights } from '@/hooks/queries/insights';
 import { formatPercent } from '@/lib/formatNumber';
 import type { InsightStatistics } from '@/services/api/insights';
 import type { ColorName } from '@/theme';
 
-export function CallsSummary({ threadId }: { threadId: string }): ReactElement {
+import { CallsSheet } from './CallsSheet';
+
+type CallsSummaryProps = { threadId: string; symbol: string; name: string };
+
+export function CallsSummary({ threadId, ...stock }: CallsSummaryProps): ReactElement {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <QueryContent
       query={useThreadInsights(threadId)}
@@ -16,18 +31,40 @@ export function CallsSummary({ threadId }: { threadId: string }): ReactElement {
       errorTitle="Couldn’t load the calls"
       compact
     >
-      {({ statistics }) => (
-        <Card direction="row" gap="md" padding="md">
-          <Counts justify="around" gap="sm">
-            <CallCount label="Right" count={statistics.rightCount} color="gain" />
-            <CallCount label="Wrong" count={statistics.wrongCount} color="loss" />
-            <CallCount label="Open" count={statistics.openCount} color="text" />
-          </Counts>
-          <Divider vertical />
-          <HitRate statistics={statistics} />
-        </Card>
+      {({ items, statistics }) => (
+        <>
+          <PressableScale
+            accessibilityHint="Explains calls and lists them"
+            onPress={() => setIsSheetVisible(true)}
+          >
+            <SummaryCard statistics={statistics} />
+          </PressableScale>
+          <CallsSheet
+            stock={stock}
+            insights={items}
+            visible={isSheetVisible}
+            onClose={() => setIsSheetVisible(false)}
+          />
+        </>
       )}
     </QueryContent>
+  );
+}
+
+function SummaryCard({ statistics }: { statistics: InsightStatistics }): ReactElement {
+  return (
+    <Card direction="row" gap="sm" padding="md">
+      <Counts justify="around" gap="sm">
+        <CallCount label="Right" count={statistics.rightCount} color="gain" />
+        <CallCount label="Wrong" count={statistics.wrongCount} color="loss" />
+        <CallCount label="Open" count={statistics.openCount} color="text" />
+      </Counts>
+      <Divider vertical />
+      <HitRate statistics={statistics} />
+      <Stack justify="center">
+        <Icon name="chevron-forward" size={16} color="mutedText" />
+      </Stack>
+    </Card>
   );
 }
 
@@ -35,7 +72,7 @@ type CallCountProps = { label: string; count: number; color: ColorName };
 
 function CallCount({ label, count, color }: CallCountProps): ReactElement {
   return (
-    <Stack align="center" accessible accessibilityLabel={`${count} ${label}`}>
+    <Stack align="center" accessibilityLabel={`${count} ${label}`}>
       <AppText variant="rowTitle" color={count > 0 ? color : 'mutedText'}>
         {count}
       </AppText>
@@ -57,7 +94,7 @@ function HitRate({ statistics }: { statistics: InsightStatistics }): ReactElemen
     );
   }
   return (
-    <Rates justify="center" accessible>
+    <Rates justify="center">
       <AppText variant="rowTitle" align="center">
         {formatPercent(statistics.hitRate, 0)} hit rate
       </AppText>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { LegalLinks } from '@/components/LegalLinks';
 import { OfflineBar } from '@/components/OfflineBar';
@@ -6,6 +6,7 @@ import {
   AppText,
   Button,
   Divider,
+  hideToast,
   Screen,
   ScreenHeader,
   ScreenScrollView,
@@ -18,6 +19,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { STORE_NAMES } from '@/services/billing/stores';
 import { useServices } from '@/services/ServicesContext';
+import { discardBlockedAction } from '@/store/blockedActionStore';
 import { spacing } from '@/theme';
 
 import { BillingNotice } from './BillingNotice';
@@ -36,6 +38,12 @@ export function PaywallScreen({
   const purchase = usePurchasePlan();
   const restore = useRestorePurchases();
   const [selectedPlanId, setSelectedPlanId] = useState<string>();
+
+  useEffect(() => {
+    // The previous action's toast would seem to confirm the refused one.
+    hideToast();
+    return discardBlockedAction;
+  }, []);
 
   const plan = plans?.find(({ id }) => id === selectedPlanId) ?? plans?.[0];
   const lastAttempt = restore.submittedAt > purchase.submittedAt ? restore : purchase;

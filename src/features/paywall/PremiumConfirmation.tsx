@@ -2,9 +2,11 @@ import { useEffect, type ReactElement } from 'react';
 
 import { EmptyState, Screen, ScreenHeader, Stack } from '@/components/ui';
 import { playSuccessHaptic } from '@/lib/haptics';
+import { resumeBlockedAction } from '@/store/blockedActionStore';
 
 export function PremiumConfirmation({ onClose }: { onClose: () => void }): ReactElement {
   useEffect(playSuccessHaptic, []);
+  useEffect(resumeBlockedAction, []);
 
   return (
     <Screen>

@@ -1,18 +1,22 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { FeatureRow } from '@/components/FeatureRow';
 import { QueryContent } from '@/components/QueryContent';
-import { AppText, Skeleton, SkeletonGroup, Stack } from '@/components/ui';
+import { AppText, Row, Stack, TextLink } from '@/components/ui';
 import { useQuotas } from '@/hooks/queries/account';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { QuotaName } from '@/services/api/ApiError';
+import { spacing } from '@/theme';
 
+import { OfferSkeleton } from './OfferSkeleton';
 import { describeLimit, listBenefits } from './paywallText';
 
 type PremiumOfferProps = { quota: QuotaName | undefined; planList: ReactNode };
 
 /** In a short window the plans precede the benefits, so that they show without scrolling. */
 export function PremiumOffer({ quota, planList }: PremiumOfferProps): ReactElement {
+  const navigation = useNavigation();
   const isShortWindow = useIsShortWindow();
 
   return (
@@ -33,6 +37,15 @@ export function PremiumOffer({ quota, planList }: PremiumOfferProps): ReactEleme
                 {title}
               </AppText>
               <AppText color="secondaryText">{message}</AppText>
+              {quota === 'alerts' && (
+                <Row style={{ marginVertical: -spacing.sm }}>
+                  <TextLink
+                    label="Manage alerts"
+                    trailingIcon="chevron-forward"
+                    onPress={() => navigation.dispatch(StackActions.popTo('Alerts'))}
+                  />
+                </Row>
+              )}
             </Stack>
             {isShortWindow && planList}
             <Stack gap="lg" paddingX="sm">
@@ -45,17 +58,5 @@ export function PremiumOffer({ quota, planList }: PremiumOfferProps): ReactEleme
         );
       }}
     </QueryContent>
-  );
-}
-
-function OfferSkeleton(): ReactElement {
-  return (
-    <SkeletonGroup label="Loading Premium" gap="lg" paddingX="sm">
-      <Skeleton width={160} height={14} />
-      <Skeleton height={96} />
-      <Skeleton width={220} height={44} />
-      <Skeleton width={220} height={44} />
-      <Skeleton width={220} height={44} />
-    </SkeletonGroup>
   );
 }

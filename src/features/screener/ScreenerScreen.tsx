@@ -22,24 +22,23 @@ export function ScreenerScreen({ route, navigation }: TabScreenProps<'Screener'>
   const listRef = useRef<FlashListRef<ScreenResult>>(null);
   useScrollToTop(listRef);
 
-  function runDefinition(definition: ScreenDefinition): void {
+  function runDefinition(definition: ScreenDefinition, requestId?: string): void {
     Keyboard.dismiss();
     listRef.current?.scrollToOffset({ offset: 0 });
     draft.setDefinition(definition);
-    runner.startRun(definition);
+    runner.startRun(definition, requestId);
   }
 
-  function resetForm(query?: string): void {
-    draft.setDefinition(createDefinition(query));
+  function resetForm(): void {
+    draft.setDefinition(createDefinition());
     runner.clearRun();
   }
 
   // The params are cleared once applied, so that a remount cannot spend another run.
-  const applyParams = useEffectEvent(({ query, definition }: TabParamList['Screener'] = {}) => {
-    if (definition) runDefinition(definition);
-    else if (query) resetForm(query);
-    else return;
-    navigation.setParams({ query: undefined, definition: undefined });
+  const applyParams = useEffectEvent(({ definition, requestId }: TabParamList['Screener'] = {}) => {
+    if (!definition) return;
+    runDefinition(definition, requestId);
+    navigation.setParams({ definition: undefined, requestId: undefined });
   });
   useEffect(() => applyParams(route.params), [route.params]);
 
@@ -56,7 +55,7 @@ export function ScreenerScreen({ route, navigation }: TabScreenProps<'Screener'>
               draft={draft}
               isRunning={runner.isRunning}
               onSubmit={() => runDefinition(draft.definition)}
-              onClear={() => resetForm()}
+              onClear={resetForm}
             />
             <ScreenerStatus draft={draft} runner={runner} onRun={runDefinition} />
           </>

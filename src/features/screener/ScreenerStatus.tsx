@@ -9,11 +9,12 @@ import { RelaxationCard } from './results/RelaxationCard';
 import { ResultsHeader } from './results/ResultsHeader';
 import { ResultsSkeleton } from './results/ResultsSkeleton';
 import { RecentScreens } from './saved/RecentScreens';
+import { SavedScreenShortcuts } from './saved/SavedScreenShortcuts';
 import { StarterScreens } from './StarterScreens';
 import type { ScreenDraft } from './useScreenDraft';
 import type { ScreenRunner } from './useScreenRunner';
 
-const RECENT_SCREEN_COUNT = 3;
+const SCREENS_PER_SECTION = 3;
 
 type ScreenerStatusProps = {
   draft: ScreenDraft;
@@ -30,6 +31,7 @@ export function ScreenerStatus(props: ScreenerStatusProps): ReactElement {
   if (runner.error) {
     return (
       <ErrorState
+        compact
         title="Couldn’t run this screen"
         message={getErrorMessage(runner.error)}
         onRetry={() => onRun(draft.definition)}
@@ -75,7 +77,8 @@ function NoResultsStatus(props: ScreenerStatusProps): ReactElement {
   }
   return (
     <Stack gap="xl" paddingY="lg">
-      <RecentScreens limit={RECENT_SCREEN_COUNT} onRun={onRun} />
+      <SavedScreenShortcuts limit={SCREENS_PER_SECTION} onRun={onRun} />
+      <RecentScreens limit={SCREENS_PER_SECTION} onRun={onRun} />
       <StarterScreens title="Starter screens" onRun={onRun} />
     </Stack>
   );

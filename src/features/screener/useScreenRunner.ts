@@ -2,8 +2,9 @@ import { uuid } from 'expo-modules-core';
 import { useState } from 'react';
 
 import { useRunScreen } from '@/hooks/queries/screener';
-import { ApiError } from '@/services/api/ApiError';
+import { isQuotaError } from '@/services/api/ApiError';
 import type { ScreenDefinition, ScreenRun } from '@/services/api/screener';
+import { setBlockedAction } from '@/store/blockedActionStore';
 
 export type CompletedRun = ScreenRun & { definition: ScreenDefinition };
 
@@ -12,7 +13,8 @@ export type ScreenRunner = {
   run: CompletedRun | undefined;
   isRunning: boolean;
   error: Error | null;
-  startRun: (definition: ScreenDefinition) => void;
+  /** The `requestId` of an earlier run replays its results, at no quota cost. */
+  startRun: (definition: ScreenDefinition, requestId?: string) => void;
   clearRun: () => void;
 };
 
@@ -20,14 +22,21 @@ export function useScreenRunner(): ScreenRunner {
   const mutation = useRunScreen();
   const [completedRun, setCompletedRun] = useState<CompletedRun>();
   // A 402 opens the Paywall, and the previous results stay behind it.
-  const isOverQuota = mutation.error instanceof ApiError && mutation.error.status === 402;
-  const error = isOverQuota ? null : mutation.error;
+  const error = isQuotaError(mutation.error) ? null : mutation.error;
 
-  function startRun(definition: ScreenDefinition): void {
-    // A retry repeats its requestId, so a run whose response was lost counts only once.
+  /** A retry repeats its requestId, so a run whose response was lost counts only once. */
+  function getRequestId(definition: ScreenDefinition): string {
     const isRetry = mutation.isError && mutation.variables.definition === definition;
-    mutation.mutate(isRetry ? mutation.variables : { requestId: uuid.v4(), definition }, {
+    return isRetry ? mutation.variables.requestId : uuid.v4();
+  }
+
+  function startRun(definition: ScreenDefinition, requestId = getRequestId(definition)): void {
+    const request = { requestId, definition };
+    mutation.mutate(request, {
       onSuccess: (run) => setCompletedRun({ ...run, definition }),
+      onError: (runError) => {
+        if (isQuotaError(runError)) setBlockedAction(() => startRun(definition, requestId));
+      },
     });
   }
 

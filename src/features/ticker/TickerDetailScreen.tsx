@@ -3,18 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { OfflineBar } from '@/components/OfflineBar';
-import {
-  BottomBar,
-  Button,
-  Disclaimer,
-  EmptyState,
-  Screen,
-  ScreenHeader,
-  Stack,
-  TOP_EDGES,
-} from '@/components/ui';
+import { Disclaimer, EmptyState, Screen, ScreenHeader, Stack, TOP_EDGES } from '@/components/ui';
 import { ExplanationSheet } from '@/features/chat/ExplanationSheet';
-import { marketKeys, useQuote } from '@/hooks/queries/market';
+import { marketKeys, useChartPrefetch, useQuote, type QuoteResult } from '@/hooks/queries/market';
 import { newsKeys } from '@/hooks/queries/news';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { RootStackScreenProps } from '@/navigation/types';
@@ -24,30 +15,74 @@ import type { ChartRange } from '@/services/api/market';
 import { ChartSection } from './chart/ChartSection';
 import { FundamentalsSection } from './fundamentals/FundamentalsSection';
 import { IndicatorsSection } from './indicators/IndicatorsSection';
+import { findListPosition, type ListPosition } from './listPosition';
 import { NewsSection } from './news/NewsSection';
 import { QuoteHeader } from './QuoteHeader';
+import { TickerActionBar } from './TickerActionBar';
 import { TickerHeader } from './TickerHeader';
 
 /** The scroll offset at which the large price has left the screen. */
 const PRICE_SCROLL_OFFSET = 48;
 
-export function TickerDetailScreen({ route }: RootStackScreenProps<'TickerDetail'>): ReactElement {
-  // The key discards the previous symbol's chart when the route's params change.
-  return <TickerDetail key={route.params.symbol} symbol={route.params.symbol} />;
-}
-
-function TickerDetail({ symbol }: { symbol: string }): ReactElement {
-  const navigation = useNavigation();
+export function TickerDetailScreen({
+  route,
+  navigation,
+}: RootStackScreenProps<'TickerDetail'>): ReactElement {
+  const { symbol, symbols } = route.params;
+  const position = findListPosition(symbol, symbols);
   const quote = useQuote(symbol);
-  const refreshControl = usePullToRefresh([marketKeys.all, newsKeys.list(symbol)]);
   const [range, setRange] = useState<ChartRange>('1Y');
-  const [explainedTerm, setExplainedTerm] = useState<ExplanationTerm | null>(null);
-  const [isPriceHidden, setIsPriceHidden] = useState(false);
+  useChartPrefetch(position?.nextSymbol, range);
 
   if (quote.isUnknownSymbol) return <UnknownSymbol symbol={symbol} />;
   return (
     <Screen edges={TOP_EDGES}>
-      <TickerHeader symbol={symbol} quote={quote.data} showsPrice={isPriceHidden} />
+      {/* The key discards the previous symbol's chart and scroll offset. `range` is kept. */}
+      <TickerContent
+        key={symbol}
+        symbol={symbol}
+        quote={quote}
+        position={position}
+        range={range}
+        onRangeChange={setRange}
+      />
+      <TickerActionBar
+        symbol={symbol}
+        position={position}
+        onStep={(adjacentSymbol) => navigation.setParams({ symbol: adjacentSymbol })}
+      />
+    </Screen>
+  );
+}
+
+type TickerContentProps = {
+  symbol: string;
+  quote: QuoteResult;
+  position: ListPosition | null;
+  range: ChartRange;
+  onRangeChange: (range: ChartRange) => void;
+};
+
+function TickerContent({
+  symbol,
+  quote,
+  position,
+  range,
+  onRangeChange,
+}: TickerContentProps): ReactElement {
+  const refreshControl = usePullToRefresh([marketKeys.all, newsKeys.list(symbol)]);
+  const [explainedTerm, setExplainedTerm] = useState<ExplanationTerm | null>(null);
+  const [isPriceHidden, setIsPriceHidden] = useState(false);
+
+  return (
+    <>
+      <TickerHeader
+        symbol={symbol}
+        quote={quote.data}
+        position={position}
+        chartRange={range}
+        showsPrice={isPriceHidden}
+      />
       <OfflineBar updatedAt={quote.dataUpdatedAt} />
       <ScrollView
         refreshControl={refreshControl}
@@ -58,7 +93,7 @@ function TickerDetail({ symbol }: { symbol: string }): ReactElement {
       >
         <Stack paddingX="lg" paddingY="xs" gap="xs">
           <QuoteHeader query={quote} />
-          <ChartSection symbol={symbol} range={range} onRangeChange={setRange} />
+          <ChartSection symbol={symbol} range={range} onRangeChange={onRangeChange} />
         </Stack>
         <Stack paddingX="lg" paddingY="sm" gap="xl">
           <IndicatorsSection symbol={symbol} range={range} onExplain={setExplainedTerm} />
@@ -67,19 +102,12 @@ function TickerDetail({ symbol }: { symbol: string }): ReactElement {
           <Disclaimer align="center" />
         </Stack>
       </ScrollView>
-      <BottomBar>
-        <Button
-          icon="sparkles"
-          label="Ask about this"
-          onPress={() => navigation.navigate('Thread', { symbol })}
-        />
-      </BottomBar>
       <ExplanationSheet
         symbol={symbol}
         term={explainedTerm}
         onClose={() => setExplainedTerm(null)}
       />
-    </Screen>
+    </>
   );
 }
 

@@ -5,10 +5,12 @@ import {
   skipToken,
   useQueries,
   useQuery,
+  useQueryClient,
   type QueryClient,
   type QueryState,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import {
   fetchCandles,
@@ -18,6 +20,7 @@ import {
   searchSymbols,
   type CandleParams,
   type CandleSeries,
+  type ChartRange,
   type Fundamentals,
   type MarketStatus,
   type Quote,
@@ -45,12 +48,18 @@ export const marketKeys = {
  */
 export function useQuotePolling(symbols: string[] | undefined): UseQueryResult<MarketStatus> {
   return useQuery({
-    queryKey: marketKeys.quoteBatch(symbols ?? []),
-    queryFn: ({ client, signal }) => refreshQuotes(client, symbols ?? [], signal),
+    ...getQuoteBatchOptions(symbols ?? []),
     enabled: useIsFocused() && symbols !== undefined,
+    refetchInterval: ({ state }) => getPollingDelay(state),
+  });
+}
+
+function getQuoteBatchOptions(symbols: string[]) {
+  return queryOptions({
+    queryKey: marketKeys.quoteBatch(symbols),
+    queryFn: ({ client, signal }) => refreshQuotes(client, symbols, signal),
     staleTime: 0,
     gcTime: 0,
-    refetchInterval: ({ state }) => getPollingDelay(state),
     meta: { persistence: 'none' },
   });
 }
@@ -135,17 +144,33 @@ export function useSymbolSearch(query: string): UseQueryResult<SymbolMatch[]> {
   });
 }
 
+function getCandleOptions(params: CandleParams) {
+  return queryOptions({
+    queryKey: marketKeys.candles(params),
+    queryFn: ({ signal }) => fetchCandles(params, signal),
+  });
+}
+
 /** Keeps the previous range's candles while the next load. */
 export function useCandles(params: CandleParams): UseQueryResult<CandleSeries> {
   const isFocused = useIsFocused();
   const isMarketOpen = useMarketStatus().data?.state === 'open';
   const interval = params.range === '1D' ? QUOTE_REFRESH_INTERVAL_MS : CANDLE_REFRESH_INTERVAL_MS;
   return useQuery({
-    queryKey: marketKeys.candles(params),
-    queryFn: ({ signal }) => fetchCandles(params, signal),
+    ...getCandleOptions(params),
     placeholderData: keepPreviousData,
     refetchInterval: isFocused && isMarketOpen && interval,
   });
+}
+
+/** Prefetches the quote of `symbol` and its candles for `range`. */
+export function useChartPrefetch(symbol: string | undefined, range: ChartRange): void {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    if (symbol === undefined) return;
+    void queryClient.prefetchQuery(getQuoteBatchOptions([symbol]));
+    void queryClient.prefetchQuery(getCandleOptions({ symbol, range }));
+  }, [queryClient, symbol, range]);
 }
 
 export function useFundamentals(symbol: string): UseQueryResult<Fundamentals> {

@@ -8,6 +8,7 @@ import {
 import { useEffect } from 'react';
 
 import { fetchMessagePage, type Message, type MessagePage } from '@/services/api/threads';
+import { restartQueries } from '@/services/offline/restartQueries';
 
 import { threadKeys } from './threads';
 
@@ -48,9 +49,7 @@ export function cacheMessage(queryClient: QueryClient, message: Message): void {
   );
   // A response that is already in flight may predate `message`, and would overwrite it.
   if (!data || queryClient.isFetching({ queryKey }) > 0) {
-    void queryClient
-      .cancelQueries({ queryKey })
-      .then(() => queryClient.invalidateQueries({ queryKey }));
+    void restartQueries(queryClient, queryKey);
   }
 }
 

@@ -11,8 +11,8 @@ function ChartOwner() {
   return <ChartSection symbol="AAPL" range={range} onRangeChange={setRange} />;
 }
 
-async function renderChart() {
-  const series = { interval: '1d', warmupCount: 1, items: buildDailyCandles([100, 104, 110]) };
+async function renderChart(closes = [100, 104, 110]) {
+  const series = { interval: '1d', warmupCount: 1, items: buildDailyCandles(closes) };
   const requests = mockApi.get('/candles', series);
   renderScreen(<ChartOwner />);
   await measurePriceChart();
@@ -64,4 +64,14 @@ test('a moving average at 5Y loads five years of daily candles', async () => {
   await waitFor(() =>
     expect(requests.at(-1)?.query).toEqual({ symbol: 'AAPL', range: '5Y', interval: '1d' }),
   );
+});
+
+test('the legend names only the levels that are drawn', async () => {
+  await renderChart([20, 20, 19, 15, 19, 20]);
+
+  // At Jest's large font scale, the legend needs a wider chart.
+  await measurePriceChart(430);
+
+  expect(screen.getByText('Support')).toBeOnTheScreen();
+  expect(screen.queryByText('Resistance')).not.toBeOnTheScreen();
 });

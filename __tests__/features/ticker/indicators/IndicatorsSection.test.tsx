@@ -59,6 +59,13 @@ test('a level shows its distance from the price', async () => {
   expect(await screen.findByText('25.0% below the price')).toBeOnTheScreen();
 });
 
+test('support offers an alert below the price, and resistance one above', async () => {
+  renderIndicators([20, 19, 15, 19, 20, 25, 21, 20]);
+
+  expect(await screen.findByRole('button', { name: 'Set alert: Below $15.00' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Set alert: Above $25.00' })).toBeOnTheScreen();
+});
+
 test.each([
   [/RSI/, 'rsi'],
   [/MACD/, 'macd'],

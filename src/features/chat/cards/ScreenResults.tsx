@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { AppText, Badge, Button, PressableRow, Row, Stack } from '@/components/ui';
+import { ScoreMeter } from '@/features/screener/results/ScoreMeter';
+import { createDefinition } from '@/features/screener/screenDefinition';
 import { formatCount } from '@/lib/formatNumber';
 import type { Schemas } from '@/services/api/types';
 
@@ -10,8 +12,14 @@ import { FullWidthRows } from './FullWidthRows';
 
 export function ScreenResults({ card }: { card: Schemas['ScreenCard'] }): ReactElement {
   const navigation = useNavigation();
-  const { query, filterLabels, matchCount, results } = card;
+  const { query, requestId, filterLabels, matchCount, results } = card;
   const hasMoreMatches = matchCount > results.length;
+  const symbols = results.map(({ symbol }) => symbol);
+
+  function openScreener(): void {
+    const params = { definition: createDefinition(query), requestId };
+    navigation.navigate('Tabs', { screen: 'Screener', params }, { pop: true });
+  }
 
   return (
     <Stack gap="md">
@@ -25,7 +33,7 @@ export function ScreenResults({ card }: { card: Schemas['ScreenCard'] }): ReactE
           <PressableRow
             key={symbol}
             accessibilityLabel={`${symbol}, ${name}, rank ${rank}, score ${score}. ${reason}`}
-            onPress={() => navigation.navigate('TickerDetail', { symbol })}
+            onPress={() => navigation.navigate('TickerDetail', { symbol, symbols })}
           >
             <AppText variant="caption" color="mutedText" tabular>
               {rank}
@@ -36,14 +44,7 @@ export function ScreenResults({ card }: { card: Schemas['ScreenCard'] }): ReactE
                 {reason}
               </AppText>
             </Stack>
-            <Stack align="center">
-              <AppText variant="rowTitle" color="accent" tabular>
-                {score}
-              </AppText>
-              <AppText variant="footnote" color="mutedText">
-                score
-              </AppText>
-            </Stack>
+            <ScoreMeter score={score} />
           </PressableRow>
         ))}
       </FullWidthRows>
@@ -54,9 +55,7 @@ export function ScreenResults({ card }: { card: Schemas['ScreenCard'] }): ReactE
             ? `See all ${formatCount(matchCount, 'match', 'matches')}`
             : 'Open in Screener'
         }
-        onPress={() =>
-          navigation.navigate('Tabs', { screen: 'Screener', params: { query } }, { pop: true })
-        }
+        onPress={openScreener}
       />
     </Stack>
   );

@@ -9,8 +9,8 @@ import { cacheThread, threadKeys } from '@/hooks/queries/threads';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { subscribeToLiveEvents, type LiveEventHandlers } from '@/services/api/liveEvents';
+import { restartQueries } from '@/services/offline/restartQueries';
 import { useAuthStore } from '@/store/authStore';
-
 
 /** Keeps the query cache current through a socket, while the app is online and in the foreground. */
 export function useLiveEvents(): void {
@@ -27,7 +27,7 @@ export function useLiveEvents(): void {
 
 function createHandlers(queryClient: QueryClient): LiveEventHandlers {
   function refetchQueries(...queryKeys: QueryKey[]): void {
-    for (const queryKey of queryKeys) void queryClient.invalidateQueries({ queryKey });
+    for (const queryKey of queryKeys) void restartQueries(queryClient, queryKey);
   }
 
   return {

@@ -9,20 +9,22 @@ import { Stack } from '@/components/ui';
 import { CallsSummary } from '@/features/insights/CallsSummary';
 import { useMessages } from '@/hooks/queries/messages';
 import { useMarkThreadRead } from '@/hooks/queries/threads';
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Thread } from '@/services/api/threads';
 import { spacing } from '@/theme';
 
-import { useIsAppActive } from '../useIsAppActive';
 import { Composer } from './Composer';
 import { EmptyThread } from './EmptyThread';
 import { MessageList } from './MessageList';
 import { MessagesSkeleton } from './MessagesSkeleton';
 import { useQuestionSender } from './useQuestionSender';
+import { useRouteQuestion } from './useRouteQuestion';
 
 export function Conversation({ thread }: { thread: Thread }): ReactElement {
   const query = useMessages(thread.id);
   const sender = useQuestionSender(thread.id, query.data);
+  useRouteQuestion(thread.id, sender);
   useReadReceipt(thread, query.data?.at(-1)?.sequence);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   // The keyboard covers the home indicator, so the composer's padding for it may go underneath.
@@ -37,7 +39,11 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
       <OfflineBar updatedAt={query.dataUpdatedAt} />
       {thread.symbol !== null && !isKeyboardVisible && (
         <Stack paddingX="lg" paddingY="xs">
-          <CallsSummary threadId={thread.id} />
+          <CallsSummary
+            threadId={thread.id}
+            symbol={thread.symbol}
+            name={thread.name ?? thread.symbol}
+          />
         </Stack>
       )}
       <Stack flex style={{ overflow: 'hidden' }}>
@@ -50,7 +56,12 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
             messages.length === 0 ? (
               <EmptyThread symbol={thread.symbol} sender={sender} />
             ) : (
-              <MessageList messages={messages} query={query} sender={sender} />
+              <MessageList
+                symbol={thread.symbol}
+                messages={messages}
+                query={query}
+                sender={sender}
+              />
             )
           }
         </QueryContent>

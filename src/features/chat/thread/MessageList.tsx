@@ -10,21 +10,21 @@ import { sizes, spacing } from '@/theme';
 
 import { useMessageScrolling } from './useMessageScrolling';
 import type { QuestionSender } from './useQuestionSender';
+import { listExamples } from '../ExampleQuestions';
 import { MessageView } from '../messages/MessageView';
 
 const CONTENT_STYLE = { paddingBottom: spacing.sm };
 
 type MessageListProps = {
+  symbol: string | null;
   messages: Message[];
   query: UseInfiniteQueryResult;
   sender: QuestionSender;
 };
 
-export function MessageList({ messages, query, sender }: MessageListProps): ReactElement {
+export function MessageList({ symbol, messages, query, sender }: MessageListProps): ReactElement {
   const { listProps, viewportRef, isLatestHidden, scrollToLatest, revealView } =
     useMessageScrolling(messages);
-  // A follow-up such as "Is it oversold?" refers to the latest answer, so no other one offers any.
-  const latestAnswer = messages.findLast(({ role }) => role === 'assistant');
 
   function loadOlderMessages(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -41,8 +41,8 @@ export function MessageList({ messages, query, sender }: MessageListProps): Reac
         renderItem={({ item }) => (
           <MessageRow>
             <MessageView message={item} onRetry={sender.retryAnswer} onRevealCard={revealView} />
-            {item === latestAnswer && item.status === 'done' && (
-              <FollowUps questions={item.followUps} sender={sender} />
+            {item === messages.at(-1) && item.status === 'done' && (
+              <FollowUps questions={listFollowUps(item, symbol)} sender={sender} />
             )}
           </MessageRow>
         )}
@@ -65,6 +65,12 @@ export function MessageList({ messages, query, sender }: MessageListProps): Reac
       )}
     </View>
   );
+}
+
+/** An alert, a call or a summary has no follow-ups of its own, so it offers the examples. */
+function listFollowUps({ role, followUps }: Message, symbol: string | null): string[] {
+  if (role === 'assistant' || role === 'user') return followUps;
+  return listExamples(symbol).map(({ question }) => question);
 }
 
 type FollowUpsProps = { questions: string[]; sender: QuestionSender };

@@ -3,8 +3,9 @@ import { useCallback } from 'react';
 
 import { useSendQuestion } from '@/hooks/queries/assistant';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { ApiError, getErrorMessage } from '@/services/api/ApiError';
+import { getErrorMessage, isQuotaError } from '@/services/api/ApiError';
 import type { Message } from '@/services/api/threads';
+import { setBlockedAction } from '@/store/blockedActionStore';
 
 export type QuestionSender = {
   askQuestion: (text: string) => void;
@@ -25,7 +26,12 @@ export function useQuestionSender(
   function askQuestion(text: string): void {
     // The server may have stored a request whose response was lost, so a repeat keeps its id.
     const isRepeat = error !== null && variables.text === text;
-    mutate(isRepeat ? variables : { requestId: uuid.v4(), threadId, text });
+    const request = isRepeat ? variables : { requestId: uuid.v4(), threadId, text };
+    mutate(request, {
+      onError: (sendError) => {
+        if (isQuotaError(sendError)) setBlockedAction(() => mutate(request));
+      },
+    });
   }
 
   const retryAnswer = useCallback(
@@ -38,12 +44,11 @@ export function useQuestionSender(
     [messages, isPending, mutate, threadId],
   );
 
-  const isOverQuota = error instanceof ApiError && error.status === 402;
   return {
     askQuestion,
     retryAnswer,
     canAsk: isOnline && !isPending,
     isSending: isPending,
-    errorMessage: error && !isOverQuota ? getErrorMessage(error) : null,
+    errorMessage: error && !isQuotaError(error) ? getErrorMessage(error) : null,
   };
 }

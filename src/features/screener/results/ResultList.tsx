@@ -30,8 +30,9 @@ export function ResultList({ run, header, ref }: ResultListProps): ReactElement 
   const results = run?.results ?? NO_RESULTS;
 
   const openStock = useCallback(
-    (symbol: string) => navigation.navigate('TickerDetail', { symbol }),
-    [navigation],
+    (symbol: string) =>
+      navigation.navigate('TickerDetail', { symbol, symbols: results.map(getSymbol) }),
+    [navigation, results],
   );
 
   const renderResult = useCallback(
@@ -58,7 +59,7 @@ export function ResultList({ run, header, ref }: ResultListProps): ReactElement 
     <FlashList
       ref={ref}
       data={results}
-      keyExtractor={({ symbol }) => symbol}
+      keyExtractor={getSymbol}
       renderItem={renderResult}
       ListHeaderComponent={header}
       ListFooterComponent={run?.asOf ? <ResultsFooter run={run} /> : null}
@@ -68,6 +69,10 @@ export function ResultList({ run, header, ref }: ResultListProps): ReactElement 
       keyboardDismissMode="on-drag"
     />
   );
+}
+
+function getSymbol({ symbol }: ScreenResult): string {
+  return symbol;
 }
 
 const SectionTitle = styled.View`

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Icon, IconCircle, ListCard, SectionHeader, Stack } from '@/components/ui';
-import { useRecentScreens } from '@/hooks/queries/screener';
+import { useRecentScreens, useSavedScreens } from '@/hooks/queries/screener';
 import { formatAge } from '@/lib/formatDate';
 import { formatCount } from '@/lib/formatNumber';
 import type { ScreenDefinition } from '@/services/api/screener';
@@ -11,8 +11,11 @@ import { getScreenTitle } from '../screenDefinition';
 
 type RecentScreensProps = { limit?: number; onRun: (definition: ScreenDefinition) => void };
 
+/** Leaves out saved screens, which are listed under their names. */
 export function RecentScreens({ limit, onRun }: RecentScreensProps): ReactElement | null {
-  const { data: screens = [] } = useRecentScreens();
+  const { data: recentScreens = [] } = useRecentScreens();
+  const savedSummaries = useSavedScreens().data?.map(({ summary }) => summary);
+  const screens = recentScreens.filter(({ summary }) => !savedSummaries?.includes(summary));
   if (screens.length === 0) return null;
 
   return (

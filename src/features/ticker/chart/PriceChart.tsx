@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
@@ -7,6 +7,7 @@ import { ChartFrame } from '@/components/charts';
 import { AppText, Row } from '@/components/ui';
 import { useFontScale } from '@/hooks/useFontScale';
 import { formatSignedPercent } from '@/lib/formatNumber';
+import type { PriceLevels } from '@/lib/indicators';
 import { getChangeColor } from '@/theme';
 
 import { getRangeChangePercent, type ChartData } from './chartData';
@@ -14,9 +15,11 @@ import { buildChartGeometry, PLOT_HEIGHT } from './chartGeometry';
 import { describeChart, describePeriod, getTimeAxisLabels } from './chartText';
 import { Crosshair } from './Crosshair';
 import { CrosshairTooltip } from './CrosshairTooltip';
+import { LEVEL_STYLES } from './levelStyles';
 import { PricePlot } from './PricePlot';
 import { useCrosshairGesture } from './useCrosshairGesture';
 
+const MIN_WIDTH_WITH_LEGEND = 280;
 const TEXT_ROW_HEIGHT = 28;
 export const CHART_HEIGHT = PLOT_HEIGHT + 2 * TEXT_ROW_HEIGHT;
 
@@ -43,7 +46,12 @@ function MeasuredChart({ data, width }: { data: ChartData; width: number }): Rea
   return (
     <>
       <Animated.View style={[{ height: TEXT_ROW_HEIGHT, justifyContent: 'center' }, summaryStyle]}>
-        <RangeSummary data={data} />
+        <Row gap="sm">
+          <RangeSummary data={data} />
+          {data.levels && width / fontScale >= MIN_WIDTH_WITH_LEGEND && (
+            <LevelLegend levels={data.levels} />
+          )}
+        </Row>
       </Animated.View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false}>
@@ -77,11 +85,20 @@ function MeasuredChart({ data, width }: { data: ChartData; width: number }): Rea
 function RangeSummary({ data }: { data: ChartData }): ReactElement {
   const changePercent = getRangeChangePercent(data, data.endPrice);
   return (
-    <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+    <AppText variant="caption" color="secondaryText" numberOfLines={1} flex>
       <AppText weight="semibold" color={getChangeColor(changePercent)} tabular>
         {formatSignedPercent(changePercent)}
       </AppText>{' '}
       {describePeriod(data)}
     </AppText>
   );
+}
+
+function LevelLegend({ levels }: { levels: PriceLevels }): ReactNode {
+  const drawnSides = (['support', 'resistance'] as const).filter((side) => levels[side].length > 0);
+  return drawnSides.map((side) => (
+    <AppText key={side} variant="footnote" weight="semibold" color={LEVEL_STYLES[side].color}>
+      {LEVEL_STYLES[side].label}
+    </AppText>
+  ));
 }

@@ -7,12 +7,13 @@ import { AppText } from '@/components/ui';
 import type { ColorName } from '@/theme';
 
 import { PLOT_HEIGHT, type ChartGeometry } from './chartGeometry';
+import { LEVEL_STYLES } from './levelStyles';
 import type { AxisMark } from './priceAxis';
 
 const MARK_COLORS: Record<AxisMark['kind'], { line: ColorName; label: ColorName }> = {
   tick: { line: 'border', label: 'mutedText' },
-  support: { line: 'gain', label: 'gain' },
-  resistance: { line: 'loss', label: 'loss' },
+  support: { line: LEVEL_STYLES.support.color, label: LEVEL_STYLES.support.color },
+  resistance: { line: LEVEL_STYLES.resistance.color, label: LEVEL_STYLES.resistance.color },
 };
 
 /** The static layers of the price chart. It renders again only when `geometry` changes. */

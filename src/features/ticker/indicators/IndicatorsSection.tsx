@@ -36,7 +36,11 @@ export const IndicatorsSection = memo(function IndicatorsSection({
         {({ items }) => <MomentumCards closes={items.map(({ c }) => c)} onExplain={onExplain} />}
       </QueryContent>
       {rangeSeries && (
-        <LevelsCard series={rangeSeries} onExplain={() => onExplain('supportResistance')} />
+        <LevelsCard
+          symbol={symbol}
+          series={rangeSeries}
+          onExplain={() => onExplain('supportResistance')}
+        />
       )}
     </Stack>
   );

@@ -1,28 +1,29 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { AppText } from '@/components/ui';
+import { AppText, Row, Stack } from '@/components/ui';
+import { LevelAlertButton } from '@/features/alerts/LevelAlertButton';
 import { findPriceLevels, type PriceLevels } from '@/lib/indicators';
 import type { CandleSeries } from '@/services/api/market';
+import { spacing } from '@/theme';
 
 import { IndicatorCard } from './IndicatorCard';
 import { PriceDistanceRow } from './PriceDistanceRow';
+import { LEVEL_STYLES } from '../chart/levelStyles';
 
 const SIDES = {
   resistance: {
-    label: 'Resistance',
-    color: 'loss',
+    alertType: 'priceAbove',
     emptyText: 'No resistance above the price in this range.',
   },
   support: {
-    label: 'Support',
-    color: 'gain',
+    alertType: 'priceBelow',
     emptyText: 'No support below the price in this range.',
   },
 } as const;
 
-type LevelsCardProps = { series: CandleSeries; onExplain: () => void };
+type LevelsCardProps = { symbol: string; series: CandleSeries; onExplain: () => void };
 
-export function LevelsCard({ series, onExplain }: LevelsCardProps): ReactElement | null {
+export function LevelsCard({ symbol, series, onExplain }: LevelsCardProps): ReactElement | null {
   const candles = series.items.slice(series.warmupCount);
   const price = candles.at(-1)?.c;
   if (price === undefined) return null;
@@ -30,18 +31,28 @@ export function LevelsCard({ series, onExplain }: LevelsCardProps): ReactElement
   const { support, resistance } = findPriceLevels(candles);
   return (
     <IndicatorCard title={`Price levels (${series.range})`} onExplain={onExplain}>
-      <LevelRows side="resistance" levels={[...resistance].reverse()} price={price} />
-      <LevelRows side="support" levels={support} price={price} />
+      <LevelRows
+        symbol={symbol}
+        side="resistance"
+        levels={[...resistance].reverse()}
+        price={price}
+      />
+      <LevelRows symbol={symbol} side="support" levels={support} price={price} />
     </IndicatorCard>
   );
 }
 
-type LevelRowsProps = { side: keyof PriceLevels; levels: number[]; price: number };
+type LevelRowsProps = { symbol: string; side: keyof PriceLevels; levels: number[]; price: number };
 
-function LevelRows({ side, levels, price }: LevelRowsProps): ReactNode {
-  const { label, color, emptyText } = SIDES[side];
+function LevelRows({ symbol, side, levels, price }: LevelRowsProps): ReactNode {
+  const { alertType, emptyText } = SIDES[side];
   if (levels.length === 0) return <AppText color="secondaryText">{emptyText}</AppText>;
   return levels.map((level) => (
-    <PriceDistanceRow key={level} label={label} color={color} value={level} price={price} />
+    <Row key={level} style={{ marginRight: -spacing.md }}>
+      <Stack flex>
+        <PriceDistanceRow {...LEVEL_STYLES[side]} value={level} price={price} />
+      </Stack>
+      <LevelAlertButton symbol={symbol} type={alertType} level={level} />
+    </Row>
   ));
 }
