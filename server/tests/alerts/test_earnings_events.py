@@ -106,3 +106,23 @@ def test_report_after_the_close_reacts_at_the_next_close(clock, feed, list_title
     feed.evaluate_prices(196)
 
     assert list_titles() == [BEAT_TITLE, "AAPL closed down 2.00% after earnings"]
+
+
+@pytest.mark.parametrize(
+    ("arrival_time", "expected_title"),
+    [
+        ("2027-01-12 12:00", "AAPL closed up 1.01% after earnings"),
+        ("2027-01-12 16:00", "AAPL closed down 2.00% after earnings"),
+    ],
+)
+def test_report_without_a_time_reacts_at_the_first_close_after_its_arrival(
+    clock, feed, list_titles, watched_stock, arrival_time, expected_title
+):
+    clock.set_eastern_time(arrival_time)
+    feed.ingest_record("earnings", reportedAt="2027-01-12", epsEstimate=1.99, epsActual=2.10)
+
+    for close_time, close in [("2027-01-12 16:00", 200), ("2027-01-13 16:00", 196)]:
+        clock.set_eastern_time(close_time)
+        feed.evaluate_prices(close)
+
+    assert list_titles() == [BEAT_TITLE, expected_title]

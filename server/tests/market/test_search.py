@@ -63,6 +63,12 @@ def test_delisted_company_is_found_only_by_its_exact_ticker(session, client):
     assert (search_symbols(client, "twit"), search_symbols(client, "twtr")) == ([], ["TWTR"])
 
 
+def test_company_is_found_by_name_until_its_delisting_date(session, client):
+    create_stock(session, "TWTR", "Twitter", delisted_on=date(2027, 2, 1))
+
+    assert search_symbols(client, "twit") == ["TWTR"]
+
+
 def test_blank_query_lists_each_large_company_once(session, client):
     create_companies(session, AAPL="Apple", GOOG="Alphabet", GOOGL="Alphabet")
 

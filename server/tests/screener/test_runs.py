@@ -19,11 +19,17 @@ def get_remaining_count(client):
     return client.get("/quotas").json["screens"]["remaining"]
 
 
-def test_fourth_screen_of_a_free_user_is_refused_and_not_stored(client, session, stock):
+def test_fourth_screen_of_a_free_user_is_refused(client, stock):
     responses = [post_screen(client, "oversold") for _ in range(4)]
 
     assert [response.status_code for response in responses] == [200, 200, 200, 402]
     assert responses[-1].json["quota"] == "screens"
+
+
+def test_refused_screen_is_not_stored(client, session, stock):
+    for _ in range(4):
+        post_screen(client, "oversold")
+
     assert count_rows(session, ScreenRun) == 3
 
 

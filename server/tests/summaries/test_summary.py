@@ -61,6 +61,7 @@ def test_mover_has_the_reason_of_its_attribution(client, session, watch_changes)
         ([0.4, -0.2], 100, "A quiet day for your stocks"),
         ([2.4, -3.1], 100, "Beta fell while Alpha rose"),
         ([3, 1, -0.1], 100, "Alpha led your stocks higher"),
+        ([-3, -0.9, -0.8, 0.7], 100, "Alpha led your stocks lower"),
         ([3, -0.1, -0.2], 100, "Alpha rose 3.0%"),
         ([-2.2, -2], 98, "Your stocks fell with the market"),
     ],

@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 from tickerlight.accounts.mailer import Email
 from tickerlight.accounts.models import SignInCode
 from tickerlight.core.errors import TooManyRequestsError
+from tickerlight.core.locks import acquire_advisory_lock
 from tickerlight.core.settings import get_settings
 
 CODE_LENGTH = 6
@@ -29,7 +30,7 @@ class CodeCheck(Enum):
 def create_sign_in_code(session: Session, email: str, now: datetime) -> str:
     """Store the keyed hash of a new code for `email` and return the code."""
     # The advisory lock serializes concurrent rate checks for `email`.
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(email, 0))))
+    acquire_advisory_lock(session, f"sign_in_codes:{email}")
     for window, max_code_count in MAX_CODES_BY_WINDOW.items():
         if _count_codes_since(session, email, now - window) >= max_code_count:
             raise TooManyRequestsError("Too many codes were sent to this address. Try again later.")

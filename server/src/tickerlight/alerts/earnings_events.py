@@ -1,7 +1,7 @@
 """Announces an earnings result when it arrives, and the price reaction at the next close."""
 
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import date, datetime
 
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
@@ -39,16 +39,26 @@ def announce_earnings_reactions(session: Session, now: datetime) -> None:
         .add_columns(Quote, is_announced(EventKind.UNUSUAL_MOVE, Quote.trading_date))
         .join(Quote, Quote.security_id == Security.id)
         .where(Quote.trading_date == today, Quote.is_final, ~is_announced(kind, Quote.trading_date))
+        .where(~is_announced(kind, EarningsReport.report_date))
     )
     events = []
     for report, symbol, quote, is_move_announced in rows:
         change_percent = compute_change_percent(quote.price, quote.previous_close)
-        if get_reaction_date(report) == today and change_percent is not None:
+        if _get_confirmed_reaction_date(report) == today and change_percent is not None:
             wording = describe_earnings_reaction(symbol, report, quote.price, change_percent)
             events.append(
                 Event(report.security_id, today, kind, wording, sends_push=not is_move_announced)
             )
     post_to_watchers(session, claim_events(session, events), now)
+
+
+def _get_confirmed_reaction_date(report: EarningsReport) -> date:
+    """Return the first trading day whose close is known to follow `report`."""
+    calendar = get_calendar()
+    is_stored_after_close = report.stored_at >= calendar.get_close_time(report.report_date)
+    if report.reported_at is None and is_stored_after_close:
+        return calendar.add_trading_days(report.report_date, 1)
+    return get_reaction_date(report)
 
 
 def _select_recent_results(now: datetime) -> Select[EarningsReport, str]:

@@ -10,6 +10,7 @@ from tickerlight.alerts.schemas import (
 from tickerlight.core.api import NO_CONTENT, NoContent, create_blueprint
 from tickerlight.core.clock import get_current_time
 from tickerlight.core.database import get_session
+from tickerlight.core.errors import ErrorResponse
 from tickerlight.quotas.schemas import QuotaExceededResponse
 
 blueprint = create_blueprint("alerts", __name__)
@@ -22,7 +23,9 @@ def get_alerts() -> AlertList:
     return AlertList(items=[AlertResponse.from_alert(alert) for alert in alerts])
 
 
-@blueprint.put("/alerts/<id>", responses={200: AlertResponse, 402: QuotaExceededResponse})
+@blueprint.put(
+    "/alerts/<id>", responses={200: AlertResponse, 402: QuotaExceededResponse, 409: ErrorResponse}
+)
 def put_alert(path: AlertPath, body: AlertRequest) -> AlertResponse:
     """Create or replace the alert with this client-generated id."""
     session = get_session()

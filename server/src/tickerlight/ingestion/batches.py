@@ -3,9 +3,10 @@
 from collections.abc import Iterable, Sequence
 from typing import TypeVar
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from tickerlight.core.locks import acquire_advisory_lock
 from tickerlight.core.sql import equals_any
 from tickerlight.ingestion.records import SecurityRecord
 from tickerlight.market.models import Security
@@ -23,7 +24,7 @@ def lock_market_data(session: Session) -> None:
 
     Row locks would deadlock, because a file of several batches cannot take them in one order.
     """
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtext("market_data"))))
+    acquire_advisory_lock(session, "market_data")
 
 
 def match_securities(

@@ -2,11 +2,11 @@
 
 from decimal import Decimal
 
-from tickerlight.core.formatting import format_date, format_percent, format_price, round_half_up
+from tickerlight.core.formatting import format_date, format_price, round_half_up
 from tickerlight.insights.models import Insight, InsightDirection, InsightState, VoidReason
 from tickerlight.insights.thresholds import compute_margin
 from tickerlight.market.calendar import get_eastern_date
-from tickerlight.market.changes import compute_change_percent
+from tickerlight.market.changes import compute_change_percent, describe_change
 
 _VOID_CAUSES = {
     VoidReason.HALTED: "Trading in {name} was halted",
@@ -53,7 +53,7 @@ def _describe_move(price_at_call: Decimal, final_price: Decimal) -> str:
     move_pct = compute_change_percent(final_price, price_at_call)
     if move_pct is None or round_half_up(move_pct, 1) == 0:
         return "ended flat"
-    return f"{'rose' if move_pct > 0 else 'fell'} {format_percent(abs(move_pct))}"
+    return describe_change(move_pct)
 
 
 def _describe_margin(insight: Insight, final_price: Decimal) -> str:

@@ -113,7 +113,8 @@ def _load_directory(session: Session) -> CompanyDirectory:
     size = func.coalesce(MARKET_CAP, estimated_market_cap).cast(Double)
     # Share classes have the size of their company, and the most traded class comes first.
     company_size = func.max(size).over(partition_by=Security.name)
-    is_delisted = Security.delisted_on.is_not(None)
+    latest_date = func.max(Quote.trading_date).over()
+    is_delisted = (Security.delisted_on <= latest_date).is_(True)
     companies = session.execute(
         select(Security.id, Security.symbol, Security.name, Security.sector, Security.is_etf)
         .add_columns(is_delisted, company_size)

@@ -3,8 +3,9 @@
 import textwrap
 from collections.abc import Sequence
 
-from tickerlight.core.formatting import format_date, format_dollars, format_number, format_percent
+from tickerlight.core.formatting import format_date, format_dollars, format_number
 from tickerlight.market.attribution import MoveAttribution, MoveDriver
+from tickerlight.market.changes import describe_change
 from tickerlight.market.earnings import compute_eps_surprise
 from tickerlight.market.models import EarningsReport, Sector
 from tickerlight.news.queries import ScoredHeadline
@@ -43,7 +44,7 @@ def describe_reason(
     if abs(move.change_pct) < FLAT_MOVE_PERCENT:
         return "Little changed."
     if move.driver is MoveDriver.MARKET and move.market_change_pct is not None:
-        market_change = _describe_change(move.market_change_pct)
+        market_change = describe_change(move.market_change_pct)
         return f"Mostly the market: {move.market_name} {market_change}."
     if move.driver is MoveDriver.SECTOR and move.sector and move.sector_change_pct is not None:
         return _describe_sector_move(move, SECTOR_STOCK_NAMES[move.sector], move.sector_change_pct)
@@ -76,7 +77,7 @@ def _describe_sector_move(move: MoveAttribution, peers: str, sector_change_pct: 
     if move.is_volume_unusual:
         verb = "Rose" if move.change_pct > 0 else "Fell"
         return f"{verb} with {peers}{_describe_volume(move)}."
-    return f"Mostly its sector: {peers} {_describe_change(sector_change_pct)}."
+    return f"Mostly its sector: {peers} {describe_change(sector_change_pct)}."
 
 
 def _describe_company_move(move: MoveAttribution, headlines: Sequence[ScoredHeadline]) -> str:
@@ -88,10 +89,6 @@ def _describe_company_move(move: MoveAttribution, headlines: Sequence[ScoredHead
     news_status = "No clear cause in the news" if headlines else "No company news found"
     size = "An unusually large move of its own" if move.is_unusual_move else "Mostly its own move"
     return f"{size}{_describe_volume(move)}. {news_status}."
-
-
-def _describe_change(change_pct: float) -> str:
-    return f"{'rose' if change_pct > 0 else 'fell'} {format_percent(abs(change_pct))}"
 
 
 def _describe_volume(move: MoveAttribution) -> str:

@@ -86,11 +86,17 @@ class GatewayPushSender:
         # expo-notifications reads `data.body`: an object on iOS, a JSON string on Android.
         if push.platform is DevicePlatform.IOS:
             # iOS only: on Android, `topic` would also broadcast to the FCM topic of that name.
-            topic = self._settings.push_apns_topic
-            return {**notification, "topic": topic, "data": {"body": dict(push.data)}}
+            return {
+                **notification,
+                "topic": self._settings.push_apns_topic,
+                "collapse_id": push.collapse_id,
+                "data": {"body": dict(push.data)},
+            }
         return {
             **notification,
-            "android": {"notification": {"channel_id": ANDROID_CHANNEL_ID}},
+            "android": {
+                "notification": {"channel_id": ANDROID_CHANNEL_ID, "tag": push.collapse_id}
+            },
             "data": {"body": json.dumps(push.data)},
         }
 

@@ -10,10 +10,8 @@ from tickerlight.market.calendar import get_eastern_date
 from tickerlight.market.quotes import get_stale_cutoff
 from tickerlight.news.move_reasons import MoveExplanation, explain_moves
 from tickerlight.summaries.day_changes import DayChange, load_day_changes
-from tickerlight.summaries.schemas import SummaryMover, WatchlistSummary
+from tickerlight.summaries.schemas import MAX_MOVER_COUNT, SummaryMover, WatchlistSummary
 from tickerlight.summaries.wording import format_breadth, format_headline
-
-MAX_MOVER_COUNT = 3
 
 
 def build_summary(session: Session, user_id: uuid.UUID, now: datetime) -> WatchlistSummary | None:

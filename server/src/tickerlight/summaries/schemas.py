@@ -4,6 +4,8 @@ from pydantic import Field
 
 from tickerlight.core.schemas import JsonDecimal, Schema
 
+MAX_MOVER_COUNT = 3
+
 
 class SummaryMover(Schema):
     symbol: str

@@ -6,7 +6,7 @@ from tickerlight.core.formatting import format_date, format_percent
 from tickerlight.market.attribution import MoveDriver
 from tickerlight.news.move_reasons import MoveExplanation
 from tickerlight.summaries.day_changes import DayChange
-from tickerlight.summaries.schemas import WatchlistSummary
+from tickerlight.summaries.schemas import MAX_MOVER_COUNT, WatchlistSummary
 
 # A smaller move, in percent, is left out of the headline.
 NOTABLE_MOVE_PERCENT = 0.5
@@ -56,8 +56,8 @@ def format_message(summary: WatchlistSummary) -> str:
 
 
 def _describe_group(changes: Sequence[DayChange], leader_driver: MoveDriver) -> str | None:
-    leader = changes[0]
-    opposite = next((other for other in changes if other.change_pct * leader.change_pct < 0), None)
+    leader, *movers = changes[:MAX_MOVER_COUNT]
+    opposite = next((other for other in movers if other.change_pct * leader.change_pct < 0), None)
     if opposite and abs(opposite.change_pct) >= NOTABLE_MOVE_PERCENT:
         return _describe_contrast(leader, opposite)
     same_direction_count = sum(other.change_pct * leader.change_pct > 0 for other in changes)
