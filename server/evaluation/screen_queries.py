@@ -24,6 +24,8 @@ class ScreenCase(BaseModel):
     limit: int | None = None
     timeframe: str | None = None
     unsupported: bool = False
+    # The test suite expects this case to fail. It still counts in the totals.
+    known_failure: bool = False
 
 
 def load_cases(path: Path) -> list[ScreenCase]:
@@ -31,7 +33,7 @@ def load_cases(path: Path) -> list[ScreenCase]:
     return [ScreenCase.model_validate_json(line) for line in lines if line.strip()]
 
 
-def is_exactly_right(case: ScreenCase, criteria: Criteria) -> bool:
+def matches_case(case: ScreenCase, criteria: Criteria) -> bool:
     sort = (criteria.sort.metric, criteria.sort.direction) if criteria.sort else None
     return (
         len(criteria.filters) == len(case.filters)
@@ -61,20 +63,20 @@ def _matches_filter(actual: Filter, expected: ExpectedFilter) -> bool:
     "paths", nargs=-1, required=True, type=click.Path(exists=True, dir_okay=False, path_type=Path)
 )
 def evaluate_parser(paths: tuple[Path, ...]) -> None:
-    """Print each query of PATHS that the parser misreads, and the totals."""
+    """Print each query of PATHS whose criteria differ from its label, and the totals."""
     cases = [case for path in paths for case in load_cases(path)]
     if not cases:
         raise click.UsageError("PATHS contain no cases")
-    right_count = dropped_count = 0
+    match_count = dropped_count = 0
     for case in cases:
         criteria = parse_screen_query(case.query)
         dropped_count += case.unsupported and not criteria.unsupported_terms
-        if is_exactly_right(case, criteria):
-            right_count += 1
+        if matches_case(case, criteria):
+            match_count += 1
         else:
             unsupported_terms = list(criteria.unsupported_terms)
             click.echo(f"{case.query}\n    {summarize_criteria(criteria)}; {unsupported_terms=}")
-    for label, count in (("Exactly right", right_count), ("Silently dropped", dropped_count)):
+    for label, count in (("Exactly right", match_count), ("Silently dropped", dropped_count)):
         click.echo(f"{label}: {count} of {len(cases)} ({count / len(cases):.1%})")
 
 

@@ -96,6 +96,15 @@ def test_single_candle_gives_only_the_metrics_that_need_no_history(session):
     assert present_keys == {"price", "volume", "high52WeekDistance", "low52WeekDistance"}
 
 
+@pytest.mark.parametrize("key", ["return1D", "openingGap"])
+def test_change_across_a_missing_session_is_not_a_day_change(session, key):
+    stock = create_stock(session, closes=[100, 100, 106])
+    session.delete(session.get(DailyCandle, (stock.id, date(2027, 1, 11))))
+    session.commit()
+
+    assert calculate_metric(session, stock, key) is None
+
+
 def test_beta_is_the_slope_against_the_market(session):
     create_stock(session, "SPY", closes=[100, 125] * 40, is_etf=True)
     stock = create_stock(session, closes=[100, 200] * 40)
@@ -148,6 +157,13 @@ def test_growth_and_margins_use_the_latest_quarter(session, key, expected):
     set_quarter(session, stock, "2026-09-30", revenue=1000, gross_profit=600, net_income=100)
 
     assert calculate_metric(session, stock, key) == expected
+
+
+def test_margin_is_missing_if_profit_exceeds_revenue(session):
+    stock = create_stock(session)
+    set_quarter(session, stock, "2026-09-30", revenue=100, net_income=101)
+
+    assert calculate_metric(session, stock, "netMargin") is None
 
 
 @pytest.mark.parametrize(("key", "expected"), [("epsSurprise", 50), ("daysToEarnings", 9)])

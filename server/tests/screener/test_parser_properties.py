@@ -14,6 +14,7 @@ CRITERIA = [
     "P/E under 20",
     "yield over 3%",
     "under $50",
+    "20% revenue growth",
     "up 10% this month",
     "above the 200-day",
     "market cap from 2 to 10 billion",
@@ -25,7 +26,7 @@ CRITERIA = [
     "short interest above 20%",
 ]
 
-# Sampling a meaning first keeps the large phrase lists from crowding out the small ones.
+# Sampling a meaning first gives small and large phrase lists equal probability.
 PHRASE_LISTS = [expand_pattern(pattern) for _, pattern in load_entries() if pattern]
 phrases = st.sampled_from(PHRASE_LISTS).flatmap(st.sampled_from)
 numbers = st.from_regex(r"[-+]?\$?[0-9]{1,4}(\.[0-9]{1,9}|e[0-9]{1,3})?[%xkmb]?", fullmatch=True)

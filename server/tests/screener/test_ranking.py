@@ -19,6 +19,27 @@ def test_exact_match_scores_higher_the_further_inside_it_is(client, session):
     assert list_fields(response, "rank", "symbol", "score") == [(1, "B", 88), (2, "A", 60)]
 
 
+@pytest.mark.parametrize(
+    "query", ["no dividend", "no death cross", "P/E 10 to 20", "sideways", "near support"]
+)
+def test_best_possible_figure_has_the_maximum_score(client, session, query):
+    create_screened_stock(
+        session, "A", dividend_yield=0, ma_cross=0, pe=15, return1M=0, support_distance=0
+    )
+
+    assert list_fields(post_screen(client, query), "score") == [(100,)]
+
+
+def test_score_of_a_range_falls_towards_its_bounds(client, session):
+    for symbol, pe in {"A": 10, "B": 14, "C": 18}.items():
+        create_screened_stock(session, symbol, pe=pe)
+
+    response = post_screen(client, "P/E 10 to 20")
+
+    # 50 + 50 * (1 - (1 / 5) ** 2) and 50 + 50 * (1 - (3 / 5) ** 2).
+    assert list_fields(response, "symbol", "score") == [("B", 98), ("C", 82), ("A", 50)]
+
+
 def test_close_match_ranks_below_every_exact_match(client, session):
     create_screened_stock(session, "A", rsi=29.99, support_distance=2.99)
     create_screened_stock(session, "B", rsi=35, support_distance=0)
@@ -47,6 +68,21 @@ def test_reason_quotes_the_figures_of_the_stock(client, session, query, expected
     create_screened_stock(
         session, "A", rsi=33.3, support_distance=0.6, return1M=-6.2, ma_cross=7, market_cap=2.5e9
     )
+
+    assert list_fields(post_screen(client, query), "reason") == [(expected_reason,)]
+
+
+@pytest.mark.parametrize(
+    ("query", "figures", "expected_reason"),
+    [
+        ("no dividend", {"dividend_yield": 0}, "No dividend"),
+        ("low yield", {"dividend_yield": 0.03}, "Dividend yield 0.03%"),
+        ("below the 50-day", {"ma50Distance": -0.04}, "At its 50-day average"),
+        ("sideways", {"return1M": -0.04}, "Flat in a month"),
+    ],
+)
+def test_reason_never_quotes_a_rounded_zero(client, session, query, figures, expected_reason):
+    create_screened_stock(session, "A", **figures)
 
     assert list_fields(post_screen(client, query), "reason") == [(expected_reason,)]
 
@@ -94,8 +130,8 @@ def test_stock_without_the_event_is_no_close_match(client, session):
     assert post_screen(client, "golden cross").json["results"] == []
 
 
-def test_sort_sets_the_order_and_the_score(client, session):
-    for symbol, pe in {"A": 30, "B": 10, "C": 50}.items():
+def test_sort_scores_by_percentile(client, session):
+    for symbol, pe in {"A": 30, "B": 10, "C": 5000}.items():
         create_screened_stock(session, symbol, pe=pe)
 
     response = post_screen(client, "2 lowest P/E")

@@ -12,7 +12,7 @@ def stocks(session):
         ("D", 50, 9),
         ("E", 25, 40),
     ]:
-        create_screened_stock(session, symbol, rsi=rsi, pe=pe, ma_cross=0)
+        create_screened_stock(session, symbol, rsi=rsi, pe=pe, ma_cross=0, dividend_yield=0)
 
 
 def test_relaxation_names_the_filter_that_removed_the_most_stocks(client):
@@ -40,6 +40,7 @@ def test_proposed_threshold_admits_the_three_nearest_stocks(client, query, expec
         ("cheap golden cross", "Golden cross"),
         ("oversold energy", "Energy"),
         ("beta under 1", "Beta under 1"),
+        ("yield over 5%", "Dividend yield over 5%"),
     ],
 )
 def test_filter_without_a_wider_threshold_is_proposed_for_removal(client, query, expected_label):

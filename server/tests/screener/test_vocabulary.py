@@ -58,10 +58,13 @@ def test_every_preset_filter_is_valid_api_input():
     ("source_name", "expected_industries"),
     [
         ("Regional Banks", ("Banks", "Regional banks")),
-        ("Major Banks", ("Banks",)),
+        ("Diversified Banks", ("Banks",)),
+        ("Air Freight/Delivery Services", ("Airlines", "Transportation")),
+        ("Air Freight & Logistics", ("Transportation",)),
+        ("Telecommunications Equipment", ("Telecom",)),
         ("Asset Management & Custody Banks", ("Asset managers",)),
         ("Semiconductor Materials & Equipment", ("Semiconductors",)),
-        ("Retail REITs", ()),
+        ("Retail REITs", ("Retail REITs",)),
     ],
 )
 def test_source_industry_is_classified_by_keyword(source_name, expected_industries):

@@ -79,6 +79,8 @@ def _compute_growth(current: Decimal | None, earlier: Decimal | None) -> Decimal
 
 
 def _compute_margin(profit: Decimal | None, revenue: Decimal | None) -> Decimal | None:
-    if profit is None or revenue is None or revenue <= 0:
+    # A profit above revenue means that the source reports only a part of the revenue, as some do
+    # for banks and REITs, or a one-off gain. Neither is a margin.
+    if profit is None or revenue is None or revenue <= 0 or profit > revenue:
         return None
     return profit / revenue * 100

@@ -1,10 +1,11 @@
 """Translates filters into SQL over the metrics table."""
 
+import math
 import operator
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement, Double, bindparam, func, or_, select
+from sqlalchemy import ColumnElement, Double, bindparam, func, literal, or_, select
 
 from tickerlight.screener.criteria import (
     METRIC_DECIMALS,
@@ -25,6 +26,7 @@ from tickerlight.screener.models import METRIC_COLUMNS, StockMetrics
 from tickerlight.watchlist.models import WatchlistItem
 
 MIN_DOLLAR_VOLUME = 1_000_000
+FULL_FIT: ColumnElement[float] = literal(1.0)
 
 _COMPARISONS = {"lt": operator.lt, "lte": operator.le, "gt": operator.gt, "gte": operator.ge}
 
@@ -36,6 +38,8 @@ class GradedCondition:
     is_met: ColumnElement[bool]
     # How far a stock is inside the condition, in units of the metric's scale; negative outside.
     margin: ColumnElement[float]
+    # From 0 to 1 for a stock that meets the condition.
+    fit: ColumnElement[float]
 
 
 def excludes_thinly_traded(criteria: Criteria) -> bool:
@@ -63,14 +67,16 @@ def build_scope_conditions(criteria: Criteria) -> dict[Filter, ColumnElement[boo
         item for item in filters if item.operator == "in" and item.metric != "isWatched"
     ]
     return {
-        item: _unite_groups(group_filters) if item in group_filters else _build_membership(item)
+        item: _build_group_union(group_filters)
+        if item in group_filters
+        else _build_membership(item)
         for item in filters
     }
 
 
 def build_graded_conditions(criteria: Criteria) -> dict[Filter, GradedCondition]:
     return {
-        item: _grade_number(item)
+        item: _grade_number(item, criteria.filters)
         if isinstance(item, NumericFilter)
         else _grade_signal(item, criteria.timeframe)
         for item in criteria.filters
@@ -92,7 +98,7 @@ def _build_membership(screen_filter: SetFilter) -> ColumnElement[bool]:
     return is_member if screen_filter.operator == "in" else ~is_member
 
 
-def _unite_groups(filters: Sequence[SetFilter]) -> ColumnElement[bool]:
+def _build_group_union(filters: Sequence[SetFilter]) -> ColumnElement[bool]:
     """An industry adds to other sectors ("banks or utilities") and narrows its own."""
     industry_filters = [item for item in filters if item.metric == "industry"]
     narrowed_sectors = {
@@ -109,16 +115,31 @@ def _unite_groups(filters: Sequence[SetFilter]) -> ColumnElement[bool]:
     return or_(*map(_build_membership, industry_filters + sector_filters))
 
 
-def _grade_number(screen_filter: NumericFilter) -> GradedCondition:
+def _grade_number(screen_filter: NumericFilter, filters: Sequence[Filter]) -> GradedCondition:
     column = METRIC_COLUMNS[screen_filter.metric]
     threshold = round(float(screen_filter.value), METRIC_DECIMALS)
     metric = NUMERIC_METRICS[screen_filter.metric]
-    difference = column - threshold if screen_filter.is_lower_bound else threshold - column
-    return GradedCondition(
-        figure_key=screen_filter.metric,
-        is_met=_COMPARISONS[screen_filter.operator](column, threshold),
-        margin=difference / float(metric.get_scale(threshold)),
+    scale = float(metric.get_scale(threshold))
+    margin = (column - threshold if screen_filter.is_lower_bound else threshold - column) / scale
+    opposite_threshold = _find_opposite_threshold(screen_filter, filters)
+    if opposite_threshold is None:
+        metric_bound = metric.bounds[1 if screen_filter.is_lower_bound else 0]
+        fit = _compute_margin_fit(margin, max_margin=abs(metric_bound - threshold) / scale)
+    else:
+        fit = _compute_range_fit(column, threshold, opposite_threshold)
+    is_met = _COMPARISONS[screen_filter.operator](column, threshold)
+    return GradedCondition(screen_filter.metric, is_met, margin, fit)
+
+
+def _find_opposite_threshold(bound: NumericFilter, filters: Sequence[Filter]) -> float | None:
+    thresholds = (
+        round(float(item.value), METRIC_DECIMALS)
+        for item in filters
+        if isinstance(item, NumericFilter)
+        and item.metric == bound.metric
+        and item.is_lower_bound != bound.is_lower_bound
     )
+    return next(thresholds, None)
 
 
 def _grade_signal(screen_filter: SetFilter, timeframe: ScreenTimeframe) -> GradedCondition:
@@ -129,5 +150,25 @@ def _grade_signal(screen_filter: SetFilter, timeframe: ScreenTimeframe) -> Grade
     margins = [strength * sign - 1 if sign else 1 - func.abs(strength) for sign in signs]
     margin = func.greatest(*margins, type_=Double) / float(metric.scale)
     if screen_filter.operator == "in":
-        return GradedCondition(figure_key, margin >= 0, margin)
-    return GradedCondition(figure_key, margin < 0, -margin)
+        fit = _compute_margin_fit(margin) if any(signs) else _compute_range_fit(strength, -1, 1)
+        return GradedCondition(figure_key, margin >= 0, margin, fit)
+    # The absence of an event has no degree.
+    fit = _compute_margin_fit(-margin) if metric is TREND else FULL_FIT
+    return GradedCondition(figure_key, margin < 0, -margin, fit)
+
+
+def _compute_margin_fit(
+    margin: ColumnElement[float], max_margin: float = math.inf
+) -> ColumnElement[float]:
+    """Return 0 at the threshold, rising to 1 at `max_margin`, the largest possible margin."""
+    return func.tanh(margin, type_=Double) / math.tanh(max_margin) if max_margin else FULL_FIT
+
+
+def _compute_range_fit(
+    value: ColumnElement[float], first_bound: float, second_bound: float
+) -> ColumnElement[float]:
+    """Return 0 at either bound and 1 at their midpoint, on a parabola."""
+    half_width = (second_bound - first_bound) / 2
+    if not half_width:
+        return FULL_FIT
+    return (value - first_bound) * (second_bound - value) / half_width**2

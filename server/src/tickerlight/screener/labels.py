@@ -1,4 +1,4 @@
-"""Words filters and sorts for the "How we read it" chips."""
+"""Formats filters and sorts for the "How we read it" chips."""
 
 import math
 
@@ -8,7 +8,6 @@ from tickerlight.screener.metrics.catalogue import NUMERIC_METRICS, SIGNAL_METRI
 from tickerlight.screener.metrics.definitions import MetricKind, MetricUnit, NumericMetric
 
 SIGNED_KINDS = (MetricKind.CHANGE, MetricKind.OFFSET)
-EARNINGS_TODAY = "earnings today"
 _MIN_COMPACT_DOLLARS = 1e6
 _OPERATOR_WORDS = {"lt": "under", "lte": "at most", "gt": "over", "gte": "at least"}
 _UNIT_SUFFIXES = {MetricUnit.PERCENT: "%", MetricUnit.MULTIPLE: "×"}
@@ -71,14 +70,15 @@ def capitalize_first(text: str) -> str:
 
 def _format_numeric_label(screen_filter: NumericFilter) -> str:
     metric = NUMERIC_METRICS[screen_filter.metric]
+    admits_only_zero = (
+        screen_filter.operator == "lte" and screen_filter.value == metric.bounds[0] == 0
+    )
+    if admits_only_zero and metric.zero_text:
+        return metric.zero_text
     if metric.kind is MetricKind.DISTANCE and not screen_filter.is_lower_bound:
         return f"within {_format_threshold(screen_filter)} of {metric.name}"
     if metric.kind is MetricKind.COUNTDOWN and screen_filter.operator == "lte":
-        return (
-            f"earnings within {_format_threshold(screen_filter)}"
-            if screen_filter.value
-            else EARNINGS_TODAY
-        )
+        return f"earnings within {_format_threshold(screen_filter)}"
     if metric.kind not in SIGNED_KINDS:
         return fill_template(metric, _format_comparison(screen_filter))
     if screen_filter.value == 0:

@@ -16,13 +16,13 @@ from sqlalchemy import (
     case,
     desc,
     func,
-    literal,
     select,
 )
 from sqlalchemy.orm import Session
 
 from tickerlight.market.models import Security
 from tickerlight.screener.conditions import (
+    FULL_FIT,
     GradedCondition,
     build_graded_conditions,
     build_scope_conditions,
@@ -66,10 +66,12 @@ def rank_stocks(session: Session, user_id: uuid.UUID, criteria: Criteria) -> Ran
     query = _build_exact_query(criteria)
     rows = session.execute(query.statement, parameters).mappings().all()
     matches = [_build_match(row, query.figure_keys) for row in rows]
-    shortfall = min(MIN_RESULT_COUNT, criteria.limit or MIN_RESULT_COUNT) - len(matches)
-    if shortfall > 0 and (close_query := _build_close_query(criteria)):
+    close_match_limit = min(MIN_RESULT_COUNT, criteria.limit or MIN_RESULT_COUNT) - len(matches)
+    if close_match_limit > 0 and (close_query := _build_close_query(criteria)):
         close_rows = session.execute(close_query.statement, parameters).mappings().all()
-        matches += [_build_match(row, close_query.figure_keys) for row in close_rows[:shortfall]]
+        matches += [
+            _build_match(row, close_query.figure_keys) for row in close_rows[:close_match_limit]
+        ]
     return Ranking(rows[0]["match_count"] if rows else 0, matches)
 
 
@@ -77,11 +79,11 @@ def rank_stocks(session: Session, user_id: uuid.UUID, criteria: Criteria) -> Ran
 @lru_cache(maxsize=256)
 def _build_exact_query(criteria: Criteria) -> _MatchQuery:
     conditions = list(build_graded_conditions(criteria).values())
-    fit: ColumnElement[float] = literal(1.0)
+    fit = FULL_FIT
     if criteria.sort:
-        fit = _compute_relative_position(criteria.sort)
+        fit = _compute_percentile(criteria.sort)
     elif conditions:
-        fit = _compute_mean([func.tanh(item.margin, type_=Double) for item in conditions])
+        fit = _compute_mean([item.fit for item in conditions])
     return _build_query(
         criteria,
         columns=[fit.label("fit"), func.count().over().label("match_count")],
@@ -143,12 +145,11 @@ def _compute_mean(terms: Sequence[ColumnElement[float]]) -> ColumnElement[float]
     return reduce(operator.add, terms) / float(len(terms))
 
 
-def _compute_relative_position(sort: Sort) -> ColumnElement[float]:
-    """Return 1 for the first match in the order of `sort`, 0 for the last, and linear between."""
+def _compute_percentile(sort: Sort) -> ColumnElement[float]:
+    """Return 1 for the first match in the order of `sort` and 0 for the last."""
     column = METRIC_COLUMNS[sort.metric]
-    value = column if sort.direction == "desc" else -column
-    minimum, maximum = func.min(value).over(), func.max(value).over()
-    return func.coalesce((value - minimum) / func.nullif(maximum - minimum, 0, type_=Double), 1.0)
+    ordering = column.desc() if sort.direction == "desc" else column.asc()
+    return 1.0 - func.percent_rank().over(order_by=ordering).cast(Double)
 
 
 def _compute_closeness(condition: GradedCondition) -> ColumnElement[float]:

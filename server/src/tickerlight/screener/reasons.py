@@ -4,7 +4,6 @@ from collections.abc import Mapping
 
 from tickerlight.core.formatting import join_words
 from tickerlight.screener.labels import (
-    EARNINGS_TODAY,
     SIGNED_KINDS,
     capitalize_first,
     fill_template,
@@ -15,7 +14,7 @@ from tickerlight.screener.metrics.definitions import MetricKind
 
 
 def format_reason(figures: Mapping[str, float], missed_metrics: frozenset[str]) -> str:
-    """Word `figures`, which are keyed by metric: "0.6% above support, but RSI is 33.3"."""
+    """Format `figures`, which are keyed by metric: "0.6% above support, but RSI is 33.3"."""
     met_text = ", ".join(
         _format_figure(key, value) for key, value in figures.items() if key not in missed_metrics
     )
@@ -33,11 +32,14 @@ def _format_figure(key: str, value: float, *, as_clause: bool = False) -> str:
     if key in EVENT_METRICS:
         return EVENT_METRICS[key].describe(value)
     metric = NUMERIC_METRICS[key]
-    if metric.kind is MetricKind.COUNTDOWN and value == 0:
-        return EARNINGS_TODAY
+    # A yield of 0.03% is still a dividend, so only a plain metric keeps a value that small.
+    is_zero = value == 0 or (metric.kind is not MetricKind.PLAIN and round(value, 1) == 0)
+    if is_zero and metric.zero_text:
+        return metric.zero_text
     if metric.kind in SIGNED_KINDS:
         magnitude_text = format_metric_value(metric, abs(value), decimals=1)
         return fill_template(metric, magnitude_text, is_positive=value >= 0)
-    value_text = format_metric_value(metric, value, decimals=2 if metric.scale < 1 else 1)
+    decimals = 2 if metric.scale < 1 or 0 < abs(value) < 0.05 else 1
+    value_text = format_metric_value(metric, value, decimals)
     takes_verb = as_clause and metric.kind is MetricKind.PLAIN and metric.template.endswith("}")
     return fill_template(metric, f"is {value_text}" if takes_verb else value_text)

@@ -94,10 +94,13 @@ def _widen_filter(
         return None
     value = nearest_values[-1]
     # Two significant digits, of the value or else of the metric's scale.
-    magnitude = max(abs(value), NUMERIC_METRICS[screen_filter.metric].scale)
+    metric = NUMERIC_METRICS[screen_filter.metric]
+    magnitude = max(abs(value), metric.scale)
     step = 10 ** (math.floor(math.log10(magnitude)) - 1)
     step_count = round(value / step, METRIC_DECIMALS)
     outer_count = (
         math.ceil(step_count) - 1 if screen_filter.is_lower_bound else math.floor(step_count) + 1
     )
-    return replace(screen_filter, value=round(outer_count * step, METRIC_DECIMALS))
+    threshold = round(outer_count * step, METRIC_DECIMALS)
+    minimum, maximum = metric.bounds
+    return replace(screen_filter, value=threshold) if minimum <= threshold <= maximum else None

@@ -30,6 +30,8 @@ _SLOTS_BY_CLASS: dict[type, str] = {
 }
 _SLOTS_BY_MARKER = {
     Marker.NEGATION: "negation",
+    Marker.EXCLUSION: "negation",
+    Marker.INDIFFERENCE: "negation",
     Marker.SORT: "sort_marker",
     Marker.BASELINE: "baseline",
 }
@@ -63,12 +65,15 @@ class Clause(NamedTuple):
     def has_only(self, *slots: str) -> bool:
         return all(slot in slots for slot in self.slots)
 
-    def precedes_subject(self, slot: str) -> bool:
-        return "subject" in self.slots and slot in self.slots[: self.slots.index("subject")]
+    def has_order(self, first_slot: str, second_slot: str) -> bool:
+        """Whether both slots are filled, and `first_slot` earlier."""
+        return (
+            second_slot in self.slots and first_slot in self.slots[: self.slots.index(second_slot)]
+        )
 
 
 @dataclass(frozen=True)
-class Reading:
+class Binding:
     """What a clause contributes to the criteria."""
 
     filters: tuple[Filter, ...] = ()

@@ -1,4 +1,4 @@
-"""Reads a clause as filters on one metric. An empty list means that the clause does not fit."""
+"""Converts a clause to filters on one metric. An empty list means that the clause does not fit."""
 
 from collections.abc import Callable
 from dataclasses import replace
@@ -93,8 +93,9 @@ def _compare_plain(metric: NumericMetric, clause: Clause) -> list[NumericFilter]
         return []
     if quantity is None:
         return _compare_level(metric, level) if level else []
-    is_ceiling = metric.prefers_low or quantity.value < 0 or quantity.value == metric.bounds[0]
-    sign = -1 if is_ceiling else 1
+    is_upper_bound = metric.prefers_low or quantity.value < 0 or quantity.value == metric.bounds[0]
+    # A negated number is one that the stock has not reached: "RSI has not hit 70".
+    sign = -1 if is_upper_bound and not clause.negation else 1
     if level:
         sign = get_level_sign(metric, level)
         # The number in "high yield under 50" cannot be the yield.
@@ -156,8 +157,10 @@ def _compare_distance(metric: NumericMetric, clause: Clause) -> list[NumericFilt
     sign = move.sign if move else get_side_sign(clause)
     if clause.level or sign == -metric.side or (comparison == "near" and (move or quantity)):
         return []
+    if quantity is None and move and move.threshold > (metric.high or 0):
+        return [NumericFilter(metric.key, "gt", move.threshold)]
     if quantity is None:
-        is_far = bool(move) or comparison == "far"
+        is_far = clause.has_order("move", "subject") or comparison == "far"
         return _compare_level(metric, Level(1 if is_far else -1, "size"))
     if quantity.is_count:
         return []

@@ -1,23 +1,35 @@
 """Completes clauses with the words that they share with other clauses."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import replace
 
 from tickerlight.screener.language.binding import bind_clause
-from tickerlight.screener.language.clauses import Reading
-from tickerlight.screener.language.meanings import ANY_RETURN, Marker, Meaning, Measure, Preset
+from tickerlight.screener.language.clauses import Binding
+from tickerlight.screener.language.meanings import (
+    ANY_RETURN,
+    Marker,
+    Meaning,
+    Measure,
+    Preset,
+    Quantity,
+)
+from tickerlight.screener.language.periods import MAX_RECENT_DAY_COUNT, is_incidental_period
 from tickerlight.screener.language.segmentation import Segment
 from tickerlight.screener.metrics.catalogue import NUMERIC_METRICS
+from tickerlight.screener.metrics.definitions import MetricUnit
+
+_SESSION_METRICS = ("relativeVolume", "openingGap")
+_TODAY = Quantity(0, MetricUnit.DAYS)
 
 
 def resolve_ellipsis(original_segments: list[Segment]) -> list[Segment]:
     segments = list(original_segments)
     for index in range(1, len(segments)):
-        segments[index] = _continue_previous(segments[index], segments[index - 1])
+        previous = segments[index - 1]
+        segment = _complete_from_previous(segments[index], previous)
+        segments[index] = _share_negation(segment, previous, segments[index + 1 :])
     for index in reversed(range(len(segments) - 1)):
-        # Only the words after the next subject reach back: "sales and earnings up 20%".
-        if segments[index].reading is None and segments[index + 1].clause.slots[:1] == ("subject",):
-            segments[index] = _share_predicate(segments[index], segments[index + 1])
+        segments[index] = _complete_from_next(segments[index], segments[index + 1])
     return _share_period(_share_superlative(segments))
 
 
@@ -26,21 +38,52 @@ def _add_meanings(segment: Segment, meanings: Iterable[Meaning | None]) -> Segme
     clause = segment.clause
     for meaning in filter(None, meanings):
         clause = clause.add_meaning(meaning) or clause
-    reading = bind_clause(clause)
-    return replace(segment, clause=clause, reading=reading) if reading else segment
+    binding = bind_clause(clause)
+    return replace(segment, clause=clause, binding=binding) if binding else segment
 
 
-def _continue_previous(segment: Segment, previous: Segment) -> Segment:
-    clause, separator = segment.clause, segment.separator
+def _complete_from_previous(segment: Segment, previous: Segment) -> Segment:
+    clause = segment.clause
     if clause.subject is None and (clause.quantity or clause.period) and not clause.superlative:
-        segment = _share_subject(segment, previous)
-    elif separator and separator.has_marker(Marker.AND, Marker.OR, Marker.COMMA):
-        segment = _share_predicate(segment, previous)
-    # "Not overbought or oversold" negates both.
-    if separator and separator.has_marker(Marker.OR) and previous.clause.negation:
-        clause = segment.clause._replace(negation=Marker.NEGATION)
-        return replace(segment, clause=clause, reading=bind_clause(clause))
+        return _share_subject(segment, previous)
+    if segment.follows_marker(Marker.AND, Marker.OR, Marker.COMMA):
+        return _share_predicate(segment, previous)
     return segment
+
+
+def _complete_from_next(segment: Segment, next_segment: Segment) -> Segment:
+    """Complete "sales and earnings up 20%", and "up over 5% but under 15% this week"."""
+    clause, source = segment.clause, next_segment.clause
+    if segment.binding is None and source.slots[:1] == ("subject",):
+        return _share_predicate(segment, next_segment)
+    is_one_move = (
+        clause.move and clause.move == source.move and not (clause.subject or source.subject)
+    )
+    if is_one_move and _completes_range(next_segment, segment):
+        return _add_meanings(segment, [source.period])
+    return segment
+
+
+def _share_negation(segment: Segment, previous: Segment, following: Sequence[Segment]) -> Segment:
+    """Complete "not overbought or oversold" and "avoid cheap, small and volatile stocks"."""
+    negation = previous.clause.negation
+    is_adjective_list = all(
+        item.clause.has_only("negation", "level", "subject") for item in (segment, previous)
+    )
+    is_inner_item = (
+        segment.separator is not None
+        and segment.separator.start == previous.end
+        and any(item.follows_marker(Marker.AND, Marker.OR) for item in following)
+    )
+    is_excluded = (
+        negation is Marker.EXCLUSION
+        and is_adjective_list
+        and (segment.follows_marker(Marker.AND) or is_inner_item)
+    )
+    if not (negation and (segment.follows_marker(Marker.OR) or is_excluded)):
+        return segment
+    clause = segment.clause._replace(negation=negation)
+    return replace(segment, clause=clause, binding=bind_clause(clause))
 
 
 def _share_subject(segment: Segment, previous: Segment) -> Segment:
@@ -53,10 +96,11 @@ def _share_subject(segment: Segment, previous: Segment) -> Segment:
         return _add_meanings(segment, [source.period]) if restates_move else segment
     if clause.period:
         is_signed = clause.quantity and clause.quantity.is_signed
-        return _add_meanings(segment, [source.move]) if source.period and not is_signed else segment
-    if previous.reading is None:
-        return replace(segment, reading=None) if _completes_range(segment, previous) else segment
-    if not previous.filters or (segment.reading and not _completes_range(segment, previous)):
+        shares_move = not is_signed and (source.period or _completes_range(segment, previous))
+        return _add_meanings(segment, [source.move]) if shares_move else segment
+    if previous.binding is None:
+        return replace(segment, binding=None) if _completes_range(segment, previous) else segment
+    if not previous.filters or (segment.binding and not _completes_range(segment, previous)):
         return segment
     if not isinstance(source.subject, Preset):
         return _add_meanings(segment, [source.subject, source.move, source.period])
@@ -81,7 +125,7 @@ def _share_predicate(segment: Segment, source: Segment) -> Segment:
     are_measures = all(isinstance(item.clause.subject, Measure) for item in (segment, source))
     if not are_measures or not segment.clause.has_only("subject"):
         return segment
-    if segment.reading and not clause.side:
+    if segment.binding and not clause.side:
         return segment
     return _add_meanings(segment, [clause.side, clause.move, clause.level, clause.quantity])
 
@@ -96,7 +140,7 @@ def _share_superlative(segments: list[Segment]) -> list[Segment]:
     targets = [
         item
         for item in segments
-        if item.reading and item.reading.sort and not item.clause.superlative
+        if item.binding and item.binding.sort and not item.clause.superlative
     ]
     if not sources or not targets:
         return segments
@@ -111,15 +155,37 @@ def _share_period(segments: list[Segment]) -> list[Segment]:
     """Complete "the best performing banks this year"."""
     source = next((item for item in segments if item.clause.slots == ("period",)), None)
     if source is None:
-        return segments
+        return _share_session(segments)
     completed = [
         _add_meanings(item, [source.clause.period]) if _lacks_period(item, segments) else item
         for item in segments
     ]
-    if completed == segments:
+    binding = source.binding
+    if completed != segments:
+        binding = binding or Binding()
+    elif source.clause.period and _is_unsupported_history(source.clause.period, segments):
+        binding = None
+    return [replace(item, binding=binding) if item is source else item for item in completed]
+
+
+def _is_unsupported_history(period: Quantity, segments: Sequence[Segment]) -> bool:
+    """Whether `period` asks for a past value of current metrics: "P/E under 10 last year"."""
+    keys = [item.metric for segment in segments for item in segment.filters]
+    if not keys or period.tense != "past" or period.value <= MAX_RECENT_DAY_COUNT:
+        return False
+    return not any(key == "trend" or is_incidental_period(key, period) for key in keys)
+
+
+def _share_session(segments: list[Segment]) -> list[Segment]:
+    """Read the move in "up 4% on heavy volume" as today's."""
+    if all(item.metric not in _SESSION_METRICS for other in segments for item in other.filters):
         return segments
-    used_source = replace(source, reading=source.reading or Reading())
-    return [used_source if item is source else item for item in completed]
+    return [
+        _add_meanings(item, [_TODAY])
+        if item.clause.move and not (item.clause.move.day_count or item.clause.subject)
+        else item
+        for item in segments
+    ]
 
 
 def _lacks_period(segment: Segment, segments: list[Segment]) -> bool:

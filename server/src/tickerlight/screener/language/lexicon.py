@@ -20,6 +20,7 @@ from tickerlight.screener.metrics.industries import INDUSTRIES
 Phrase = tuple[str, ...]
 
 _MIN_COMPOUND_LENGTH = 6
+_IGNORED_MARKERS = frozenset({Marker.FILLER, Marker.BOUNDARY})
 _MEANING_CLASSES: dict[str, type[Meaning]] = {
     "comparator": meanings.Comparator,
     "level": meanings.Level,
@@ -56,10 +57,16 @@ def get_lexicon() -> Lexicon:
         for phrase, items in phrases.items()
         if len(phrase) == 2 and len(compound := "".join(phrase)) >= _MIN_COMPOUND_LENGTH
     }
+    ignored_words = {
+        phrase[0]
+        for phrase, items in phrases.items()
+        if len(phrase) == 1 and _IGNORED_MARKERS.issuperset(items)
+    }
+    words = {word for phrase in phrases for word in phrase}
     return Lexicon(
         meanings_by_phrase=compounds | phrases,
         max_phrase_length=max(map(len, phrases)),
-        spelling_corrector=SpellingCorrector({word for phrase in phrases for word in phrase}),
+        spelling_corrector=SpellingCorrector(words, ignored_words),
     )
 
 

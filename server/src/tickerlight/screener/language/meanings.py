@@ -7,11 +7,12 @@ from typing import Literal
 from tickerlight.screener.criteria import Filter, NumericOperator
 from tickerlight.screener.metrics.definitions import MetricUnit
 
-# Stands for the return over whichever period its clause names.
+# Placeholder key for the return over whichever period its clause names.
 ANY_RETURN = "return"
 
 Comparison = NumericOperator | Literal["near", "far"]
-Tense = Literal["past", "current", "future", "yearToDate"]
+# "interval" is the candle interval of a chart: "on the weekly".
+Tense = Literal["past", "current", "future", "yearToDate", "interval"]
 
 
 @dataclass(frozen=True)
@@ -94,6 +95,8 @@ class Comparator:
     is_suffix: bool = False
     # True if it compares the size of a negative number: "-5% or more".
     is_absolute: bool = False
+    # False if it compares only with a price level: "lost the 200-day", but not "lost 10%".
+    accepts_number: bool = True
 
 
 @dataclass(frozen=True)
@@ -103,7 +106,7 @@ class Move:
     sign: int
     metric: str = ANY_RETURN
     threshold: float = 0
-    day_count: int = 30
+    day_count: int | None = None
     # Whether it can describe another metric, as "up" does in "revenue up 10%".
     is_generic: bool = False
 
@@ -133,6 +136,8 @@ class Superlative:
 
 class Marker(StrEnum):
     FILLER = auto()
+    FOCUS = auto()  # filler that ends a negated list: "no banks, only insurers"
+    RESULT_NOUN = auto()  # makes the number before it a limit: "up to 20 stocks"
     BOUNDARY = auto()  # usually ends a clause: "stocks", "with"
     SEPARATOR = auto()  # always ends one, as the next three do
     COMMA = auto()
@@ -143,6 +148,9 @@ class Marker(StrEnum):
     PLUS = auto()
     UPWARD = auto()  # the last word of "$50 and up"
     NEGATION = auto()
+    EXCLUSION = auto()  # a negation that also covers a list with "and": "avoid"
+    EXCLUSION_SUFFIX = auto()  # negates the groups before it: "banks excluded"
+    INDIFFERENCE = auto()  # cancels its subject: "regardless of"
     SORT = auto()
     BASELINE = auto()  # "its 20-day average", when it follows "volume"
     HEAD = auto()  # a noun that an unknown word redefines: "subscriber growth"

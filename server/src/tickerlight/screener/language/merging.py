@@ -4,7 +4,8 @@ from collections import defaultdict
 from collections.abc import Iterable, Sequence
 
 from tickerlight.screener.criteria import Filter, NumericFilter, SetFilter, SetOperator
-from tickerlight.screener.language.meanings import Preset
+from tickerlight.screener.language.clauses import Clause
+from tickerlight.screener.language.meanings import ANY_RETURN, Move, Preset
 from tickerlight.screener.language.segmentation import Segment
 
 
@@ -21,17 +22,27 @@ def merge_filters(group_filters: Sequence[SetFilter], segments: Sequence[Segment
                 is_explicit = segment.clause.quantity is not None
                 bounds[item.metric, item.is_lower_bound].append((is_explicit, item))
     numeric_filters = [max(candidates, key=_rank_bound)[1] for candidates in bounds.values()]
-    return [*_unite_set_filters(set_filters), *numeric_filters]
+    return [*_merge_set_filters(set_filters), *numeric_filters]
 
 
 def _is_superseded(segment: Segment, segments: Sequence[Segment]) -> bool:
-    subject = segment.clause.subject
+    subject, move = segment.clause.subject, segment.clause.move
+    if move and move.metric == ANY_RETURN and segment.clause.has_only("move"):
+        return any(_quantifies_move(other.clause, move) for other in segments if other.filters)
     return isinstance(subject, Preset) and any(
         item.metric in subject.superseded_by
         and item.operator.startswith(subject.filters[0].operator)
         for other in segments
         for item in other.filters
     )
+
+
+def _quantifies_move(clause: Clause, move: Move) -> bool:
+    """Whether `clause` defines the vague `move`: "momentum names up 40% in six months"."""
+    is_same_move = clause.move and clause.move.sign == move.sign
+    is_multi_day = clause.period and clause.period.value > 1
+    is_return = clause.has_only("move", "quantity", "period")
+    return bool(is_same_move and is_multi_day and is_return and clause.quantity)
 
 
 def _rank_bound(candidate: tuple[bool, NumericFilter]) -> tuple[bool, float, bool]:
@@ -44,7 +55,7 @@ def _rank_bound(candidate: tuple[bool, NumericFilter]) -> tuple[bool, float, boo
     )
 
 
-def _unite_set_filters(filters: Iterable[SetFilter]) -> list[SetFilter]:
+def _merge_set_filters(filters: Iterable[SetFilter]) -> list[SetFilter]:
     members: dict[tuple[str, SetOperator], set[str | bool]] = defaultdict(set)
     for item in filters:
         members[item.metric, item.operator].update(item.value)

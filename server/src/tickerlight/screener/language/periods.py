@@ -2,6 +2,10 @@
 
 from tickerlight.screener.criteria import ScreenTimeframe
 from tickerlight.screener.language.meanings import Quantity
+from tickerlight.screener.metrics.catalogue import EVENT_METRICS, NUMERIC_METRICS
+from tickerlight.screener.metrics.definitions import MetricKind
+
+MAX_RECENT_DAY_COUNT = 31
 
 # Each range spans the period's length in trading days and in calendar days.
 _RETURN_DAY_COUNTS = {
@@ -33,3 +37,15 @@ def find_timeframe(period: Quantity) -> ScreenTimeframe | None:
     if period.tense == "yearToDate":
         return ScreenTimeframe.YEAR
     return TIMEFRAMES_BY_METRIC.get(find_return_metric(period))
+
+
+def is_incidental_period(metric_key: str, period: Quantity) -> bool:
+    """Whether `period` only restates when the metric applies: "beat estimates last quarter"."""
+    metric = NUMERIC_METRICS.get(metric_key)
+    if metric and metric.kind is MetricKind.COUNTDOWN:
+        return True
+    if period.tense in ("future", "interval"):
+        return False
+    if metric_key in EVENT_METRICS:
+        return period.value <= MAX_RECENT_DAY_COUNT
+    return metric is not None and metric.own_periods.start <= period.value < metric.own_periods.stop

@@ -6,12 +6,15 @@ from itertools import product
 
 from tickerlight.screener.language.meanings import (
     Comparator,
+    Level,
     Marker,
     Meaning,
     Measure,
+    Move,
     PeriodPrefix,
     Quantity,
     Unit,
+    Unsupported,
 )
 from tickerlight.screener.language.terms import Term
 from tickerlight.screener.metrics.definitions import MetricUnit
@@ -26,11 +29,13 @@ def merge_quantities(terms: list[Term]) -> list[Term]:
     for rule in (
         _merge_amount,
         _merge_lone_unit,
+        _merge_sign,
         _merge_range,
         _merge_tense,
         _merge_comparator,
         _merge_left_operand,
         _merge_suffix,
+        _merge_dollar_move,
     ):
         terms = _apply_rule(terms, rule)
     return terms
@@ -58,9 +63,11 @@ def _list_merges(window: Sequence[Term], rule: MergeRule) -> list[tuple[int, Mea
 
 
 def _merge_amount(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
-    """Merge "twenty five", "5 million shares" and "25%+"."""
+    """Merge "twenty five", "2 and a half", "5 million shares" and "25%+"."""
     match meanings:
-        case [Quantity(is_spelled=True, unit=None) as first, Quantity(is_spelled=True) as last, *_]:
+        case [Quantity(unit=None) as first, Quantity(is_spelled=True) as last, *_] if (
+            first.is_spelled or 0 < last.value < 1
+        ):
             return 2, replace(first, value=first.value + last.value, factor=1)
         case [Quantity() as amount, Unit() as unit, *_] if _accepts_unit(amount, unit):
             return 2, replace(
@@ -86,6 +93,14 @@ def _merge_lone_unit(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
     match meanings:
         case [Unit(unit, factor), *_] if factor > 1 or unit is MetricUnit.DAYS:
             return 1, Quantity(factor, unit, factor=factor)
+    return None
+
+
+def _merge_sign(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
+    """Merge "minus 10%"."""
+    match meanings:
+        case [Level(sign, "sign"), Quantity(unit=MetricUnit.PERCENT) as amount, *_]:
+            return 2, replace(amount, value=sign * abs(amount.value), is_signed=True)
     return None
 
 
@@ -115,8 +130,10 @@ def _merge_tense(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
 
 def _merge_comparator(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
     match meanings:
-        case [Comparator(is_suffix=True) | Comparator("far"), *_]:
+        case [Comparator(is_suffix=True) | Comparator(accepts_number=False), *_]:
             return None
+        case [Comparator("lte" | "gte" | "near"), Quantity(is_count=True), Marker.RESULT_NOUN, *_]:
+            return 2, meanings[1]
         case [Comparator(comparison), Quantity(is_definite=False) as amount, *_]:
             return 2, replace(amount, comparison=comparison)
         case [
@@ -141,7 +158,7 @@ def _merge_left_operand(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | No
 def _merge_suffix(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
     """Merge "3% or more" and "$50 and up", but not "5% and above the 200-day"."""
     amount = meanings[0]
-    if not isinstance(amount, Quantity) or amount.comparison or amount.tense:
+    if not isinstance(amount, Quantity) or amount.comparison not in (None, "near") or amount.tense:
         return None
     match meanings[1:]:
         case [Comparator(comparison, is_suffix=True) as suffix, *_]:
@@ -153,4 +170,12 @@ def _merge_suffix(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
             return 3, replace(amount, comparison="gte")
         case [Marker.OR | Marker.AND, Comparator("lt"), *_]:
             return 3, replace(amount, comparison="lte")
+    return None
+
+
+def _merge_dollar_move(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
+    """Reject "down $5", which is neither a return nor a price."""
+    match meanings:
+        case [Move(is_generic=True), Quantity(_, MetricUnit.DOLLARS, None, None), *_]:
+            return 2, Unsupported("measure")
     return None

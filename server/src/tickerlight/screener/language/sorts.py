@@ -1,7 +1,7 @@
-"""Reads a clause as a sort by one metric, with its limit."""
+"""Converts a clause to a sort by one metric, with its limit."""
 
 from tickerlight.screener.criteria import MAX_RESULT_COUNT, Sort
-from tickerlight.screener.language.clauses import Clause, Reading
+from tickerlight.screener.language.clauses import Binding, Clause
 from tickerlight.screener.language.comparisons import get_level_sign, get_side_sign
 from tickerlight.screener.language.meanings import Comparator, Superlative
 from tickerlight.screener.metrics.definitions import MetricKind, NumericMetric
@@ -9,11 +9,11 @@ from tickerlight.screener.metrics.definitions import MetricKind, NumericMetric
 _BEST_FIRST = Superlative(1, "quality")
 
 
-def bind_sort(metric: NumericMetric, clause: Clause) -> Reading | None:
+def bind_sort(metric: NumericMetric, clause: Clause) -> Binding | None:
     sign = _get_sort_sign(metric, clause, clause.superlative or _BEST_FIRST)
     if not sign or (clause.quantity and not clause.quantity.is_count):
         return None
-    return Reading(sort=Sort(metric.key, "desc" if sign > 0 else "asc"), limit=get_limit(clause))
+    return Binding(sort=Sort(metric.key, "desc" if sign > 0 else "asc"), limit=get_limit(clause))
 
 
 def get_limit(clause: Clause) -> int | None:

@@ -1,4 +1,4 @@
-"""Corrects typos, cautiously: an unknown word is reported, whereas a wrong guess is not."""
+"""Corrects typos conservatively: an unknown word is reported, but a wrong correction is not."""
 
 from collections import defaultdict
 from collections.abc import Set
@@ -9,16 +9,18 @@ from rapidfuzz.distance import OSA
 from tickerlight.screener.language.tokens import strip_plural
 
 _MIN_LENGTH = 3
-# In a shorter word, an extra or a changed letter usually spells another word: "float", "moat".
-_MIN_LENGTH_FOR_EXTRA_LETTER = 6
-_MIN_LENGTH_FOR_CHANGED_LETTER = 7
+# One edit to a shorter word usually spells another word or a name: "float", "Micron".
+_MIN_LENGTH_FOR_ANY_EDIT = 7
 _MIN_LENGTH_FOR_TWO_EDITS = 10
+# A correction to an ignored word hides the original, such as "AMD" for "amid".
+_MIN_LENGTH_FOR_IGNORED_WORD = 5
 _VOWELS = frozenset("aeiou")
 
 
 class SpellingCorrector:
-    def __init__(self, words: Set[str]) -> None:
+    def __init__(self, words: Set[str], ignored_words: Set[str]) -> None:
         self._words = words
+        self._ignored_words = ignored_words
         self._spellings_by_initial: dict[str, list[str]] = defaultdict(list)
         for word in sorted(words):
             plural = word[:-1] + "ies" if word.endswith("y") else word + "s"
@@ -34,19 +36,17 @@ class SpellingCorrector:
             scorer=OSA.distance,
             score_cutoff=2 if len(word) >= _MIN_LENGTH_FOR_TWO_EDITS else 1,
         )
-        return next((spelling for spelling, _, _ in candidates if _is_typo(word, spelling)), word)
+        return next((item for item, _, _ in candidates if self._is_typo(word, item)), word)
 
-
-def _is_typo(word: str, spelling: str) -> bool:
-    if len(word) == _MIN_LENGTH:
-        return (
-            len(spelling) > len(word)
-            and spelling[-1] == word[-1]
-            and set(spelling) - set(word) <= _VOWELS
-        )
-    # Transposed and doubled letters leave the set of letters unchanged.
-    if len(word) < len(spelling) or set(word) == set(spelling):
-        return True
-    if len(word) > len(spelling):
-        return len(word) >= _MIN_LENGTH_FOR_EXTRA_LETTER
-    return len(word) >= _MIN_LENGTH_FOR_CHANGED_LETTER
+    def _is_typo(self, word: str, spelling: str) -> bool:
+        if len(word) >= _MIN_LENGTH_FOR_ANY_EDIT:
+            return True
+        is_ignored = strip_plural(spelling) in self._ignored_words
+        if is_ignored and len(word) < _MIN_LENGTH_FOR_IGNORED_WORD:
+            return False
+        # Without its last letter, other than "e", a word is usually another word: "Meta".
+        lacks_letter = len(word) < len(spelling) and spelling[-1] in (word[-1], "e")
+        if len(word) == _MIN_LENGTH:
+            return lacks_letter and set(spelling) - set(word) <= _VOWELS
+        # Transposed and doubled letters leave the set of letters unchanged.
+        return lacks_letter or set(word) == set(spelling)

@@ -1,4 +1,4 @@
-"""Covers a query with the fewest, and so the longest, known phrases."""
+"""Splits a query into the minimum number of lexicon phrases."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
@@ -31,23 +31,32 @@ class Term:
 
 
 def match_terms(query: str) -> list[Term]:
-    """Return the terms of `query` without its filler. Adjacent unknown words form one term."""
+    """Return the terms of `query`. Adjacent unknown words form one term."""
     terms: list[Term] = []
-    for term in _find_fewest_terms(tokenize_text(query)):
-        continues_unknown = _UNKNOWN in term.meanings or term.has_marker(Marker.HEAD)
-        if continues_unknown and terms and _UNKNOWN in terms[-1].meanings:
+    for term in _find_min_cost_terms(tokenize_text(query)):
+        if terms and _continues_unknown_term(query, terms[-1], term):
             terms[-1] = replace(terms[-1], end=term.end)
         else:
             terms.append(term)
-    return [term for term in terms if term.meanings != (Marker.FILLER,)]
+    return terms
 
 
-def _find_fewest_terms(tokens: Sequence[Token]) -> tuple[Term, ...]:
+def remove_filler(terms: Sequence[Term]) -> list[Term]:
+    return [term for term in terms if not {Marker.FILLER, Marker.FOCUS}.issuperset(term.meanings)]
+
+
+def _continues_unknown_term(query: str, previous: Term, term: Term) -> bool:
+    if _UNKNOWN not in previous.meanings or ":" in query[previous.end : term.start]:
+        return False
+    return _UNKNOWN in term.meanings or term.has_marker(Marker.HEAD)
+
+
+def _find_min_cost_terms(tokens: Sequence[Token]) -> tuple[Term, ...]:
     """Of overlapping phrases, the later one wins a tie: "positive", "earnings growth"."""
     lexicon = get_lexicon()
     words = tuple(_normalize_word(lexicon, token.text) for token in tokens)
-    # fewest[index] holds the cost and the terms of tokens[index:].
-    fewest: dict[int, tuple[int, tuple[Term, ...]]] = {len(tokens): (0, ())}
+    # best_splits[index] holds the cost and the terms of tokens[index:].
+    best_splits: dict[int, tuple[int, tuple[Term, ...]]] = {len(tokens): (0, ())}
     for start in reversed(range(len(tokens))):
         meanings_by_end = {start + 1: (_get_literal_meaning(tokens[start]),)} | {
             end: meanings
@@ -56,13 +65,13 @@ def _find_fewest_terms(tokens: Sequence[Token]) -> tuple[Term, ...]:
         }
         options = [
             (
-                fewest[end][0] + (_UNKNOWN_WORD_COST if _UNKNOWN in meanings else 1),
-                (Term(meanings, tokens[start].start, tokens[end - 1].end), *fewest[end][1]),
+                best_splits[end][0] + (_UNKNOWN_WORD_COST if _UNKNOWN in meanings else 1),
+                (Term(meanings, tokens[start].start, tokens[end - 1].end), *best_splits[end][1]),
             )
             for end, meanings in meanings_by_end.items()
         ]
-        fewest[start] = min(options, key=lambda option: option[0])
-    return fewest[0][1]
+        best_splits[start] = min(options, key=lambda option: option[0])
+    return best_splits[0][1]
 
 
 def _normalize_word(lexicon: Lexicon, text: str) -> str:

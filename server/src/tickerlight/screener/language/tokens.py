@@ -14,6 +14,7 @@ _TOKEN = re.compile(
     | [^\W0-9_]+ (?: ['’] [^\W0-9_]+ )?
     | (?<=[0-9]) \.\. | [<>!]= | =[<>] | [<>≤≥%$×+~&,;]
     | (?: (?<=[0-9%\s]) | (?<=[0-9][kmbx]) ) [-–] (?= \s* \$? [0-9] )  # the dash of a range
+    | (?P<sentence_end> [.?!] (?=\s) | \n )
     """,
     re.VERBOSE | re.IGNORECASE,
 )
@@ -21,9 +22,13 @@ _RANGE_SYMBOLS = ("-", "–", "..")
 _CHARACTER_REPLACEMENTS = str.maketrans({"'": "", "’": "", "&": "and"})
 # Plurals that mean something other than their singular.
 _DISTINCT_PLURALS = frozenset(
-    {"days", "futures", "goods", "highs", "lows", "news", "ones", "sales", "times"}
+    {"days", "futures", "goods", "highs", "lows", "news", "ones", "sales", "times", "tops"}
 )
 _MIN_PLURAL_LENGTH = 4
+_ABBREVIATION = re.compile(
+    r"\b([a-z]|approx|avg|cap|div|ex|excl|incl|max|min|mkt|mo|rel|rev|vol|vs|wk|yr)\.",
+    re.IGNORECASE,
+)
 
 
 class Token(NamedTuple):
@@ -34,9 +39,10 @@ class Token(NamedTuple):
 
 
 def tokenize_text(text: str) -> list[Token]:
+    """Return the tokens of `text`, with ";" for the end of a sentence or line."""
     return [
-        Token(_normalize_text(match[0]), *match.span(), _parse_number(match))
-        for match in _TOKEN.finditer(text)
+        Token(_normalize_text(match), *match.span(), _parse_number(match))
+        for match in _TOKEN.finditer(_ABBREVIATION.sub(r"\1 ", text))
     ]
 
 
@@ -48,13 +54,13 @@ def strip_plural(word: str) -> str:
     return word[:-3] + "y" if word.endswith("ies") else word.removesuffix("s")
 
 
-def _normalize_text(text: str) -> str:
+def _normalize_text(match: re.Match[str]) -> str:
+    if match["sentence_end"]:
+        return ";"
+    if match[0] in _RANGE_SYMBOLS:
+        return "to"
     # upper() first, so that the dotless i folds as its capital does.
-    return (
-        "to"
-        if text in _RANGE_SYMBOLS
-        else text.upper().casefold().translate(_CHARACTER_REPLACEMENTS)
-    )
+    return match[0].upper().casefold().translate(_CHARACTER_REPLACEMENTS)
 
 
 def _parse_number(match: re.Match[str]) -> float | None:

@@ -5,7 +5,11 @@ import math
 import numpy as np
 
 from tickerlight.market.calendar import get_calendar
-from tickerlight.screener.metrics.definitions import MetricUnit, NumericMetric
+from tickerlight.screener.metrics.definitions import (
+    UP_TO_A_YEAR,
+    MetricUnit,
+    NumericMetric,
+)
 from tickerlight.screener.metrics.stock_data import StockData
 
 AVERAGE_VOLUME_DAY_COUNT = 20
@@ -54,13 +58,13 @@ def _compute_volatility(stock: StockData) -> float | None:
 def _compute_beta(stock: StockData) -> float | None:
     if stock.market_history is None:
         return None
-    _, stock_indexes, market_indexes = np.intersect1d(
-        stock.last_year.dates, stock.market_history.dates, assume_unique=True, return_indices=True
-    )
-    if len(stock_indexes) <= MIN_BETA_DAY_COUNT:
+    history, market = stock.last_year, stock.market_history
+    market_indexes = market.dates.searchsorted(history.dates, side="right") - 1
+    is_shared = market.dates[market_indexes] == history.dates
+    stock_closes = history.closes[is_shared]
+    market_closes = market.closes[market_indexes[is_shared]]
+    if len(stock_closes) <= MIN_BETA_DAY_COUNT:
         return None
-    stock_closes = stock.last_year.closes[stock_indexes]
-    market_closes = stock.market_history.closes[market_indexes]
     stock_returns = stock_closes[1:] / stock_closes[:-1] - 1
     market_returns = market_closes[1:] / market_closes[:-1] - 1
     market_deviations = market_returns - market_returns.mean()
@@ -75,9 +79,12 @@ ACTIVITY_METRICS = (
         unit=MetricUnit.SHARES,
         calculate=lambda stock: stock.quote.volume if stock.has_traded_today else None,
         template="volume {value}",
-        synonyms=("[daily] [trading|share] (volume|vol)", "shares traded|adv"),
+        synonyms=(
+            "[daily] [trading|share] (volume|vol)",
+            "shares traded|adv|traded (daily|(a|per) day)",
+        ),
         scale=4,
-        has_own_period=True,
+        own_periods=UP_TO_A_YEAR,
         bounds=(100, math.inf),
     ),
     NumericMetric(
@@ -88,7 +95,7 @@ ACTIVITY_METRICS = (
         template="{value} usual volume",
         synonyms=("[relative|rel|daily|trading] (volume|vol)", "rvol|[trading] activity"),
         scale=1,
-        has_own_period=True,
+        own_periods=UP_TO_A_YEAR,
         low=0.7,
         high=1.5,
         bounds=(0, 99),
@@ -101,7 +108,7 @@ ACTIVITY_METRICS = (
         template="volatility {value}",
         synonyms=("[annualized|annual|historical|realized|price] volatility", "[price] swing"),
         scale=10,
-        has_own_period=True,
+        own_periods=UP_TO_A_YEAR,
         low=25,
         high=45,
         prefers_low=True,

@@ -8,6 +8,10 @@ from enum import Enum, StrEnum, auto
 from tickerlight.core.formatting import Number
 from tickerlight.screener.metrics.stock_data import StockData
 
+# Values of `NumericMetric.own_periods`.
+UP_TO_A_YEAR = range(367)
+QUARTER_TO_YEAR = range(63, 367)
+
 
 class MetricUnit(StrEnum):
     NUMBER = "number"
@@ -20,7 +24,7 @@ class MetricUnit(StrEnum):
 
 
 class MetricKind(Enum):
-    """Determines how a metric is worded, in queries and in labels."""
+    """Determines how a metric is parsed in queries and formatted in labels."""
 
     PLAIN = auto()  # "P/E under 15"
     CHANGE = auto()  # signed: "down more than 10%"
@@ -35,8 +39,10 @@ class NumericMetric:
     name: str
     unit: MetricUnit
     calculate: Callable[[StockData], Number | None]
-    # Words a label and a reason. Signed kinds also fill {direction} (up) or {side} (above).
+    # Formats a label and a reason. Signed kinds also fill {direction} (up) or {side} (above).
     template: str
+    # Replaces `template` for the value 0.
+    zero_text: str | None = None
     # The difference from a threshold that counts as one unit of margin in the score. For
     # dollars and shares it is a multiple of the threshold.
     scale: float
@@ -46,8 +52,8 @@ class NumericMetric:
     # The thresholds of "low <metric>" and "high <metric>".
     low: float | None = None
     high: float | None = None
-    # Whether a period beside it is not the screen's timeframe: "revenue growth last quarter".
-    has_own_period: bool = False
+    # The day counts of the periods that only restate its own: "revenue growth last quarter".
+    own_periods: range = range(0)
     # Whether "best" and a number without a comparison refer to low values.
     prefers_low: bool = False
     bounds: tuple[float, float] = (-math.inf, math.inf)

@@ -5,7 +5,13 @@ import math
 from tickerlight.core.formatting import Number
 from tickerlight.market.earnings import compute_eps_surprise_percent
 from tickerlight.news.aggregation import NEUTRAL_SCORE_LIMIT
-from tickerlight.screener.metrics.definitions import MetricKind, MetricUnit, NumericMetric
+from tickerlight.screener.metrics.definitions import (
+    QUARTER_TO_YEAR,
+    UP_TO_A_YEAR,
+    MetricKind,
+    MetricUnit,
+    NumericMetric,
+)
 from tickerlight.screener.metrics.stock_data import StockData
 
 
@@ -82,14 +88,15 @@ FUNDAMENTAL_METRICS = (
         unit=MetricUnit.PERCENT,
         calculate=lambda stock: stock.valuation.dividend_yield,
         template="dividend yield {value}",
+        zero_text="no dividend",
         synonyms=(
             "(dividend|div|divi|divvy|divy) [yield|yielding|yld|payer|paying|payment|income|rate]",
-            "yield|yielding|yielder|yld|dy|payer",
+            "yield|yielding|yielder|yld|dy|payer|dividend of",
         ),
         scale=3,
         low=1,
         high=3,
-        has_own_period=True,
+        own_periods=UP_TO_A_YEAR,
         bounds=(0, 100),
     ),
     NumericMetric(
@@ -99,11 +106,12 @@ FUNDAMENTAL_METRICS = (
         kind=MetricKind.CHANGE,
         calculate=lambda stock: stock.quarter.revenue_growth if stock.quarter else None,
         template="revenue {direction} {value}",
+        zero_text="revenue flat",
         synonyms=("[revenue|rev|sales|top line] growth [rate]",),
         scale=20,
         low=5,
         high=15,
-        has_own_period=True,
+        own_periods=QUARTER_TO_YEAR,
     ),
     NumericMetric(
         key="earningsGrowth",
@@ -112,13 +120,14 @@ FUNDAMENTAL_METRICS = (
         kind=MetricKind.CHANGE,
         calculate=lambda stock: stock.quarter.earnings_growth if stock.quarter else None,
         template="earnings {direction} {value}",
+        zero_text="earnings flat",
         synonyms=(
             "(earnings|eps|earnings per share|profit|[net] income|bottom line) growth [rate]",
         ),
         scale=40,
         low=5,
         high=15,
-        has_own_period=True,
+        own_periods=QUARTER_TO_YEAR,
     ),
     NumericMetric(
         key="grossMargin",
@@ -128,7 +137,7 @@ FUNDAMENTAL_METRICS = (
         template="gross margin {value}",
         synonyms=("gross [[profit] margin]", "gm"),
         scale=20,
-        has_own_period=True,
+        own_periods=QUARTER_TO_YEAR,
         low=25,
         high=50,
         bounds=(-math.inf, 100),
@@ -139,9 +148,9 @@ FUNDAMENTAL_METRICS = (
         unit=MetricUnit.PERCENT,
         calculate=lambda stock: stock.quarter.net_margin if stock.quarter else None,
         template="net margin {value}",
-        synonyms=("[net] [profit|income] margin", "profitability|net|as profit"),
+        synonyms=("[net] [profit|income] margin", "profitability|net|(as|into) profit"),
         scale=20,
-        has_own_period=True,
+        own_periods=QUARTER_TO_YEAR,
         low=5,
         high=20,
     ),
@@ -152,11 +161,12 @@ FUNDAMENTAL_METRICS = (
         kind=MetricKind.CHANGE,
         calculate=_compute_eps_surprise,
         template="EPS {value} {side} estimate",
+        zero_text="EPS in line with estimate",
         synonyms=("[eps|earnings] (surprise|surprised)",),
         scale=15,
         low=-10,
         high=10,
-        has_own_period=True,
+        own_periods=UP_TO_A_YEAR,
     ),
     NumericMetric(
         key="daysToEarnings",
@@ -165,6 +175,7 @@ FUNDAMENTAL_METRICS = (
         kind=MetricKind.COUNTDOWN,
         calculate=_count_days_to_earnings,
         template="earnings in {value}",
+        zero_text="earnings today",
         synonyms=(
             "(report|reporting|announce|announcing|release|releasing) [earnings|result]",
             "[next] earnings (report|date|call|announcement|release)|next earnings|er",
@@ -187,7 +198,7 @@ FUNDAMENTAL_METRICS = (
             "sentiment|buzz|coverage|publicity",
         ),
         scale=0.3,
-        has_own_period=True,
+        own_periods=UP_TO_A_YEAR,
         low=-NEUTRAL_SCORE_LIMIT,
         high=NEUTRAL_SCORE_LIMIT,
         bounds=(-1, 1),

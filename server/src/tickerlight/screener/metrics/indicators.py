@@ -67,6 +67,7 @@ def _define_average_distance(period: int) -> NumericMetric:
         kind=MetricKind.OFFSET,
         calculate=lambda stock: stock.compute_percent_above(stock.moving_averages[period][-1]),
         template=f"{{value}} {{side}} {period}-day average",
+        zero_text=f"at its {period}-day average",
         synonyms=(
             f"[the|its|their] {period} (day|d) [average|avg]",
             f"[the|its|their] {period} [day|days|d|period] {_AVERAGE}",

@@ -37,6 +37,7 @@ def _define_distance(
         kind=MetricKind.DISTANCE,
         calculate=compute_distance,
         template=f"{{value}} {'above' if side > 0 else 'below'} {level_name}",
+        zero_text=f"at its {level_name}",
         synonyms=synonyms,
         scale=far_percent / 5,
         low=NEAR_LEVEL_PERCENT,

@@ -14,6 +14,7 @@ from tickerlight.market.calendar import get_eastern_date
 from tickerlight.market.earnings import EarningsSummary, load_earnings_summaries
 from tickerlight.market.financials import QuarterSummary, load_latest_quarters
 from tickerlight.market.fundamentals import Valuation, load_valuations
+from tickerlight.market.gaps import find_price_gap
 from tickerlight.market.history import FloatArray, PriceHistory, load_price_histories
 from tickerlight.market.indicators import compute_moving_average
 from tickerlight.market.levels import Levels, find_levels, slice_last_year
@@ -46,6 +47,11 @@ class StockData:
     @property
     def has_traded_today(self) -> bool:
         return self.quote.trading_date == self.latest_date
+
+    @cached_property
+    def has_day_change(self) -> bool:
+        """Whether the change from the previous close spans only today's session."""
+        return self.has_traded_today and find_price_gap(self.history) is None
 
     @cached_property
     def last_year(self) -> PriceHistory:
