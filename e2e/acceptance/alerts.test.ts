@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
@@ -9,42 +7,39 @@ import {
   listPushes,
   navigateTo,
   pressButton,
+  recordCompletedRequests,
   setPrice,
+  waitForPendingPushes,
 } from './support';
 
-async function waitForPushTitles(pushToken: string, expectedTitles: string[]) {
-  await waitFor(async () => {
-    const pushes = await listPushes(pushToken);
-    expect(pushes.map(({ title }) => title)).toEqual(expectedTitles);
-  });
+/** Saves the alert in the editor, and waits until the server has it and the push token. */
+async function saveFirstAlert(symbol: string, priceText: string) {
+  const requests = recordCompletedRequests();
+  navigateTo('TickerDetail', { symbol });
+  await pressButton(`Set an alert for ${symbol}`);
+  fireEvent.press(await screen.findByRole('radio', { name: 'Above' }));
+  fireEvent.changeText(screen.getByLabelText('Alert price'), priceText);
+  await pressButton('Save alert');
+  await waitFor(() => expect(requests).toContainEqual(expect.stringContaining('PUT /alerts/')));
+  await waitFor(() => expect(requests).toContain('PUT /devices'));
 }
 
 test('check 6: a price alert sends one push and one message a day', async () => {
-  const [symbol, controlSymbol] = [await createStock(198), await createStock(198)];
-  const user = await createUser();
-  await user.api.put(`/alerts/${randomUUID()}`, {
-    symbol: controlSymbol,
-    type: 'priceAbove',
-    value: 200,
-  });
-  const { push } = await launchApp({ session: user });
+  const symbol = await createStock(198);
+  const { push } = await launchApp({ session: await createUser() });
+  await saveFirstAlert(symbol, '200');
 
-  navigateTo('TickerDetail', { symbol });
-  await pressButton(`Set an alert for ${symbol}`);
-  fireEvent.changeText(await screen.findByLabelText('Alert price'), '200');
-  await pressButton('Save alert');
-  await waitFor(async () => expect((await user.api.get('/alerts')).data.items).toHaveLength(2));
-  await waitFor(() => expect(push.registrations).not.toHaveLength(0));
+  await setPrice(symbol, 201);
+  await waitForPendingPushes();
 
   const title = `${symbol} rose above $200.00`;
-  await setPrice(symbol, 201);
-  await waitForPushTitles(push.pushToken, [title]);
+  expect(await listPushes(push.pushToken)).toMatchObject([{ title }]);
 
-  // Quotes are evaluated in order, so the control's push proves that the rise to 205 sent none.
-  await setPrice(symbol, 205);
-  await setPrice(controlSymbol, 201);
-  await waitForPushTitles(push.pushToken, [title, `${controlSymbol} rose above $200.00`]);
+  // The fall to 199 re-arms the alert, so only the daily limit stops it from firing at 206.
+  for (const price of [205, 199, 206]) await setPrice(symbol, price);
+  await waitForPendingPushes();
 
+  expect(await listPushes(push.pushToken)).toMatchObject([{ title }]);
   navigateTo('Thread', { symbol });
   expect(await screen.findAllByText(title)).toHaveLength(1);
 });

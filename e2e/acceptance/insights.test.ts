@@ -38,6 +38,10 @@ test('check 7: an open up call shows how it is tracking', async () => {
   expect(screen.getByText('Up call')).toBeVisible();
   expect(screen.getByLabelText('At call: $100.00')).toBeVisible();
   expect(screen.getByLabelText('Close needed: $105.00')).toBeVisible();
+  // Ten trading days after Jan 12, with Jan 18 a holiday.
+  expect(screen.getByLabelText('Window ends: Jan 27')).toBeVisible();
+  expect(screen.getByText(/closed back above its 50-day average/)).toBeVisible();
+  expect(screen.getByLabelText('1 Open')).toBeVisible();
 });
 
 test('check 8: a close short of the threshold marks the call Wrong and explains why', async () => {
@@ -50,7 +54,10 @@ test('check 8: a close short of the threshold marks the call Wrong and explains 
 
   expect(await screen.findByLabelText('Final price: $104.00 (+4.0%)')).toBeVisible();
   expect(screen.getByRole('header', { name: 'Up call: Wrong' })).toBeVisible();
-  expect(screen.getByLabelText('1 Wrong')).toBeVisible();
+  for (const count of ['0 Right', '1 Wrong', '0 Open']) {
+    expect(screen.getByLabelText(count)).toBeVisible();
+  }
+  expect(screen.getByText('0% hit rate')).toBeVisible();
 
   await pressButton('How this call is graded');
 

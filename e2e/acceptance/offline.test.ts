@@ -25,7 +25,6 @@ async function fillCache(symbol: string) {
   navigateTo('TickerDetail', { symbol: 'MSFT' });
   await screen.findByRole('image', { name: /price chart/ });
   navigateTo('Thread', { symbol, question: QUESTION });
-  await pressButton('Send');
 
   await waitUntilCached('Not financial advice');
   await closeApp();
@@ -39,7 +38,7 @@ test('check 9: in airplane mode, cached data shows with the offline bar and Send
 
   await launchApp({ services });
 
-  expect(screen.getByText(/^Offline — as of \d{1,2}:\d\d [AP]M$/)).toBeVisible();
+  expect(await screen.findByText(/^Offline — as of \d{1,2}:\d\d [AP]M$/)).toBeVisible();
   expect(screen.getByText('$198.00')).toBeVisible();
 
   await openTab('Chat');
@@ -53,6 +52,12 @@ test('check 9: in airplane mode, cached data shows with the offline bar and Send
   navigateTo('TickerDetail', { symbol: 'MSFT' });
 
   expect(await screen.findByRole('image', { name: /price chart/ })).toBeVisible();
+  expect(screen.getByText(/^Offline — as of/)).toBeVisible();
+
+  navigateTo('Tabs', { screen: 'Screener' });
+  fireEvent.changeText(await screen.findByLabelText('Describe the stocks you want'), 'cheap banks');
+
+  expect(screen.getByRole('button', { name: 'Run screen' })).toBeDisabled();
 });
 
 test('a stock that is watched offline reaches the server after a restart and a reconnect', async () => {

@@ -1,8 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createUser, launchApp, openTab, pressButton } from './support';
 
-const RESULT_LABEL = /^(?<rank>\d+)\. .+, score (?<score>\d+), (?<reason>.+)$/;
+function parseResultLabel(label: string) {
+  const [, rank, score, reason = ''] = /^(\d+)\. .+, score (-?\d+), (.+)$/.exec(label) ?? [];
+  return { rank: Number(rank), score: Number(score), reason };
+}
 
 test('check 4: a plain-English screen gives a ranked list with scores and reasons', async () => {
   await launchApp({ session: await createUser() });
@@ -14,12 +17,16 @@ test('check 4: a plain-English screen gives a ranked list with scores and reason
   );
   await pressButton('Run screen');
 
-  const rows = await screen.findAllByRole('button', { name: RESULT_LABEL });
-  const results = rows.map((row) => RESULT_LABEL.exec(row.props.accessibilityLabel)?.groups);
-  const scores = results.map((result) => Number(result?.score));
+  const rows = await screen.findAllByRole('button', { name: /^\d+\. / });
+  const results = rows.map((row) => ({ row, ...parseResultLabel(row.props.accessibilityLabel) }));
+  const scores = results.map(({ score }) => score);
   expect(results.length).toBeGreaterThan(1);
-  expect(results.map((result) => Number(result?.rank))).toEqual(rows.map((_, index) => index + 1));
+  expect(results.map(({ rank }) => rank)).toEqual(rows.map((_, index) => index + 1));
   expect(scores).toEqual([...scores].sort((first, second) => second - first));
-  expect(scores[0]).toBeLessThanOrEqual(100);
-  for (const result of results) expect(result?.reason).toMatch(/RSI (is )?\d/);
+  for (const { row, score, reason } of results) {
+    expect(score).toBeGreaterThanOrEqual(0);
+    expect(score).toBeLessThanOrEqual(100);
+    expect(row).toHaveTextContent(new RegExp(`${score}$`));
+    expect(within(row).getByText(reason)).toHaveTextContent(/RSI (is )?\d/);
+  }
 });

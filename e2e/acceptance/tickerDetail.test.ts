@@ -37,14 +37,17 @@ test('check 3: toggling MA50 draws it over a year of candles, and RSI matches TA
   const user = await createUser();
   const { symbol, yearCandleCount } = await createReferenceStock(user);
   await launchApp({ session: user });
-  await navigateTo('TickerDetail', { symbol });
+  navigateTo('TickerDetail', { symbol });
   await measurePriceChart();
   expect(screen.getByRole('radio', { name: '1 year' })).toBeChecked();
   expect(screen.queryByTestId('MA50-line')).not.toBeOnTheScreen();
 
   await pressButton('MA50');
 
-  expect(screen.getByTestId('MA50-line').props.d.match(/[ML]/g)).toHaveLength(yearCandleCount);
+  const points = screen.getByTestId('MA50-line').props.d.match(/[ML][\d.]+[, ][\d.]+/g);
+  const expectedAverage = REFERENCE_CLOSES.slice(-50).reduce((sum, close) => sum + close) / 50;
+  expect(points).toHaveLength(yearCandleCount);
+  expect(screen.getByText(`$${expectedAverage.toFixed(2)}`)).toBeVisible();
   const displayedRsi = Number(screen.getByText(/^4\d\.\d\d$/).props.children);
   expect(Math.abs(displayedRsi - indicatorFixture.reference.rsi)).toBeLessThan(0.1);
 });

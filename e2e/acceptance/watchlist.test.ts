@@ -1,13 +1,17 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createUser, launchApp, openTab, pressButton, setPrice } from './support';
+import { formatPrice, formatSignedPercent } from '@/lib/formatNumber';
+
+import { createUser, fetchQuote, launchApp, openTab, pressButton } from './support';
 
 test('check 2: adding AAPL from Search lists its quote on Home and its thread in Chat', async () => {
   const user = await createUser();
-  const { data } = await user.api.get('/quotes', { params: { symbols: 'AAPL' } });
-  const expectedPrice = (data.items[0].previousClose * 1.01).toFixed(2);
-  await setPrice('AAPL', Number(expectedPrice), data.items[0].asOf);
+  const { price, changePct } = await fetchQuote(user, 'AAPL');
   await launchApp({ session: user });
+  await openTab('Chat');
+  await screen.findByRole('button', { name: /^General/ });
+  expect(screen.queryByRole('button', { name: /^AAPL/ })).not.toBeOnTheScreen();
+  await openTab('Home');
 
   await pressButton('Search ticker or company');
   fireEvent.changeText(await screen.findByLabelText('Ticker or company'), 'AAPL');
@@ -15,12 +19,12 @@ test('check 2: adding AAPL from Search lists its quote on Home and its thread in
   await pressButton('Add AAPL to watchlist');
   await pressButton('Done');
 
-  expect(await screen.findByRole('button', { name: '+1.00%' })).toHaveTextContent(
-    `AAPLApple$${expectedPrice}+1.00%`,
+  expect(changePct).not.toBeNull();
+  await waitFor(() =>
+    expect(screen.getByTestId('watchlist-row')).toHaveTextContent(
+      `AAPLApple${formatPrice(price)}${formatSignedPercent(changePct)}`,
+    ),
   );
-
   await openTab('Chat');
-
-  expect(await screen.findByRole('button', { name: /^General/ })).toBeVisible();
   expect(await screen.findByRole('button', { name: /^AAPL/ })).toBeVisible();
 });

@@ -37,7 +37,7 @@ export class TestServer {
     };
   }
 
-  async start(): Promise<void> {
+  async start({ createsDemoAccount = false } = {}): Promise<void> {
     await this.runCommand(`${FLASK_COMMAND} dev prepare --no-seed`);
     // With keep-alive, a request could race the server's closing of an idle connection.
     this.startProcess(
@@ -45,7 +45,9 @@ export class TestServer {
     );
     this.startProcess('celery --quiet -A dev.worker worker --concurrency 1');
     await this.setClockWhenReady();
-    await this.runCommand(`${FLASK_COMMAND} dev prepare --no-demo`);
+    await this.runCommand(
+      `${FLASK_COMMAND} dev prepare ${createsDemoAccount ? '--demo' : '--no-demo'}`,
+    );
   }
 
   async stop(): Promise<void> {
