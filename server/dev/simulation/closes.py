@@ -4,9 +4,9 @@ import math
 from dataclasses import dataclass
 from datetime import date
 from functools import lru_cache
+from itertools import accumulate
 
 import numpy as np
-from scipy.signal import lfilter
 
 from dev.simulation.companies import COMPANIES, REFERENCE_DATE, SimulatedCompany
 from dev.simulation.quarters import list_quarters
@@ -69,7 +69,7 @@ def _simulate_through_year(year: int) -> tuple[FloatArray, FloatArray]:
     memberships = np.array([[company.sector == key for company in COMPANIES] for key in Sector])
     own_shocks = _draw_company_shocks(day_count, year)
     shocks = market * BETAS + sectors @ memberships + own_shocks
-    deviations = lfilter([1], [1, -_PERSISTENCE], shocks, axis=0)
+    deviations = list(accumulate(shocks, lambda previous, shock: _PERSISTENCE * previous + shock))
 
     years = (np.arange(day_count) - _get_day_index(REFERENCE_DATE)) / _WEEKDAYS_PER_YEAR
     trends = np.outer(years, [company.annual_growth for company in COMPANIES])

@@ -116,3 +116,14 @@ def test_move_across_a_feed_outage_names_the_previous_close(session, clock, user
 
     [message] = list_messages(session, user, stock)
     assert message.text.startswith("That is since Jan 12")
+
+
+@pytest.mark.parametrize(("is_mover", "expected_titles"), [(True, [MOVE_TITLE]), (False, [])])
+def test_task_of_a_batch_examines_only_its_movers(
+    feed, stock, list_titles, is_mover, expected_titles
+):
+    feed.ingest_prices(109)
+
+    announce_events([stock.id] if is_mover else [])
+
+    assert list_titles() == expected_titles

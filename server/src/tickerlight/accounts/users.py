@@ -1,11 +1,14 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from tickerlight.accounts.models import User
+
+# FOR NO KEY UPDATE does not block inserts of rows that reference the user.
+_LOCK_USER = select(User.id).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
 
 
 def get_or_create_user(session: Session, email: str, now: datetime) -> User:
@@ -16,5 +19,4 @@ def get_or_create_user(session: Session, email: str, now: datetime) -> User:
 
 def lock_user(session: Session, user_id: uuid.UUID) -> None:
     """Serialize the transactions that check a limit for `user_id` and then write."""
-    # FOR NO KEY UPDATE does not block inserts of rows that reference the user.
-    session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+    session.execute(_LOCK_USER, {"user_id": user_id})

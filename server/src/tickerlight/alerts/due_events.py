@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from datetime import datetime
 
 from sqlalchemy.orm import Session
@@ -11,12 +12,17 @@ from tickerlight.alerts.evaluation import evaluate_pending_updates
 from tickerlight.alerts.unusual_moves import find_unusual_moves
 
 
-def announce_due_events(session: Session, now: datetime) -> None:
-    """Post new earnings results, unusual moves and earnings reactions. Each step commits."""
+def announce_due_events(
+    session: Session, now: datetime, mover_ids: Collection[int] | None = None
+) -> None:
+    """Post new earnings results, unusual moves and earnings reactions. Each step commits.
+
+    `mover_ids` limits the search for unusual moves, so that a small batch of quotes costs little.
+    """
     announce_earnings_results(session, now)
     session.commit()
 
-    unusual_moves = find_unusual_moves(session, now)
+    unusual_moves = find_unusual_moves(session, mover_ids, now)
     # Users' own alerts see the quotes behind these moves first, and so suppress the duplicates.
     evaluate_pending_updates(session, now)
     session.commit()

@@ -41,8 +41,8 @@ def record_price_updates(session: Session, updates: Sequence[PriceUpdate], now: 
     ]
     session.execute(build_bulk_insert(PendingPriceUpdate, rows))
     enqueue_after_commit(session, evaluate_alerts)
-    if any(map(_is_large_move, current_updates)):
-        enqueue_after_commit(session, announce_events)
+    if mover_ids := {update.security_id for update in current_updates if _is_large_move(update)}:
+        enqueue_after_commit(session, announce_events, sorted(mover_ids))
 
 
 def record_earnings_results(session: Session) -> None:

@@ -1,7 +1,6 @@
 """The queue of accepted quotes. It is in PostgreSQL, so a lost task or a crash loses none."""
 
 import uuid
-import zlib
 from datetime import date
 from decimal import Decimal
 from functools import cache
@@ -12,16 +11,16 @@ from sqlalchemy.orm import Session
 from tickerlight.alerts.conditions import PERCENT_DECIMALS, Tick
 from tickerlight.alerts.models import Alert, AlertFiring, AlertType, PendingPriceUpdate
 from tickerlight.core.formatting import round_half_up, round_price
+from tickerlight.core.locks import acquire_advisory_lock
 from tickerlight.market.changes import compute_change_percent
 
-_ADVISORY_LOCK_KEY = zlib.crc32(b"pending_price_updates")
 # The query compares unrounded figures with this tolerance; `replay_ticks` then decides exactly.
 _ROUNDING_TOLERANCE = Decimal("0.01")
 
 
 def lock_pending_updates(session: Session) -> None:
     """Serialize the queue's consumers until the transaction ends, which keeps ticks in order."""
-    session.execute(select(func.pg_advisory_xact_lock(_ADVISORY_LOCK_KEY)))
+    acquire_advisory_lock(session, "pending_price_updates")
 
 
 def dequeue_ticks(session: Session) -> dict[uuid.UUID, list[Tick]]:

@@ -18,8 +18,8 @@ def evaluate_alerts() -> None:
 
 
 @shared_task
-def announce_events() -> None:
-    announce_due_events(get_session(), get_current_time())
+def announce_events(mover_ids: list[int] | None = None) -> None:
+    announce_due_events(get_session(), get_current_time(), mover_ids)
 
 
 @shared_task

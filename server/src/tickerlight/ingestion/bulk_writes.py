@@ -3,9 +3,11 @@
 from collections.abc import Callable, Mapping, Sequence
 from typing import Any
 
-from psycopg import Connection, sql
+import psycopg
+from psycopg import sql
 from sqlalchemy import func
 from sqlalchemy.dialects.postgresql import Insert
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from tickerlight.core.models import Base
@@ -60,10 +62,15 @@ def copy_rows(session: Session, model: type[Base], rows: Sequence[RowValues]) ->
         sql.Identifier(model.__tablename__), sql.SQL(", ").join(map(sql.Identifier, rows[0]))
     )
     connection = session.connection().connection.driver_connection
-    assert isinstance(connection, Connection)
-    with connection.cursor() as cursor, cursor.copy(statement) as copy:
-        for row in rows:
-            copy.write_row(tuple(row.values()))
+    assert isinstance(connection, psycopg.Connection)
+    try:
+        with connection.cursor() as cursor, cursor.copy(statement) as copy:
+            for row in rows:
+                copy.write_row(tuple(row.values()))
+    except psycopg.OperationalError as error:
+        # SQLAlchemy does both for its own statements, but COPY bypasses it.
+        session.connection().invalidate()
+        raise OperationalError("COPY", None, error) from error
 
 
 def _list_key_names(model: type[Base]) -> list[str]:

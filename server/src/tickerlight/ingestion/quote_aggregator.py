@@ -2,7 +2,6 @@
 
 from collections.abc import Mapping
 from datetime import date, datetime, timedelta
-from functools import cache
 
 from sqlalchemy import func
 from sqlalchemy.dialects.postgresql import Insert
@@ -19,8 +18,7 @@ CandleRows = dict[tuple[int, date], RowValues]
 
 class QuoteAggregator:
     def __init__(self, calendar: MarketCalendar, now: datetime) -> None:
-        self._get_open_time = cache(calendar.get_open_time)
-        self._get_close_time = cache(calendar.get_close_time)
+        self._calendar = calendar
         self._now = now
         self._quotes: dict[int, RowValues] = {}
         self._daily_candles: CandleRows = {}
@@ -29,7 +27,7 @@ class QuoteAggregator:
     def add_quote(self, quote: PriceUpdate, volume: int, previous_volume: int | None) -> None:
         """Add the next quote. Volumes are cumulative; a day's first has no `previous_volume`."""
         day = quote.trading_date
-        is_final = quote.as_of == self._get_close_time(day)
+        is_final = quote.as_of == self._calendar.get_close_time(day)
         self._quotes[quote.security_id] = dict(
             quote._asdict(), volume=volume, is_final=is_final, stored_at=self._now
         )
@@ -42,7 +40,7 @@ class QuoteAggregator:
             start_time -= timedelta(minutes=1)
         if previous_volume is None:
             # The volume before a feed's first quote belongs to no known minute, except at the open.
-            previous_volume = 0 if start_time == self._get_open_time(day) else volume
+            previous_volume = 0 if start_time == self._calendar.get_open_time(day) else volume
         intraday_candle = _extend_candle(self._intraday_candles, start_time, quote)
         intraday_candle["start_time"] = start_time
         intraday_candle["volume"] += max(volume - previous_volume, 0)

@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
-from functools import cache
 
 from sqlalchemy import select, union_all
 from sqlalchemy.orm import Session
@@ -59,12 +58,11 @@ def _check_times(session: Session, matches: QuoteMatches, now: datetime) -> Reje
 def _partition_by_hours(matches: QuoteMatches) -> tuple[QuoteMatches, QuoteMatches]:
     """Return the quotes from the open to the close inclusive, and the others."""
     calendar = get_calendar()
-
-    get_open_time, get_close_time = cache(calendar.get_open_time), cache(calendar.get_close_time)
     regular, extended = [], []
     for index, security_id, record in matches:
         as_of, day = record.as_of, get_eastern_date(record.as_of)
-        if calendar.is_trading_day(day) and get_open_time(day) <= as_of <= get_close_time(day):
+        open_time, close_time = calendar.get_open_time(day), calendar.get_close_time(day)
+        if calendar.is_trading_day(day) and open_time <= as_of <= close_time:
             regular.append((index, security_id, record))
         else:
             extended.append((index, security_id, record))

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from datetime import UTC, date, datetime, time, timedelta
 from enum import StrEnum
-from functools import cache
+from functools import cache, lru_cache
 
 import holidays
 
@@ -107,6 +107,7 @@ def get_eastern_date(instant: datetime) -> date:
     return instant.astimezone(EASTERN_TIME).date()
 
 
+@lru_cache(maxsize=1024)
 def _combine_eastern(day: date, wall_time: time) -> datetime:
     return datetime.combine(day, wall_time, EASTERN_TIME).astimezone(UTC)
 

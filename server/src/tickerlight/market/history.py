@@ -1,13 +1,11 @@
 """Daily candles as NumPy arrays, for indicators and statistics."""
 
-import io
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, fields
 from datetime import date
 
 import numpy as np
 from numpy.typing import NDArray
-from psycopg import Connection
 from sqlalchemy.orm import Session
 
 # A year of trading plus the warm-up of the indicators.
@@ -15,10 +13,16 @@ HISTORY_CANDLE_COUNT = 300
 
 FloatArray = NDArray[np.float64]
 
-_COPY_CANDLES = """
-    COPY (
-        SELECT requested.id, trading_date - DATE '1970-01-01', open, high, low, close, volume
-        FROM unnest(%(security_ids)s::integer[]) AS requested (id), LATERAL (
+# One row for each security, with its candles packed as big-endian doubles. A row for each candle
+# would take several times longer to read in Python.
+_SELECT_PACKED_CANDLES = """
+    SELECT requested.id, (
+        SELECT string_agg(
+            float8send(trading_date - DATE '1970-01-01') || float8send(open) || float8send(high)
+                || float8send(low) || float8send(close) || float8send(volume),
+            ''
+        )
+        FROM (
             SELECT * FROM daily_candles
             WHERE security_id = requested.id
                 AND trading_date <= %(last_date)s
@@ -26,7 +30,8 @@ _COPY_CANDLES = """
             ORDER BY trading_date DESC
             LIMIT %(candle_count)s
         ) AS candles
-    ) TO STDOUT
+    )
+    FROM unnest(%(security_ids)s::integer[]) AS requested (id)
 """
 
 
@@ -75,19 +80,11 @@ def load_price_histories(
         "final_only": final_only,
         "candle_count": candle_count,
     }
-    connection = session.connection().connection.driver_connection
-    assert isinstance(connection, Connection)
-    # COPY and loadtxt create no Python object for each value, as a SELECT would.
-    with connection.cursor() as cursor, cursor.copy(_COPY_CANDLES, parameters) as copy:
-        content = b"".join(copy)
-    return _split_by_security(np.loadtxt(io.BytesIO(content), ndmin=2)) if content else {}
+    rows = session.connection().exec_driver_sql(_SELECT_PACKED_CANDLES, parameters)
+    return {security_id: _unpack_candles(packed) for security_id, packed in rows if packed}
 
 
-def _split_by_security(table: FloatArray) -> dict[int, PriceHistory]:
-    ids, epoch_days, *values = table[np.lexsort((table[:, 1], table[:, 0]))].T.copy()
-    all_candles = PriceHistory(epoch_days.astype("datetime64[D]"), *values)
-    security_ids, starts, counts = np.unique(ids, return_index=True, return_counts=True)
-    return {
-        int(security_id): all_candles[start : start + count]
-        for security_id, start, count in zip(security_ids, starts, counts, strict=True)
-    }
+def _unpack_candles(packed: bytes) -> PriceHistory:
+    candles = np.frombuffer(packed, dtype=">f8").reshape(-1, len(fields(PriceHistory)))
+    epoch_days, *values = candles[candles[:, 0].argsort()].T.astype(np.float64, order="C")
+    return PriceHistory(epoch_days.astype("datetime64[D]"), *values)

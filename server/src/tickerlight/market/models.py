@@ -88,6 +88,8 @@ class Quote(Base):
     """The latest regular-hours price. A security without this row is not offered to users."""
 
     __tablename__ = "quotes"
+    # Room for a second version of every row lets a whole-market update skip the indexes.
+    __table_args__ = ({"postgresql_with": {"fillfactor": 45}},)
 
     security_id: Mapped[SecurityId] = mapped_column(primary_key=True)
     price: Mapped[Decimal]
@@ -177,3 +179,14 @@ class EarningsReport(Base):
     eps_estimate: Mapped[Decimal | None]
     eps_actual: Mapped[Decimal | None]
     stored_at: Mapped[datetime]
+
+
+class SectorReturn(Base):
+    """A sum and a count instead of a mean, so that a stock can be left out of its own sector."""
+
+    __tablename__ = "sector_returns"
+
+    sector: Mapped[Sector] = mapped_column(primary_key=True)
+    trading_date: Mapped[date] = mapped_column(primary_key=True)
+    return_sum: Mapped[float]
+    stock_count: Mapped[int]

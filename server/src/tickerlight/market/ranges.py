@@ -4,7 +4,7 @@ from datetime import date, timedelta
 from enum import StrEnum
 from functools import cache
 
-import pandas as pd
+from dateutil.relativedelta import relativedelta
 
 
 class ChartRange(StrEnum):
@@ -25,13 +25,13 @@ class CandleInterval(StrEnum):
 
 
 _RANGE_LENGTHS = {
-    ChartRange.ONE_DAY: pd.DateOffset(days=1),
-    ChartRange.ONE_WEEK: pd.DateOffset(weeks=1),
-    ChartRange.ONE_MONTH: pd.DateOffset(months=1),
-    ChartRange.THREE_MONTHS: pd.DateOffset(months=3),
-    ChartRange.SIX_MONTHS: pd.DateOffset(months=6),
-    ChartRange.ONE_YEAR: pd.DateOffset(years=1),
-    ChartRange.FIVE_YEARS: pd.DateOffset(years=5),
+    ChartRange.ONE_DAY: relativedelta(days=1),
+    ChartRange.ONE_WEEK: relativedelta(weeks=1),
+    ChartRange.ONE_MONTH: relativedelta(months=1),
+    ChartRange.THREE_MONTHS: relativedelta(months=3),
+    ChartRange.SIX_MONTHS: relativedelta(months=6),
+    ChartRange.ONE_YEAR: relativedelta(years=1),
+    ChartRange.FIVE_YEARS: relativedelta(years=5),
 }
 _DEFAULT_INTERVALS = {
     ChartRange.ONE_DAY: CandleInterval.ONE_MINUTE,
@@ -43,7 +43,7 @@ _DEFAULT_INTERVALS = {
 @cache
 def get_range_start(chart_range: ChartRange, last_date: date) -> date:
     """Return the first date of the `chart_range` that ends on `last_date`."""
-    return (pd.Timestamp(last_date) - _RANGE_LENGTHS[chart_range]).date() + timedelta(days=1)
+    return last_date - _RANGE_LENGTHS[chart_range] + timedelta(days=1)
 
 
 def get_default_interval(chart_range: ChartRange) -> CandleInterval:

@@ -5,24 +5,12 @@ from datetime import date
 
 from sqlalchemy import Double, FromClause, Row, Select, cast, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Mapped, Session, mapped_column
+from sqlalchemy.orm import Session
 
-from tickerlight.core.models import Base
-from tickerlight.market.models import DailyCandle, Quote, Sector, Security
+from tickerlight.market.models import DailyCandle, Quote, Sector, SectorReturn, Security
 
 # Returns are clipped to this fraction, so that one stock that triples does not move its sector.
 MAX_DAILY_RETURN = 0.25
-
-
-class SectorReturn(Base):
-    """A sum and a count instead of a mean, so that a stock can be left out of its own sector."""
-
-    __tablename__ = "sector_returns"
-
-    sector: Mapped[Sector] = mapped_column(primary_key=True)
-    trading_date: Mapped[date] = mapped_column(primary_key=True)
-    return_sum: Mapped[float]
-    stock_count: Mapped[int]
 
 
 def refresh_sector_returns(session: Session) -> None:

@@ -4,7 +4,7 @@ import uuid
 from datetime import UTC, date, datetime, time, timedelta
 from http import HTTPStatus
 
-from sqlalchemy import Select, delete, func, select
+from sqlalchemy import Select, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -22,6 +22,15 @@ _EXCEEDED_MESSAGES = {
     Quota.SCREENS: "You’ve run today’s {limit} free screens. They reset at midnight ET.",
     Quota.ALERTS: "You’re using all {limit} free alerts. Switch one off to make room.",
 }
+
+# Built once, because every question and screen of a free user executes them.
+_COUNT_USAGE = select(func.count()).where(
+    QuotaUsage.user_id == bindparam("user_id"),
+    QuotaUsage.usage_date == bindparam("usage_date"),
+    QuotaUsage.quota == bindparam("quota"),
+)
+_COUNT_OTHER_USAGE = _COUNT_USAGE.where(QuotaUsage.request_id != bindparam("request_id"))
+_INSERT_USAGE = insert(QuotaUsage).on_conflict_do_nothing()
 
 
 class QuotaExceededError(ApiError):
@@ -47,17 +56,9 @@ def consume_daily_quota(
     """Count `request_id` once towards today's `quota`, or raise QuotaExceededError."""
     if get_limit(user, quota, now) is None:
         return
-    other_requests = _select_usage_count(user, quota, now).where(
-        QuotaUsage.request_id != request_id
-    )
-    require_capacity(session, user, quota, other_requests, now)
-    session.execute(
-        insert(QuotaUsage)
-        .values(
-            user_id=user.id, usage_date=_get_usage_date(now), quota=quota, request_id=request_id
-        )
-        .on_conflict_do_nothing()
-    )
+    usage = _build_usage_key(user, quota, now) | {"request_id": request_id}
+    require_capacity(session, user, quota, _COUNT_OTHER_USAGE.params(usage), now)
+    session.connection().execute(_INSERT_USAGE, usage)
 
 
 def require_capacity(
@@ -83,7 +84,7 @@ def count_remaining(session: Session, user: User, quota: Quota, now: datetime) -
     limit = get_limit(user, quota, now)
     if limit is None:
         return None
-    return max(0, limit - session.scalars(_select_usage_count(user, quota, now)).one())
+    return max(0, limit - session.scalars(_COUNT_USAGE, _build_usage_key(user, quota, now)).one())
 
 
 def get_reset_time(now: datetime) -> datetime:
@@ -96,12 +97,8 @@ def delete_past_usage(session: Session, now: datetime) -> None:
     session.execute(delete(QuotaUsage).where(QuotaUsage.usage_date < _get_usage_date(now)))
 
 
-def _select_usage_count(user: User, quota: Quota, now: datetime) -> Select[int]:
-    return select(func.count()).where(
-        QuotaUsage.user_id == user.id,
-        QuotaUsage.usage_date == _get_usage_date(now),
-        QuotaUsage.quota == quota,
-    )
+def _build_usage_key(user: User, quota: Quota, now: datetime) -> dict[str, object]:
+    return {"user_id": user.id, "usage_date": _get_usage_date(now), "quota": quota}
 
 
 def _get_usage_date(now: datetime) -> date:

@@ -4,15 +4,10 @@ import math
 from collections.abc import Sequence
 from datetime import date, datetime
 
-from sqlalchemy import (
-    Select,
-    delete,
-    or_,
-    select,
-    tuple_,
-)
+from sqlalchemy import Select, delete, or_, select, tuple_
 from sqlalchemy.orm import Session
 
+from tickerlight.core.batching import split_into_batches
 from tickerlight.core.formatting import Number
 from tickerlight.core.sql import build_bulk_insert
 from tickerlight.market.models import Quote, Security
@@ -26,7 +21,8 @@ from tickerlight.screener.models import METRIC_COLUMNS, StockMetrics
 
 BATCH_SIZE = 500
 
-_CALCULATIONS = {METRIC_COLUMNS[metric.key].name: metric.calculate for metric in STORED_METRICS}
+# Column.name is a subclass of str, which is many times slower to serialize as a JSON key.
+_CALCULATIONS = {str(METRIC_COLUMNS[item.key].name): item.calculate for item in STORED_METRICS}
 
 
 def refresh_metrics(session: Session, now: datetime, *, batch_size: int = BATCH_SIZE) -> int:
@@ -38,11 +34,8 @@ def refresh_metrics(session: Session, now: datetime, *, batch_size: int = BATCH_
     session.execute(delete(StockMetrics).where(StockMetrics.security_id.not_in(trading_stocks)))
     security_ids = session.scalars(trading_stocks.order_by(Security.id)).all()
     session.commit()
-    for start in range(0, len(security_ids), batch_size):
-        stocks = load_stock_data(
-            session, security_ids[start : start + batch_size], latest_date, now
-        )
-        if stocks:
+    for batch_ids in split_into_batches(security_ids, batch_size):
+        if stocks := load_stock_data(session, batch_ids, latest_date, now):
             _store_metrics(session, stocks)
         session.commit()
     return len(security_ids)

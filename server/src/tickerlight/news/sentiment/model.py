@@ -7,8 +7,8 @@ from functools import cache
 from pathlib import Path
 
 import numpy as np
-from scipy.special import softmax
 
+from tickerlight.core.softmax import compute_softmax
 from tickerlight.news.sentiment.labels import Sentiment
 
 WEIGHTS_PATH = Path(__file__).with_name("weights.csv")
@@ -37,7 +37,7 @@ class SentimentModel:
         known_weights = [self.weights[feature] for feature in features if feature in self.weights]
         margins = np.sum(known_weights, axis=0) / np.sqrt(len(features)) + self.weights[INTERCEPT]
         sentiment = list(Sentiment)[margins.argmax()]
-        negative, _, positive = softmax(margins * _MARGIN_SCALE / WEIGHT_SCALE)
+        negative, _, positive = compute_softmax(margins * _MARGIN_SCALE / WEIGHT_SCALE)
         score = 0.0 if sentiment is Sentiment.NEUTRAL else round(float(positive - negative), 3)
         return SentimentPrediction(sentiment, score)
 
