@@ -16,7 +16,8 @@ from tickerlight.alerts.editing import save_alert
 from tickerlight.alerts.evaluation import evaluate_pending_updates
 from tickerlight.alerts.models import AlertType
 from tickerlight.alerts.schemas import AlertRequest
-from tickerlight.assistant.conversation import ask_question
+from tickerlight.assistant.conversation import accept_question
+from tickerlight.assistant.schemas import ChatRequest
 from tickerlight.ingestion.derived_tables import refresh_derived_tables
 from tickerlight.ingestion.halts import ingest_halts
 from tickerlight.ingestion.records import HaltRecord
@@ -141,5 +142,7 @@ def _visit_threads(session: Session, user: User, now: datetime) -> None:
         security_id = require_security(session, symbol).id if symbol else None
         thread = get_or_create_thread(session, user.id, security_id, now)
         for question in questions:
-            ask_question(session, user, thread, question, now)
+            request = ChatRequest(request_id=uuid.uuid4(), thread_id=thread.id, text=question)
+            accept_question(session, user, request, now)
+            session.commit()
     session.execute(update(Thread).where(Thread.user_id == user.id).values(unread_count=0))

@@ -40,8 +40,8 @@ def interpret_case(directory: CompanyDirectory, case: QuestionCase) -> Interpret
     return interpret_question(directory, case.text, case.thread_symbol, previous)
 
 
-def is_right(case: QuestionCase, question: Interpretation) -> bool:
-    """Asking which intent was meant counts as wrong, even if the best guess is right."""
+def is_correct(case: QuestionCase, question: Interpretation) -> bool:
+    """Asking which intent was meant counts as wrong, even if the best guess is correct."""
     has_expected_symbols = set(question.symbols) == set(case.symbols)
     return question.intent is case.intent and has_expected_symbols and not question.alternatives
 
@@ -63,16 +63,16 @@ def evaluate_interpreter(paths: tuple[Path, ...]) -> None:
     if not cases:
         raise click.UsageError("PATHS contain no cases")
     directory = load_directory()
-    right_count = 0
+    correct_count = 0
     for case in cases:
         question = interpret_case(directory, case)
-        if is_right(case, question):
-            right_count += 1
+        if is_correct(case, question):
+            correct_count += 1
         else:
             actual = f"{question.intent} {question.symbols}"
             suffix = " (unsure)" if question.alternatives else ""
             click.echo(f"{case.text}: expected {case.intent} {case.symbols}, got {actual}{suffix}")
-    click.echo(f"Right: {right_count} of {len(cases)} ({right_count / len(cases):.1%})")
+    click.echo(f"Correct: {correct_count} of {len(cases)} ({correct_count / len(cases):.1%})")
 
 
 if __name__ == "__main__":

@@ -16,9 +16,9 @@ from tickerlight.assistant.understanding.features import COMPANY_MASK, extract_f
 from tickerlight.assistant.understanding.interpretation import Interpretation
 
 QUESTIONS_PATH = Path(__file__).with_name("intent_questions.txt")
-INVERSE_REGULARIZATION = 1
+INVERSE_REGULARIZATION = 0.4
 # Each example is repeated with some features removed, so that no single word decides an intent.
-DROPOUT_COPY_COUNT = 8
+DROPOUT_COPY_COUNT = 24
 DROPOUT_RATE = 0.4
 # The weight of a question in the less likely kind of thread for it.
 UNLIKELY_THREAD_WEIGHT = 0.15

@@ -21,6 +21,7 @@ CURRENT_PRICE = Decimal(200)
         ("alert me at 1.2k", "priceAbove", "1200"),
         ("warn me if it drops $10", "priceBelow", "190"),
         ("warn me if it drops to $10", "priceBelow", "10"),
+        ("if it drops 10% from here", "priceBelow", "180"),
         ("if it moves 4% in a day", "dayMovePct", "4"),
         ("if it falls 2.5 percent", "dayMovePct", "2.5"),
     ],

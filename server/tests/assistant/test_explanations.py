@@ -10,7 +10,7 @@ def test_explanation_has_the_definition_and_the_stocks_value(client, session, ap
     explanation = client.get("/explanations?term=pe&symbol=aapl").json
 
     assert explanation["definition"].startswith("The P/E ratio is the share price divided by")
-    assert explanation["text"].startswith("Apple’s shares cost 34.0 [1] times")
+    assert explanation["text"].startswith("Apple’s P/E is 34.0 [1]")
 
 
 @pytest.mark.usefixtures("apple")

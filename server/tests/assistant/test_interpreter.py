@@ -50,6 +50,11 @@ def interpret_conversation(*texts, thread_symbol=None):
         ("how does nvidia compare", "AAPL", ["AAPL", "NVDA"]),
         ("compare nvidia with its peers", "AAPL", ["NVDA"]),
         ("how is the market doing", "AAPL", []),
+        ("where did it close on Tuesday", "AAPL", ["AAPL"]),
+        ("how did it do in October", "AAPL", ["AAPL"]),
+        ("macd?", "AAPL", ["AAPL"]),
+        ("how much is V today", None, ["V"]),
+        ("why is nvidia down and is it oversold", "AAPL", ["NVDA"]),
     ],
 )
 def test_symbols_come_from_the_text_or_the_thread(text, thread_symbol, expected_symbols):
@@ -68,6 +73,8 @@ def test_symbols_come_from_the_text_or_the_thread(text, thread_symbol, expected_
         ("apple vs nvidia", "and visa?", ("compare", ["AAPL", "NVDA", "V"], None)),
         ("apple vs nvidia", "which is cheaper?", ("compare", ["AAPL", "NVDA"], None)),
         ("what is RSI?", "and for apple?", ("technicals", ["AAPL"], None)),
+        ("apple p/e", "is that high?", ("fundamentals", ["AAPL"], None)),
+        ("apple rsi", "tell me more", ("technicals", ["AAPL"], None)),
         ("what is RSI?", "and MACD?", ("definition", [], None)),
     ],
 )
@@ -77,7 +84,7 @@ def test_follow_up_continues_the_previous_question(previous_text, text, expected
     assert (question.intent, question.symbols, question.period_text) == expected
 
 
-@pytest.mark.parametrize("name", ["ZZZZ", "Zorblax", "zorblax"])
+@pytest.mark.parametrize("name", ["ZZZZ", "Zorblax", "zorblax", "Stripe"])
 def test_unknown_company_is_not_replaced_by_the_threads_stock(name):
     question = interpret_conversation(f"why is {name} falling", thread_symbol="AAPL")
 

@@ -39,7 +39,7 @@ def language_model(httpserver, timeout_seconds):
 
 
 @pytest.fixture
-def release():
+def resume_event():
     """Set to let a stalled handler return."""
     event = threading.Event()
     yield event
@@ -70,18 +70,18 @@ def serve_reply(httpserver, text):
     serve_events(httpserver, [*encode_events(text), END_EVENT])
 
 
-def stall_before_headers(release):
-    release.wait()
+def stall_before_headers(resume_event):
+    resume_event.wait()
     yield END_EVENT
 
 
-def stall_after_a_sentence(release):
+def stall_after_a_sentence(resume_event):
     yield from encode_events(VALID_REPLY)
-    release.wait()
+    resume_event.wait()
 
 
-def send_endless_comments(release):
-    while not release.wait(0.02):
+def send_endless_comments(resume_event):
+    while not resume_event.wait(0.02):
         yield ": keep-alive\n\n"
 
 
@@ -128,6 +128,12 @@ def test_caveat_survives_the_models_wording(httpserver, ask, clock):
     assert ask(QUESTION)["text"].endswith("it may be out of date.")
 
 
+def test_leading_caveat_precedes_the_models_wording(httpserver, ask):
+    serve_reply(httpserver, "Apple shares cost $204.00 [1].")
+
+    assert ask("apple after hours price")["text"].startswith("I have no pre-market or after-hours")
+
+
 def test_model_receives_no_account_details(httpserver, ask, user, thread):
     serve_reply(httpserver, VALID_REPLY)
 
@@ -139,7 +145,9 @@ def test_model_receives_no_account_details(httpserver, ask, user, thread):
     assert [item for item in (user.email, user.id, thread.id, "Bearer") if str(item) in sent] == []
 
 
-@pytest.mark.parametrize("question", ["how is my watchlist", "should I buy apple"])
+@pytest.mark.parametrize(
+    "question", ["how is my watchlist", "should I buy apple", "why is apple up and should I buy it"]
+)
 def test_personal_answer_never_reaches_the_model(httpserver, ask, session, user, apple, question):
     watch_securities(session, user, apple)
 
@@ -151,19 +159,22 @@ def test_personal_answer_never_reaches_the_model(httpserver, ask, session, user,
 @pytest.mark.parametrize(
     "stall", [stall_before_headers, stall_after_a_sentence, send_endless_comments]
 )
-def test_stalled_model_fails_the_answer_and_refunds_it(httpserver, ask, client, release, stall):
-    serve_events(httpserver, stall(release))
+def test_stalled_model_fails_the_answer_and_refunds_it(
+    httpserver, ask, client, resume_event, stall
+):
+    serve_events(httpserver, stall(resume_event))
 
     assert ask(QUESTION)["status"] == "failed"
     assert count_remaining(client) == 10
 
 
+@pytest.mark.parametrize("last_event_type", ["started", "cards", "delta"])
 def test_dropped_connection_stores_the_built_in_answer(
-    httpserver, language_model, streaming_question, session, user
+    httpserver, language_model, streaming_question, session, user, last_event_type
 ):
     serve_reply(httpserver, VALID_REPLY)
     events = stream_answer(streaming_question, language_model)
-    next(event for event in events if event.type == "delta")
+    next(event for event in events if event.type == last_event_type)
 
     events.close()
 

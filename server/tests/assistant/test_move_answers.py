@@ -49,7 +49,7 @@ def test_report_after_the_close_belongs_to_the_next_day(ask, session, fallen_sto
 
     text = ask("why is Meta down")["text"]
 
-    assert "followed its earnings report on Jan 11: it earned $3.67 [4] a share, worse" in text
+    assert "followed its earnings report on Jan 11: it earned $3.67 [2] a share, worse" in text
 
 
 @pytest.mark.usefixtures("fallen_stock")
@@ -73,7 +73,7 @@ def test_wrong_premise_is_corrected(ask):
 def test_question_about_a_fall_looks_past_a_small_rise(ask, session):
     create_stock(session, "META", "Meta", closes=[*QUIET_CLOSES, 80, 81])
 
-    assert "Meta is down 19.8% [1] over the past week" in ask("why is Meta falling")["text"]
+    assert "It is down 19.8% [1] over the past week" in ask("why is Meta falling")["text"]
 
 
 @pytest.mark.usefixtures("fallen_stock")
@@ -81,9 +81,30 @@ def test_question_about_a_fall_looks_past_a_small_rise(ask, session):
     ("day", "expected_start"),
     [
         ("Jan 9, 2027", "The market was closed on Jan 9, so here is the trading day before."),
-        ("Feb 3, 2015", "I don’t have a price move for Meta on Feb 3, 2015."),
+        ("Feb 3, 2015", "I don’t have price data for Meta on Feb 3, 2015."),
         ("Feb 30", "That date isn’t on the calendar."),
     ],
 )
 def test_day_without_prices_is_never_replaced_silently(ask, day, expected_start):
     assert ask(f"what happened to Meta on {day}")["text"].startswith(expected_start)
+
+
+@pytest.mark.parametrize(
+    ("last_close", "expected_text"),
+    [
+        (95, "Only 1.0 [2] percentage points of the drop are its own"),
+        (96, "It moved about as the market would suggest"),
+        (99, "It did 3.0 [2] percentage points better than the market would suggest"),
+    ],
+)
+def test_company_part_is_worded_by_its_share_of_the_move(ask, session, last_close, expected_text):
+    create_market(session, 96)
+    create_stock(session, "MSFT", "Microsoft", closes=[*QUIET_CLOSES, last_close])
+
+    assert expected_text in ask("why did Microsoft fall")["text"]
+
+
+def test_round_up_headline_is_not_quoted(ask, session, fallen_stock):
+    create_headline(session, fallen_stock, "Notable option activity: META, GS, KO")
+
+    assert "option activity" not in ask("why is Meta down")["text"]

@@ -2,12 +2,12 @@ from datetime import date
 
 import pytest
 
-from tickerlight.assistant.understanding.periods import (
+from tickerlight.assistant.understanding.period_parsing import (
     InvalidDateError,
-    ReferenceDates,
     find_period_text,
     parse_period,
 )
+from tickerlight.assistant.understanding.periods import ReferenceDates
 
 # The data ends on a Thursday, eight days before the current date.
 DATES = ReferenceDates(latest_trading_date=date(2026, 12, 31), current_date=date(2027, 1, 8))
@@ -37,6 +37,10 @@ DATES = ReferenceDates(latest_trading_date=date(2026, 12, 31), current_date=date
         ("since May", "2026-05-01", "2026-12-31"),
         ("in March 2023", "2023-03-01", "2023-03-31"),
         ("in Q2 2024", "2024-04-01", "2024-06-30"),
+        ("in the first half of 2024", "2024-01-01", "2024-06-30"),
+        ("a good week", "2026-12-28", "2027-01-03"),
+        ("the week of March 11", "2026-03-09", "2026-03-15"),
+        ("since 2024-01-02", "2024-01-03", "2026-12-31"),
         ("in 2023", "2023-01-01", "2023-12-31"),
         ("since 2024", "2024-01-01", "2026-12-31"),
         ("from March to June 2023", "2023-03-01", "2023-06-30"),

@@ -22,6 +22,14 @@ def test_alert_card_can_be_saved_as_it_is(ask, client):
 
 
 @pytest.mark.usefixtures("apple")
+def test_each_condition_gets_an_alert_card(ask):
+    cards = ask("alert me if apple goes above 220 or below 190")["dataCards"]
+
+    conditions = [(card["alertType"], card["value"]) for card in cards]
+    assert conditions == [("priceAbove", 220), ("priceBelow", 190)]
+
+
+@pytest.mark.usefixtures("apple")
 def test_alert_beyond_the_price_says_that_it_waits(ask):
     assert "already past that level" in ask("alert me if apple goes above 150")["text"]
 
@@ -75,9 +83,15 @@ def test_statistics_come_from_graded_calls(ask, session, user, apple, clock):
     close_window(session, clock, apple, create_insight(session, user, apple, base_rate=40), 250)
 
     assert ask("how often are you right")["text"].startswith(
-        "My calls in your threads have been right 100% [1] of the time: 1 [1] Right and 0 [1] "
-        "Wrong. Chance alone would have scored about 40% [1]."
+        "So far, my calls in your threads have been right 100% [1] of the time: 1 [1] Right and "
+        "0 [1] Wrong. Chance alone would have scored about 40% [1]."
     )
+
+
+def test_question_about_the_last_call_leads_with_its_grade(ask, session, user, apple, clock):
+    close_window(session, clock, apple, create_insight(session, user, apple), 250)
+
+    assert ask("were you right last time")["text"].startswith("My latest graded call was Right")
 
 
 def test_statistics_exclude_other_users_calls(ask, session, other_user, apple, clock):

@@ -1,7 +1,14 @@
 import pytest
 
-from tests.support.assistant import find_card
-from tests.support.market import create_stock, set_earnings_report, set_fundamentals, set_quarter
+from tests.support.assistant import find_card, post_question, read_events
+from tests.support.market import (
+    create_history,
+    create_security,
+    create_stock,
+    set_earnings_report,
+    set_fundamentals,
+    set_quarter,
+)
 from tests.support.news import create_headline
 
 
@@ -24,12 +31,22 @@ def reporting_apple(session, apple):
         ("apple price", "Apple is trading at $204.00 [1] today, up 2.0% [1] on the day."),
         ("how much are 10 shares of apple", "10 [1] shares of Apple come to $2,040.00 [1]."),
         ("does apple pay a dividend", "Yes, Apple pays about $2.04 [1] a share in dividends"),
-        ("apple p/e", "Apple’s shares cost 34.0 [1] times a year’s profit"),
+        ("apple p/e", "Apple’s P/E (share price divided by a year’s profit per share) is 34.0 [1]"),
         ("apple market cap", "Apple is worth $2T [1] on the stock market"),
-        ("is apple growing", "Apple had sales of $100B [1] in the quarter that ended Sep 30, 2026"),
-        ("is apple profitable", "Apple made a profit of $25B [1]"),
+        ("is apple growing", "Yes, Apple had sales of $100B [1] in the quarter that ended Sep 30"),
+        ("is apple profitable", "Yes, Apple made a profit of $25B [1]"),
         ("when does apple report", "Apple reports next on Jan 28 [1], after the market closes."),
-        ("did apple beat", "Apple beat expectations when it last reported"),
+        ("did apple beat", "Yes, Apple beat expectations last time"),
+        ("did apple miss", "No, Apple beat expectations last time"),
+        ("did apple beat or miss", "Apple beat expectations last time"),
+        ("is apple down today", "No, Apple is trading at $204.00 [1]"),
+        ("is apple up 5% today", "Apple is "),
+        ("apple all time high", "Apple’s highest price in my records is $204.00 [1]"),
+        ("apple revenue in Q3 2025", "Apple’s sales came to $80B [1] in the quarter that ended"),
+        ("apple revenue in 2019", "I don’t have its sales in 2019, so here is the latest."),
+        ("what was apple's p/e in 2023", "I can’t show that as it stood in 2023"),
+        ("apple vs Samsung", "No U.S. stock found for “Samsung”"),
+        ("is the market open on Jan 18", "Monday, Jan 18 is not a trading day"),
         ("how much debt does apple have", "I don’t have debt figures, so here is what I do have."),
         ("analyst ratings for apple", "I don’t have analyst ratings"),
         ("is apple oversold", "Not enough history"),
@@ -74,7 +91,7 @@ def test_rsi_matches_the_reference_value(ask, session):
     closes = [100 + (37 * index) % 23 - 11 + index / 10 for index in range(300)]
     create_stock(session, "CRM", "Salesforce", closes=closes)
 
-    assert ask("is Salesforce oversold")["text"].startswith("No: Salesforce’s RSI is 46.6 [1]")
+    assert ask("is Salesforce oversold")["text"].startswith("No, Salesforce’s RSI is 46.6 [1]")
 
 
 def test_price_below_every_pivot_has_no_support(ask, session):
@@ -125,7 +142,7 @@ def test_comparison_leads_with_the_measure_asked_for(ask, session):
 
     text = ask("which is cheaper, apple or microsoft")["text"]
 
-    assert text.startswith("Microsoft has the lower price for each dollar of yearly profit (P/E)")
+    assert text.startswith("Microsoft is the cheaper stock relative to profit")
 
 
 def test_fifth_stock_of_a_comparison_is_reported_as_left_out(ask, session):
@@ -150,3 +167,81 @@ def test_misspelled_company_is_offered_as_a_choice(ask, session, apple):
 
     assert answer["text"].startswith("No U.S. stock found for “starbux”")
     assert answer["followUps"][0] == "SBUX"
+
+
+@pytest.mark.parametrize(
+    ("symbol", "listed_name", "expected_name"),
+    [
+        ("AMD", "Advanced Micro Devices", "AMD"),
+        ("PLTR", "Palantir Technologies", "Palantir"),
+        ("TGT", "Target Corporation", "Target"),
+        ("UAL", "United Airlines", "United Airlines"),
+    ],
+)
+def test_company_goes_by_its_common_name(ask, session, symbol, listed_name, expected_name):
+    create_stock(session, symbol, listed_name)
+
+    assert ask(f"{symbol} price")["text"].startswith(f"{expected_name} is trading at")
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_start"),
+    [
+        ("Boeing's lowest price this year", "Boeing’s lowest price in that time was $90.00 [2]"),
+        (
+            "I bought Boeing at $88 this year, what's my return",
+            "From your price of $88.00 [2], Boeing is up 25.0%",
+        ),
+        ("what was Boeing's price a week ago", "Boeing closed at $90.00 [2] on Jan 5."),
+    ],
+)
+def test_answer_about_a_period_leads_with_the_requested_figure(
+    ask, session, question, expected_start
+):
+    create_stock(session, "BA", "Boeing", closes=[50, 100, 105, 90, *[105] * 4, 110])
+
+    assert ask(question)["text"].startswith(expected_start)
+
+
+def test_sales_of_a_year_are_the_sum_of_its_quarters(ask, session, apple):
+    for quarter_end in ["2025-01-26", "2025-04-27", "2025-07-27", "2025-10-26", "2026-01-25"]:
+        set_quarter(session, apple, quarter_end, revenue=10e9)
+
+    text = ask("apple revenue in 2025")["text"]
+
+    assert "$40B [1] in the four quarters that ended Jan 25, 2026." in text
+
+
+def test_change_across_missing_days_is_disclosed(ask, session):
+    boeing = create_security(session, "BA", "Boeing")
+    create_history(session, boeing, [100], last_date="2027-01-05")
+    create_history(session, boeing, [106])
+
+    assert "no prices for Boeing between Jan 5 and Jan 12" in ask("Boeing price")["text"]
+
+
+@pytest.mark.usefixtures("reporting_apple")
+def test_both_parts_of_a_question_are_answered_in_five_sentences(client, thread):
+    events = read_events(post_question(client, thread, "did apple beat and what's its market cap"))
+
+    sentences = [event["text"] for event in events if event["type"] == "delta"]
+    assert len(sentences) <= 5
+    assert sentences[0].startswith("Yes, Apple beat expectations")
+    assert sentences[2].startswith("It is worth $2T")
+
+
+@pytest.mark.usefixtures("apple")
+def test_each_stock_of_a_question_is_answered(ask, session):
+    create_stock(session, "MSFT", "Microsoft", closes=[50, 45])
+
+    text = ask("why did apple and microsoft move")["text"]
+
+    assert "Apple is up 2.0%" in text
+    assert "Microsoft is down 10.0%" in text
+
+
+@pytest.mark.usefixtures("apple")
+def test_recent_question_is_not_suggested_again(ask):
+    ask("why did apple move")
+
+    assert "Why did AAPL move?" not in ask("is it oversold")["followUps"]

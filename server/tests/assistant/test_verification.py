@@ -6,7 +6,7 @@ from tickerlight.assistant.drafting import figures
 from tickerlight.assistant.drafting.drafts import AnswerDraft
 from tickerlight.assistant.drafting.verification import UnverifiedSentenceError
 from tickerlight.assistant.rewording import verify_sentence
-from tickerlight.threads.cards import FiguresCard
+from tickerlight.threads.cards import CardHeadline, FiguresCard, HeadlinesCard
 
 NOW = datetime(2027, 1, 12, 16, tzinfo=UTC)
 
@@ -56,6 +56,8 @@ def test_supported_sentence_is_accepted(draft, sentence):
         pytest.param("It is 3.1% [1] higher.", id="opposite direction after the number"),
         pytest.param("It moved +3.1% [1].", id="opposite sign"),
         pytest.param("It is worth $4.9B [2].", id="other magnitude"),
+        pytest.param("It is worth 4.9bn [2].", id="other magnitude in lower case"),
+        pytest.param("It rose tenfold.", id="multiple in words"),
         pytest.param("It costs $3.1 [1].", id="other unit"),
         pytest.param("It fell on Feb 30.", id="invented date"),
         pytest.param("It fell twenty percent.", id="number in words"),
@@ -86,3 +88,12 @@ def test_recommendation_or_forecast_is_rejected(draft, sentence):
 def test_built_in_sentence_cannot_hold_an_uncited_number(draft):
     with pytest.raises(UnverifiedSentenceError):
         draft.add_sentence("It fell 9.9%.")
+
+
+def test_number_of_a_headline_supports_nothing(draft):
+    headline = CardHeadline(
+        headline="Up 900%", source="Test", published_at=NOW, url="", sentiment="positive"
+    )
+    draft.add_card(HeadlinesCard(title="News", source="Test", as_of=NOW, headlines=[headline]))
+
+    assert not is_verified("It is up 900% [3].", draft)

@@ -2,7 +2,6 @@
 
 import logging
 import traceback
-import uuid
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
@@ -16,18 +15,18 @@ from tickerlight.assistant import turns
 from tickerlight.assistant.answers.composition import compose_answer
 from tickerlight.assistant.drafting.context import AnswerContext
 from tickerlight.assistant.drafting.drafts import AnswerDraft
-from tickerlight.assistant.intents import Intent
 from tickerlight.assistant.language_model import ANSWER_TIMEOUT_SECONDS
 from tickerlight.assistant.models import ChatTurn
 from tickerlight.assistant.rewording import is_rewordable
 from tickerlight.assistant.schemas import ChatRequest
+from tickerlight.assistant.understanding.interpretation import Interpretation
 from tickerlight.assistant.understanding.interpreter import interpret_question
 from tickerlight.core.errors import ApiError, ConflictError
 from tickerlight.market.directory import get_directory
 from tickerlight.market.models import Security
 from tickerlight.quotas.limits import consume_daily_quota
 from tickerlight.quotas.models import Quota
-from tickerlight.threads.models import Message, MessageStatus, Thread
+from tickerlight.threads.models import MessageStatus, Thread
 from tickerlight.threads.threads import get_user_thread
 
 logger = logging.getLogger(__name__)
@@ -59,20 +58,12 @@ def accept_question(
     draft = _try_draft_answer(session, user, thread, turn, now)
     if draft is None:
         turns.fail_turn(session, turn)
-    elif can_reword and is_rewordable(Intent(str(turn.answer.intent)), draft):
+    elif can_reword and is_rewordable(Interpretation.model_validate(turn.interpretation), draft):
         turn.answer.status, turn.answer.text = MessageStatus.STREAMING, ""
         turn.deadline = now + timedelta(seconds=ANSWER_TIMEOUT_SECONDS)
     else:
         turns.complete_turn(session, turn, draft, draft.text)
     return AcceptedQuestion(turn, draft)
-
-
-def ask_question(session: Session, user: User, thread: Thread, text: str, now: datetime) -> Message:
-    """Store `text` and its built-in answer in `thread`, commit, and return the answer."""
-    request = ChatRequest(request_id=uuid.uuid4(), thread_id=thread.id, text=text)
-    accepted = accept_question(session, user, request, now)
-    session.commit()
-    return accepted.turn.answer
 
 
 def _check_repeated_request(turn: ChatTurn, request: ChatRequest, now: datetime) -> None:
@@ -103,10 +94,12 @@ def _draft_answer(
 ) -> AnswerDraft:
     directory, text = get_directory(session), turn.question.text
     thread_symbol = session.scalar(select(Security.symbol).where(Security.id == thread.security_id))
-    previous = turns.find_previous_interpretation(session, turn.question)
-    question = interpret_question(directory, text, thread_symbol, previous)
+    recent = turns.list_recent_interpretations(session, turn.question)
+    question = interpret_question(directory, text, thread_symbol, recent[0] if recent else None)
     draft = compose_answer(
-        AnswerContext(session, user, turn.request_id, now, directory, text, question, thread_symbol)
+        AnswerContext(
+            session, user, turn.request_id, now, directory, text, question, thread_symbol, recent
+        )
     )
     turn.interpretation = question.model_dump(mode="json")
     turn.answer.intent, turn.answer.symbols = question.intent.value, question.symbols

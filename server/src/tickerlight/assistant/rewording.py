@@ -4,6 +4,7 @@ import json
 import re
 from collections.abc import Generator, Iterable, Iterator
 from contextlib import closing
+from itertools import takewhile
 
 from tickerlight.assistant.drafting.drafts import AnswerDraft
 from tickerlight.assistant.drafting.recommendations import contains_recommendation
@@ -15,6 +16,7 @@ from tickerlight.assistant.drafting.verification import (
 )
 from tickerlight.assistant.intents import Intent
 from tickerlight.assistant.language_model import LanguageModel
+from tickerlight.assistant.understanding.interpretation import Interpretation
 
 MAX_ANSWER_LENGTH = 1500
 
@@ -44,20 +46,25 @@ _SENTENCE_END = re.compile(r"(?<!\b[A-Z]\.[A-Z])[.!?][”\"]?(?: ?\[\d+\])*\s+(?
 _NUMBER_WORD_PATTERN = re.compile(
     r"\b(?:two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|twenty|thirty|forty"
     r"|fifty|sixty|seventy|eighty|ninety|hundred|thousand|[mb]illion|trillion|dozen|half|third"
-    r"|twice|doubled?|tripled?|halved|one (?:percent|dollar|point))s?\b",
+    r"|fifth|tenth|twice|doubl(?:ed?|ing)|tripl(?:ed?|ing)|quadrupled?|halved|\w{3,}fold"
+    r"|a quarter of|one (?:percent|dollar|point))s?\b",
     re.IGNORECASE,
 )
 _MARKUP_PATTERN = re.compile(r"https?:|www\.|[*#`<>]")
 
 
-def is_rewordable(intent: Intent, draft: AnswerDraft) -> bool:
-    return intent in _REWORDABLE_INTENTS and bool(draft.data_cards)
+def is_rewordable(question: Interpretation, draft: AnswerDraft) -> bool:
+    intents = {clause.intent for clause in (question, *question.clauses)}
+    return intents <= _REWORDABLE_INTENTS and bool(draft.data_cards)
 
 
 def reword_answer(
     language_model: LanguageModel, question_text: str, draft: AnswerDraft
 ) -> Generator[str, None, None]:
     """Yield verified sentences. Raise UnverifiedSentenceError at the first that fails a check."""
+    # A leading caveat, such as "so here is what I do have", introduces the rest.
+    leading_caveats = list(takewhile(draft.caveats.__contains__, draft.sentences))
+    yield from leading_caveats
     has_citation = False
     prompt = _build_prompt(question_text, draft)
     with closing(language_model.stream_completion(_INSTRUCTIONS, prompt)) as fragments:
@@ -67,7 +74,7 @@ def reword_answer(
             yield sentence
     if not has_citation:
         raise UnverifiedSentenceError("the reply cites no card")
-    yield from draft.caveats
+    yield from draft.caveats[len(leading_caveats) :]
 
 
 def verify_sentence(sentence: str, draft: AnswerDraft) -> None:

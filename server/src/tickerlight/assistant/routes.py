@@ -9,6 +9,7 @@ from tickerlight.assistant.streaming import stream_answer
 from tickerlight.core.api import create_blueprint
 from tickerlight.core.clock import get_current_time
 from tickerlight.core.database import get_session
+from tickerlight.core.errors import ErrorResponse
 from tickerlight.market.securities import require_security
 from tickerlight.quotas.schemas import QuotaExceededResponse
 
@@ -17,7 +18,7 @@ NDJSON_MEDIA_TYPE = "application/x-ndjson"
 blueprint = create_blueprint("assistant", __name__)
 
 
-@blueprint.post("/chat", responses={200: ChatEvent, 402: QuotaExceededResponse})
+@blueprint.post("/chat", responses={200: ChatEvent, 402: QuotaExceededResponse, 409: ErrorResponse})
 def post_question(body: ChatRequest) -> Response:
     """Store a question and stream its answer, one event a line."""
     session, language_model = get_session(), get_language_model()

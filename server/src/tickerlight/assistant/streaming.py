@@ -33,16 +33,22 @@ def stream_answer(
 ) -> Generator[AnyChatEvent, None, None]:
     turn, draft = accepted.turn, accepted.draft
     answer = MessageResponse.model_validate(turn.answer)
-    question = MessageResponse.model_validate(turn.question)
-    yield ChatStartedEvent(question=question, message=answer.model_copy(update=_EMPTY_ANSWER))
-    if draft:
-        yield ChatCardsEvent(data_cards=draft.data_cards)
-        if language_model and answer.status is MessageStatus.STREAMING:
-            answer = yield from _stream_reworded_text(language_model, turn, draft)
-        else:
-            yield from (ChatDeltaEvent(text=f"{sentence} ") for sentence in draft.sentences)
+    if draft and language_model and answer.status is MessageStatus.STREAMING:
+        answer = yield from _stream_reworded_text(language_model, turn, draft)
+    else:
+        yield from _list_opening_events(turn, draft)
+        for segment in draft.list_segments() if draft else []:
+            yield ChatDeltaEvent(text=segment)
     is_done = answer.status is MessageStatus.DONE
     yield ChatDoneEvent(message=answer) if is_done else ChatFailedEvent(message=answer)
+
+
+def _list_opening_events(turn: ChatTurn, draft: AnswerDraft | None) -> list[AnyChatEvent]:
+    started = ChatStartedEvent(
+        question=MessageResponse.model_validate(turn.question),
+        message=MessageResponse.model_validate(turn.answer).model_copy(update=_EMPTY_ANSWER),
+    )
+    return [started, ChatCardsEvent(data_cards=draft.data_cards)] if draft else [started]
 
 
 def _stream_reworded_text(
@@ -52,6 +58,7 @@ def _stream_reworded_text(
     text: str | None = draft.text
     verified_sentences = []
     try:
+        yield from _list_opening_events(turn, draft)
         with closing(reword_answer(language_model, turn.question.text, draft)) as sentences:
             for sentence in sentences:
                 verified_sentences.append(sentence)
@@ -63,7 +70,8 @@ def _stream_reworded_text(
         logger.warning("Language model timed out: %s", error)
         text = None
     finally:
-        # This also runs when the client disconnects, and then stores the built-in text.
+        # A disconnect at any event stores the built-in text. Otherwise the turn would expire and
+        # be refunded, although the client has received its cards.
         answer = _store_outcome(turn, draft, text)
     return answer
 

@@ -15,6 +15,7 @@ from tickerlight.quotas.limits import refund_daily_quota
 from tickerlight.threads.messages import append_messages, emit_message
 from tickerlight.threads.models import Message, MessageRole, MessageStatus, Thread
 
+RECENT_QUESTION_COUNT = 3
 FAILURE_TEXT = "I couldn’t finish this answer."
 
 
@@ -35,17 +36,17 @@ def create_turn(session: Session, thread: Thread, request: ChatRequest, now: dat
     return turn
 
 
-def find_previous_interpretation(session: Session, question: Message) -> Interpretation | None:
-    """Return the interpretation of the last question before `question` that was on topic."""
-    stored = session.scalar(
+def list_recent_interpretations(session: Session, question: Message) -> list[Interpretation]:
+    """Return the last few on-topic questions before `question`, newest first."""
+    stored = session.scalars(
         select(ChatTurn.interpretation)
         .join(Message, Message.id == ChatTurn.answer_id)
         .where(Message.thread_id == question.thread_id, Message.sequence < question.sequence)
         .where(Message.intent != Intent.OUT_OF_SCOPE.value)
         .order_by(Message.sequence.desc())
-        .limit(1)
+        .limit(RECENT_QUESTION_COUNT)
     )
-    return Interpretation.model_validate(stored) if stored else None
+    return [Interpretation.model_validate(item) for item in stored]
 
 
 def lock_turn(session: Session, user_id: uuid.UUID, request_id: uuid.UUID) -> ChatTurn | None:

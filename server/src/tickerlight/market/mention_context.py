@@ -6,7 +6,7 @@ import re
 WEAK, MODERATE, STRONG = 1, 2, 3
 
 
-def _compile(pattern: str) -> re.Pattern[str]:
+def _compile_pattern(pattern: str) -> re.Pattern[str]:
     return re.compile(pattern, re.IGNORECASE | re.VERBOSE)
 
 
@@ -21,24 +21,28 @@ _PREDICATES = r"""
 _TOPICS = r"earnings|revenue|price|quote|news|chart|rsi|macd|p/?e|eps|dividend|technicals|q[1-4]"
 
 _TICKER_PREFIX = re.compile(r"(\$|\b(NYSE|NASDAQ|AMEX): ?)$")
-_QUESTION_VERB = _compile(
+_QUESTION_VERB = _compile_pattern(
     r"(\b(why|how|when|where)(['’]?s|\ (is|was|did|does|has|will))|^\W*(is|did|does|has|will))\ $"
 )
-_OBJECT_CUE = _compile(
+_OBJECT_CUE = _compile_pattern(
     r"""\b(about|of|for|on|with|in|if|when|than|compare|analy[sz]e|buy|sell|own|add|remove|watch
     |unwatch|(watch|track|follow|buy|sell)ing|track|follow|check|show\ me|how['’]?s|how\ is
-    |happen(ed|ing)\ to)\ $"""
+    |how\ much\ is|happen(ed|ing)\ to)\ $"""
 )
-_MODIFIER = _compile(
+_MODIFIER = _compile_pattern(
     r"""\b(a|an|the|my|your|its|their|this|that|price|analyst|day|week|good|best|new|growth
     |investment|investing|trading|ai)[\ -]$|\w{5}['’]s\ $"""
 )
 _NAMED_STOCK = re.compile(r"[A-Z]\w* (stock|shares|chart)\b")
-_PREDICATE = _compile(rf"\ ({_PREDICATES})\b")
-_TOPIC = _compile(rf"\ ({_TOPICS}|vs|versus)\b")
-_COMPANY_SUFFIX = _compile(r"['’]s\b|,?\ (stock|shares|inc|corp|corporation|(to|from)\ my)\b")
-_CLAUSE_END = _compile(r"(\ (today|now|right\ now))?\s*([?.!,]|$)")
-_CONJUNCTION = _compile(r"(['’]s)?\s*([,/&]|,?\ (and|or|vs\.?|versus|against|with|to)\ )\s*")
+_PREDICATE = _compile_pattern(rf"\ ({_PREDICATES})\b")
+_TOPIC = _compile_pattern(rf"\ ({_TOPICS}|vs|versus)\b")
+_COMPANY_SUFFIX = _compile_pattern(
+    r"['’]s\b|,?\ (stock|shares|inc|corp|corporation|(to|from)\ (my|watch\ ?list))\b"
+)
+_CLAUSE_END = _compile_pattern(r"(\ (today|now|right\ now))?\s*([?.!,]|$)")
+_CONJUNCTION = _compile_pattern(
+    r"(['’]s)?\s*([,/&]|,?\ (and|or|vs\.?|versus|against|with|to)\ )\s*"
+)
 
 
 def has_ticker_prefix(text: str, start: int) -> bool:

@@ -66,6 +66,7 @@ ALIASES_BY_SYMBOL = {
     "LLY": ["lilly"],
     "LUV": ["southwest"],
     "META": ["facebook", "meta"],
+    "MSTR": ["microstrategy"],
     "ON": ["onsemi"],
     "PEP": ["pepsi"],
     "PG": ["p&g"],
@@ -78,6 +79,23 @@ ALIASES_BY_SYMBOL = {
     "TSM": ["tsmc", "taiwan semiconductor"],
     "UNH": ["unitedhealthcare"],
     "XOM": ["exxon"],
+}
+
+# What people call a company whose usual name cannot be derived from its listed name.
+COMMON_NAMES_BY_SYMBOL = {
+    "ADP": "ADP",
+    "AIG": "AIG",
+    "AMD": "AMD",
+    "CMG": "Chipotle",
+    "DAL": "Delta",
+    "DIS": "Disney",
+    "HPE": "HPE",
+    "JPM": "JPMorgan",
+    "META": "Meta",
+    "SO": "Southern Company",
+    "SPCX": "SpaceX",
+    "TSM": "TSMC",
+    "UPS": "UPS",
 }
 
 # Search offers the fund that tracks an index. In a sentence, an index is not a company.

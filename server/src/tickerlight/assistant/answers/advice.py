@@ -3,7 +3,8 @@
 from tickerlight.assistant.answers.business import write_sales
 from tickerlight.assistant.answers.compare import write_comparison
 from tickerlight.assistant.answers.fundamentals import write_pe
-from tickerlight.assistant.answers.quote import write_price, write_year_range
+from tickerlight.assistant.answers.price_ranges import write_year_range
+from tickerlight.assistant.answers.quote import write_price
 from tickerlight.assistant.answers.technicals import write_volatility
 from tickerlight.assistant.answers.trend import write_levels, write_trend
 from tickerlight.assistant.drafting.context import AnswerContext
@@ -52,7 +53,7 @@ def _write_stock_facts(context: AnswerContext, draft: AnswerDraft) -> None:
     else:
         write_volatility(context, draft)
     if not draft.data_cards:
-        write_price(draft, stock, stock.history)
+        write_price(context, draft, stock.history)
     draft.add_sentence(
         "Investors weigh facts like these against how long they can wait, how big a loss they "
         "could bear, and how much already rides on one stock."
@@ -74,7 +75,7 @@ def _write_sizing_facts(context: AnswerContext, draft: AnswerDraft) -> None:
     write_volatility(context, draft)
     write_year_range(context, draft)
     draft.add_sentence(
-        "Investors usually ask what a fall of that size would do to their savings, "
+        "Investors usually ask what a deep fall would do to their savings, "
         "and how much already rides on similar stocks."
     )
     draft.follow_ups.append("What is diversification?")

@@ -7,6 +7,7 @@ from tickerlight.assistant.drafting.stocks import Stock
 from tickerlight.assistant.drafting.wording import (
     add_figures_card,
     describe_direction,
+    describe_verdict,
     get_possessive,
     get_subject,
 )
@@ -45,7 +46,10 @@ def write_sales(context: AnswerContext, draft: AnswerDraft) -> None:
         draft.add_caveat(f"{sentence}, but I have no figure from a year earlier to compare with.")
         return
     growth = figures.build_change("Sales growth", quarter.revenue_growth)
-    draft.add_sentence(f"{sentence}, {describe_direction(card, growth)} from a year earlier.")
+    truth_by_claim = {"growing|grow": growth.tone == "gain", "shrinking": growth.tone == "loss"}
+    verdict = "" if draft.sentences else describe_verdict(context, truth_by_claim)
+    direction = describe_direction(card, growth)
+    draft.add_sentence(f"{verdict}{sentence}, {direction} from a year earlier.")
 
 
 def write_growth(context: AnswerContext, draft: AnswerDraft) -> None:
@@ -60,7 +64,7 @@ def write_growth(context: AnswerContext, draft: AnswerDraft) -> None:
     elif quarter.revenue_growth >= 0:
         draft.add_sentence("That is slow growth, about what price increases alone can bring.")
     else:
-        draft.add_sentence("So sales shrank, though one quarter doesn’t make a trend.")
+        draft.add_sentence("One quarter of lower sales doesn’t make a trend, though.")
 
 
 def write_profit(context: AnswerContext, draft: AnswerDraft) -> None:
@@ -76,7 +80,10 @@ def write_profit(context: AnswerContext, draft: AnswerDraft) -> None:
     period = (
         "that quarter" if quarter_end in draft.text else f"the quarter that ended {quarter_end}"
     )
-    sentence = f"{subject} {outcome} {amount} in {period}"
+    is_profitable = quarter.net_income > 0
+    truth_by_claim = {"profitable|mak(e|ing) money": is_profitable, "losing": not is_profitable}
+    verdict = "" if draft.sentences else describe_verdict(context, truth_by_claim)
+    sentence = f"{verdict}{subject} {outcome} {amount} in {period}"
     if quarter.earnings_growth is not None and quarter.net_income > 0:
         growth = figures.build_change("Profit growth", quarter.earnings_growth)
         sentence += f", {describe_direction(card, growth)} from a year earlier"

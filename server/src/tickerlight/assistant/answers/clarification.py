@@ -55,7 +55,7 @@ def ask_for_intent(context: AnswerContext, draft: AnswerDraft) -> None:
     if context.stocks:
         subject = format_subject(context, context.stock.symbol)
         choices = {intent: text.format(stock=subject) for intent, text in STOCK_QUESTIONS.items()}
-        topic = f" about {context.stock.name}"
+        topic = f" about {draft.add_label(context.stock.name)}"
     draft.add_caveat(f"I’m not sure what you’d like to know{topic}.")
     draft.add_sentence("Is it one of these?")
     draft.follow_ups += [choices[key] for key in context.question.alternatives if key in choices]

@@ -14,6 +14,7 @@ from tickerlight.assistant.drafting.drafts import AnswerDraft, CitedCard
 from tickerlight.assistant.drafting.stocks import Stock
 from tickerlight.assistant.drafting.suggestions import format_subject, format_symbol
 from tickerlight.assistant.drafting.trading_periods import describe_covered_period, resolve_period
+from tickerlight.assistant.drafting.wording import describe_change, describe_direction
 from tickerlight.assistant.understanding.indexes import find_index_symbols
 from tickerlight.assistant.understanding.periods import DEFAULT_PERIOD_TEXT
 from tickerlight.core.formatting import join_words
@@ -23,19 +24,21 @@ PEER_COUNT = 2
 
 
 def write_comparison(context: AnswerContext, draft: AnswerDraft) -> None:
-    stocks = context.stocks if len(context.stocks) > 1 else _add_counterparts(context, draft)
+    stocks = context.stocks
+    if len(stocks) == 1 and not context.question.unknown_names:
+        stocks = _add_counterparts(context, draft)
     if len(stocks) < 2:
         draft.add_caveat(f"Which stock should I compare {context.stock.name} with?")
         others = [item.symbol for item in context.directory.stocks[:4] if item != stocks[0].company]
         subject = format_subject(context, context.stock.symbol)
         draft.follow_ups += [f"Compare {subject} with {format_symbol(key)}" for key in others]
         return
-    asked = select_measures(context.question)
-    for measure in asked:
-        _write_measure(draft, _add_table(draft, stocks, asked), stocks, measure)
+    requested_measures = select_measures(context.question)
+    for measure in requested_measures:
+        _write_measure(draft, _add_table(draft, stocks, requested_measures), stocks, measure)
     _write_returns(context, draft, stocks)
-    table = _add_table(draft, stocks, asked)
-    for measure in [] if asked else DEFAULT_MEASURES:
+    table = _add_table(draft, stocks, requested_measures)
+    for measure in [] if requested_measures else DEFAULT_MEASURES:
         if sum(measure.get_value(stock) is not None for stock in stocks) > 1:
             _write_measure(draft, table, stocks, measure)
     if len(draft.sentences) == 1:
@@ -51,7 +54,9 @@ def _add_counterparts(context: AnswerContext, draft: AnswerDraft) -> list[Stock]
     counterparts = context.load_stocks(symbol for symbol in symbols if symbol != stock.symbol)
     names = [draft.add_label(counterpart.name) for counterpart in counterparts]
     if counterparts and not counterparts[0].company.is_etf:
-        draft.add_sentence(f"I picked {join_words(names)} from the same industry.")
+        draft.add_sentence(
+            f"Here is {stock.name} beside {join_words(names)}, from its own industry."
+        )
     return [stock, *counterparts]
 
 
@@ -59,10 +64,12 @@ def _build_cells(stocks: Sequence[Stock], measure: Measure) -> list[Figure]:
     return [measure.build_figure(stock.symbol, measure.get_value(stock)) for stock in stocks]
 
 
-def _add_table(draft: AnswerDraft, stocks: Sequence[Stock], asked: Sequence[Measure]) -> CitedCard:
+def _add_table(
+    draft: AnswerDraft, stocks: Sequence[Stock], requested_measures: Sequence[Measure]
+) -> CitedCard:
     rows = [
         ComparisonRow(label=measure.label, cells=_build_cells(stocks, measure))
-        for measure in dict.fromkeys([*asked, *TABLE_MEASURES])
+        for measure in dict.fromkeys([*requested_measures, *TABLE_MEASURES])
     ]
     card = ComparisonCard(
         title="Side by side",
@@ -80,10 +87,20 @@ def _write_returns(context: AnswerContext, draft: AnswerDraft, stocks: Sequence[
         draft.add_caveat("I don’t have prices for all of them over that period.")
         return
     label = describe_covered_period(draft, period, chart.start_date)
-    phrase = f"did {'better' if len(stocks) == 2 else 'best'} on share price {label}"
-    draft.add_sentence(
-        f"{_describe_ranking(draft.add_card(chart), stocks, chart.figures, phrase)}."
-    )
+    card = draft.add_card(chart)
+    (leader, best), *others = _rank_stocks(stocks, chart.figures)
+    rest = join_words([f"{stock.name} {describe_change(card, change)}" for stock, change in others])
+    if best.text == others[0][1].text:
+        draft.add_sentence(f"{leader.name} {describe_change(card, best)} {label}, and {rest}.")
+    else:
+        rank = "better" if len(stocks) == 2 else "best"
+        verb, direction = (
+            "did" if best.tone == "gain" else "held up",
+            describe_direction(card, best),
+        )
+        draft.add_sentence(
+            f"{leader.possessive_name} stock {verb} {rank} {label}, {direction}, while {rest}."
+        )
 
 
 def _write_measure(
@@ -100,32 +117,22 @@ def _write_measure(
         value = table.cite_figure(cells[0])
         draft.add_caveat(f"{known[0].possessive_name} {label} is {value}, but {gap}.")
     else:
-        degree = ("low" if measure.is_lowest_first else "high") + (
-            "er" if len(known) == 2 else "est"
-        )
-        phrase = f"has the {degree} {measure.description}"
-        ranking = _describe_ranking(
-            table, known, cells, phrase, is_lowest_first=measure.is_lowest_first
-        )
+        ranking = _describe_ranking(table, known, measure)
         draft.add_sentence(f"{ranking}; {gap}." if missing_names else f"{ranking}.")
 
 
-def _describe_ranking(
-    card: CitedCard,
-    stocks: Sequence[Stock],
-    cells: Sequence[Figure],
-    leader_phrase: str,
-    *,
-    is_lowest_first: bool = False,
-) -> str:
-    (leader, best), *others = sorted(
-        zip(stocks, cells, strict=True),
-        key=lambda pair: pair[1].value or 0,
-        reverse=not is_lowest_first,
-    )
-    rest = join_words([f"{card.cite_figure(cell)} for {stock.name}" for stock, cell in others])
+def _rank_stocks(stocks: Sequence[Stock], cells: Sequence[Figure]) -> list[tuple[Stock, Figure]]:
+    """Pair `stocks` with their `cells`, highest value first."""
+    pairs = zip(stocks, cells, strict=True)
+    return sorted(pairs, key=lambda pair: pair[1].value or 0, reverse=True)
+
+
+def _describe_ranking(table: CitedCard, stocks: Sequence[Stock], measure: Measure) -> str:
+    ranking = _rank_stocks(stocks, _build_cells(stocks, measure))
+    (leader, best), *others = ranking[::-1] if measure.is_lowest_first else ranking
+    value = table.cite_figure(best)
+    rest = join_words([f"{table.cite_figure(cell)} for {stock.name}" for stock, cell in others])
     if best.text == others[0][1].text:
-        return (
-            f"No single stock {leader_phrase}: {card.cite_figure(best)} for {leader.name}, {rest}"
-        )
-    return f"{leader.name} {leader_phrase}: {card.cite_figure(best)}, against {rest}"
+        return f"{measure.label} is a tie: {value} for {leader.name}, {rest}"
+    phrase = measure.leader_phrase.format("er" if len(stocks) == 2 else "est")
+    return f"{leader.name} {phrase} {value} against {rest}"

@@ -1,5 +1,7 @@
 """Selects the writer of an answer, and says first what of the question cannot be answered."""
 
+from dataclasses import replace
+
 from tickerlight.assistant.answers.advice import write_advice
 from tickerlight.assistant.answers.clarification import ask_for_intent, ask_for_stock
 from tickerlight.assistant.answers.compare import write_comparison
@@ -23,13 +25,13 @@ from tickerlight.assistant.drafting.context import MAX_STOCK_COUNT, AnswerContex
 from tickerlight.assistant.drafting.drafts import AnswerDraft
 from tickerlight.assistant.drafting.suggestions import (
     FOLLOW_UP_COUNT,
-    format_symbol,
     suggest_follow_ups,
 )
 from tickerlight.assistant.drafting.wording import Writer
 from tickerlight.assistant.intents import Intent
 from tickerlight.assistant.understanding.glossary import load_glossary
-from tickerlight.assistant.understanding.periods import InvalidDateError
+from tickerlight.assistant.understanding.interpretation import Interpretation
+from tickerlight.assistant.understanding.period_parsing import InvalidDateError
 from tickerlight.core.formatting import join_words
 from tickerlight.market.calendar import get_eastern_date
 
@@ -54,12 +56,11 @@ _WRITERS: dict[Intent, Writer] = {
     Intent.OUT_OF_SCOPE: write_out_of_scope,
 }
 _MULTI_STOCK_INTENTS = (Intent.COMPARE, Intent.EDIT_WATCHLIST, Intent.ADVICE, Intent.PREDICTION)
+MAX_SENTENCE_COUNT = 5
 
 
 def compose_answer(context: AnswerContext) -> AnswerDraft:
     draft = AnswerDraft(get_eastern_date(context.now))
-    for stock in context.stocks:
-        draft.add_label(stock.name)
     _write_unknown_names(context, draft)
     try:
         _write_reply(context, draft)
@@ -82,15 +83,46 @@ def _write_reply(context: AnswerContext, draft: AnswerDraft) -> None:
     elif question.lacks_stock and not manages_alerts:
         ask_for_stock(context, draft)
     else:
-        _write_missing_data(context, draft)
-        _WRITERS[question.intent](context, draft)
-        _write_omitted_stocks(context, draft)
+        _write_parts(context, draft)
+
+
+def _write_parts(context: AnswerContext, draft: AnswerDraft) -> None:
+    """Answer each clause and each stock of the question, sharing the sentences between them."""
+    parts = _split_question(context.question)
+    for index, part in enumerate(parts):
+        part_context = context if part is context.question else replace(context, question=part)
+        start_index = len(draft.sentences)
+        for stock in part_context.stocks:
+            draft.add_label(stock.name)
+        _write_missing_data(part_context, draft)
+        _WRITERS[part.intent](part_context, draft)
+        sentence_count = (MAX_SENTENCE_COUNT - start_index) // (len(parts) - index)
+        draft.truncate_sentences(sentence_count, start_index)
+    if omitted := join_words(context.question.symbols[MAX_STOCK_COUNT:]):
+        draft.add_caveat(f"I take up to four stocks at a time, so I left out {omitted}.")
+
+
+def _split_question(question: Interpretation) -> list[Interpretation]:
+    if question.clauses:
+        return [part for clause in question.clauses for part in _split_question(clause)]
+    if len(question.symbols) < 2 or question.intent in _MULTI_STOCK_INTENTS:
+        return [question]
+    symbols = question.symbols[:MAX_STOCK_COUNT]
+    return [question.model_copy(update={"symbols": [symbol]}) for symbol in symbols]
 
 
 def _write_unknown_names(context: AnswerContext, draft: AnswerDraft) -> None:
-    names = [draft.quote_text(name) for name in context.question.unknown_names[:MAX_STOCK_COUNT]]
-    if names:
-        draft.add_caveat(f"No U.S. stock found for {join_words(names, 'or')} in my data.")
+    names = context.question.unknown_names[:MAX_STOCK_COUNT]
+    if not names:
+        return
+    quoted_names = join_words([draft.quote_text(name) for name in names], "or")
+    if all(name.lower() in context.directory.unpriced_keys for name in names):
+        draft.add_caveat(f"No U.S. stock found for {quoted_names} among those I have prices for.")
+    else:
+        draft.add_caveat(
+            f"No U.S. stock found for {quoted_names}: "
+            "it may be private, listed abroad or spelled differently."
+        )
 
 
 def _write_missing_data(context: AnswerContext, draft: AnswerDraft) -> None:
@@ -98,17 +130,6 @@ def _write_missing_data(context: AnswerContext, draft: AnswerDraft) -> None:
         return
     terms = [load_glossary()[key] for key in context.question.terms]
     if missing := [term.missing_data for term in terms if term.missing_data]:
-        draft.add_caveat(f"I don’t have {join_words(missing, 'or')}, so here is what I do have.")
-
-
-def _write_omitted_stocks(context: AnswerContext, draft: AnswerDraft) -> None:
-    question = context.question
-    is_multi_stock = question.intent in _MULTI_STOCK_INTENTS
-    omitted = question.symbols[MAX_STOCK_COUNT if is_multi_stock else 1 :]
-    if omitted and is_multi_stock:
-        draft.add_caveat(
-            f"I take up to four stocks at a time, so I left out {join_words(omitted)}."
-        )
-    elif omitted:
-        draft.add_caveat(f"I take one stock at a time, so ask next about {join_words(omitted)}.")
-        draft.follow_ups[:0] = [f"What about {format_symbol(symbol)}?" for symbol in omitted]
+        is_prediction = context.question.intent is Intent.PREDICTION
+        transition = "" if is_prediction else ", so here is what I do have"
+        draft.add_caveat(f"I don’t have {join_words(missing, 'or')}{transition}.")

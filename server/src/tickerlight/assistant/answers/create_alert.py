@@ -13,9 +13,9 @@ from tickerlight.assistant.drafting.stocks import Stock
 from tickerlight.assistant.drafting.suggestions import format_subject
 from tickerlight.assistant.understanding.alert_conditions import (
     AlertCondition,
-    parse_alert_condition,
+    parse_alert_conditions,
 )
-from tickerlight.core.formatting import format_price, round_price
+from tickerlight.core.formatting import format_price, join_words, round_price
 from tickerlight.threads.cards import AlertProposalCard
 
 SUGGESTED_DISTANCE = Decimal("0.05")
@@ -51,32 +51,40 @@ def write_alert_proposal(context: AnswerContext, draft: AnswerDraft) -> None:
         draft.add_caveat("I can’t alert on that, only on a price, a day’s move or earnings.")
         _ask_for_condition(context, draft)
         return
-    condition = _find_condition(context)
-    if condition is None or not _is_valid(stock, condition):
-        if condition:
+    conditions = parse_alert_conditions(context.question.text, stock.quote.price)
+    if not conditions and (named_condition := _find_named_condition(context)):
+        conditions = [named_condition]
+    if not conditions or not all(_is_valid(stock, condition) for condition in conditions):
+        if conditions:
             draft.add_caveat("That value is outside the range that an alert can use.")
         _ask_for_condition(context, draft)
         return
-    card = draft.add_card(
-        AlertProposalCard(
-            title="Alert",
-            alert_id=uuid.uuid4(),
-            symbol=stock.symbol,
-            alert_type=condition.type.value,
-            value=condition.value,
-            current_price=stock.quote.price,
-            **stock.get_provenance("Latest price"),
-        )
+    cards = {item: draft.add_card(_build_card(stock, item)) for item in conditions}
+    events = [card.cite_numbers(_describe_event(item)) for item, card in cards.items()]
+    position = "below" if len(cards) == 1 else "on each card"
+    draft.add_sentence(
+        f"Tap “Set alert” {position}, and I’ll tell you when {stock.name} "
+        f"{join_words(events, 'or')}."
     )
-    event = card.cite_numbers(_describe_event(condition))
-    draft.add_sentence(f"Tap “Set alert” below, and I’ll tell you when {stock.name} {event}.")
-    _write_behaviour(draft, card, stock, condition)
+    for condition, card in cards.items():
+        _write_behaviour(draft, card, stock, condition)
 
 
-def _find_condition(context: AnswerContext) -> AlertCondition | None:
+def _build_card(stock: Stock, condition: AlertCondition) -> AlertProposalCard:
+    return AlertProposalCard(
+        title="Suggested alert",
+        alert_id=uuid.uuid4(),
+        symbol=stock.symbol,
+        alert_type=condition.type.value,
+        value=condition.value,
+        current_price=stock.quote.price,
+        **stock.get_provenance("Latest price"),
+    )
+
+
+def _find_named_condition(context: AnswerContext) -> AlertCondition | None:
+    """Return a condition that is named and not a number: earnings, a level, a 52-week extreme."""
     stock, question = context.stock, context.question
-    if condition := parse_alert_condition(question.text, stock.quote.price):
-        return condition
     if question.matches_pattern(r"earnings|reports?|results"):
         return AlertCondition(AlertType.EARNINGS, None)
     if question.has_term("support") and stock.levels.supports:
@@ -123,7 +131,7 @@ def _write_behaviour(
             f"At {price} it is already past that level, so the alert waits until the price comes "
             "back and crosses it again."
         )
-    else:
+    elif format_price(stock.quote.price) not in draft.text:
         draft.add_sentence(f"Its latest price is {price}.")
 
 

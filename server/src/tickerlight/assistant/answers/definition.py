@@ -7,7 +7,7 @@ from datetime import datetime
 from tickerlight.assistant.answers.earnings import write_earnings
 from tickerlight.assistant.answers.fundamentals import write_fundamentals
 from tickerlight.assistant.answers.news import write_news
-from tickerlight.assistant.answers.quote import write_year_range
+from tickerlight.assistant.answers.price_ranges import write_year_range
 from tickerlight.assistant.answers.technicals import write_technicals
 from tickerlight.assistant.drafting import figures
 from tickerlight.assistant.drafting.context import AnswerContext
@@ -22,7 +22,16 @@ from tickerlight.threads.cards import FiguresCard
 
 MAX_TERM_COUNT = 2
 # These often occur in a question about another term: "what makes a stock oversold".
-_INCIDENTAL_TERMS = ("stock", "stockMarket", "technicalAnalysis", "sector", "index", "portfolio")
+_INCIDENTAL_TERMS = (
+    "stock",
+    "stockMarket",
+    "technicalAnalysis",
+    "sector",
+    "index",
+    "portfolio",
+    "call",
+    "screenScore",
+)
 _CONTRAST_PATTERN = "and|or|vs|versus|between|from|than"
 
 _READING_WRITERS: dict[str, Writer] = {
@@ -80,7 +89,7 @@ def write_term(draft: AnswerDraft, term: Term, now: datetime) -> None:
         ).cite_figure(figures.build_count(label, value))
         for label, value in term.reference.items()
     ]
-    for sentence in re.split(r"(?<=[a-z]\.) ", term.definition.format(*citations)):
+    for sentence in re.split(r"(?<=[a-z\]]\.) ", term.definition.format(*citations)):
         draft.add_sentence(sentence)
 
 

@@ -5,6 +5,13 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
+from tickerlight.assistant.answers.business import write_sales
+from tickerlight.assistant.answers.earnings_cards import (
+    EARNINGS_SOURCE,
+    add_earnings_card,
+    describe_result,
+)
+from tickerlight.assistant.answers.past_financials import CALENDAR_CAVEAT
 from tickerlight.assistant.drafting import figures
 from tickerlight.assistant.drafting.charts import load_days_until
 from tickerlight.assistant.drafting.context import AnswerContext
@@ -15,6 +22,7 @@ from tickerlight.assistant.drafting.wording import (
     add_figures_card,
     compute_distance,
     describe_change,
+    describe_verdict,
     get_subject,
 )
 from tickerlight.core.formatting import format_dollars
@@ -25,27 +33,19 @@ from tickerlight.market.earnings import (
     get_report_timing,
 )
 from tickerlight.market.models import EarningsReport
-from tickerlight.threads.cards import EarningsCard, EarningsRow, Figure
 
-SHOWN_REPORT_COUNT = 6
 RECORD_REPORT_COUNT = 8
 # A calendar quarter is reported in about the three months that start this long after it does.
 _QUARTER_REPORT_DELAY = timedelta(days=80)
-_SOURCE = "Earnings reports"
 _TIMINGS = {
     ReportTiming.BEFORE_OPEN: ", before the market opens",
     ReportTiming.DURING_MARKET: ", during market hours",
     ReportTiming.AFTER_CLOSE: ", after the market closes",
     None: "",
 }
-_VERDICTS = {
-    "gain": "beat expectations when it last reported,",
-    "loss": "missed expectations when it last reported,",
-    "neutral": "last reported",
-}
 _NEXT_REPORT_PATTERN = (
     r"when(?! did| was| were)|next|upcoming|date|what day|soon|coming|until|till|due|expecting"
-    r"|expected for|reporting|scheduled|before or after"
+    r"|expected for|reporting|scheduled|before or after|(reports?|earnings) (first|earlier)"
 )
 _RECORD_PATTERN = "history|often|usually|record|in a row|quarters|streak|consistently|tend|always"
 
@@ -54,34 +54,20 @@ def write_earnings(context: AnswerContext, draft: AnswerDraft) -> None:
     stock, question = context.stock, context.question
     reports = _list_reports(stock)
     if not reports:
-        reason = (
-            "it is a fund, not a company" if stock.company.is_etf else "my data doesn’t cover it"
-        )
-        draft.add_caveat(f"I have no earnings reports for {stock.name}, because {reason}.")
-        draft.add_sentence("I can still show you its price, its trend and how it has performed.")
-        return
-    if question.matches_pattern(_NEXT_REPORT_PATTERN) or question.has_term("earningsDate"):
+        _write_missing_reports(draft, stock)
+    elif question.matches_pattern(_NEXT_REPORT_PATTERN) or question.has_term("earningsDate"):
         card = add_earnings_card(draft, stock, reports)
         _write_next_report(draft, stock, card)
-        _write_latest_result(draft, stock, card)
+        _write_latest_result(context, draft, card)
         draft.follow_ups.append(f"Alert me when {format_subject(context, stock.symbol)} reports")
     elif question.matches_pattern(_RECORD_PATTERN):
         card = add_earnings_card(draft, stock, reports)
         _write_record(draft, stock, reports)
-        _write_latest_result(draft, stock, card)
+        _write_latest_result(context, draft, card)
     elif dated_reports := _select_dated_reports(context, draft, reports):
-        report = dated_reports[0]
-        result = describe_result(add_earnings_card(draft, stock, dated_reports), report)
-        day = draft.describe_day(report.report_date)
-        draft.add_sentence(f"{stock.name} reported {day}: {result}.")
-        _write_reaction(draft, stock, report)
+        _write_dated_report(context, draft, dated_reports)
     else:
-        card = add_earnings_card(draft, stock, reports)
-        _write_latest_result(draft, stock, card)
-        if report_to_show := stock.earnings.missing_result or stock.earnings.last_result:
-            _write_reaction(draft, stock, report_to_show)
-        if stock.earnings.next_report:
-            _write_next_report(draft, stock, card)
+        _write_latest_report(context, draft, add_earnings_card(draft, stock, reports))
 
 
 def write_earnings_outlook(context: AnswerContext, draft: AnswerDraft) -> None:
@@ -90,39 +76,6 @@ def write_earnings_outlook(context: AnswerContext, draft: AnswerDraft) -> None:
     _write_record(draft, stock, reports)
     if reports:
         _write_next_report(draft, stock, add_earnings_card(draft, stock, reports))
-
-
-def add_earnings_card(
-    draft: AnswerDraft, stock: Stock, reports: Sequence[EarningsReport]
-) -> CitedCard:
-    """Show the first of `reports`, which are newest first, up to at least one known result."""
-    result_index = next((i for i, item in enumerate(reports) if item.eps_actual is not None), 0)
-    rows = [
-        EarningsRow(
-            report_date=report.report_date,
-            estimate=figures.build_dollars("Expected EPS", report.eps_estimate),
-            actual=figures.build_dollars("Actual EPS", report.eps_actual),
-            outcome=_build_outcome(stock, report),
-        )
-        for report in reports[: max(SHOWN_REPORT_COUNT, result_index + 1)]
-    ]
-    title = f"{stock.symbol} earnings per share"
-    return draft.add_card(EarningsCard(title=title, rows=rows, **stock.get_provenance(_SOURCE)))
-
-
-def describe_result(card: CitedCard, report: EarningsReport) -> str:
-    """Return a clause such as "it earned $2.10 [1] a share, beating the $1.99 [1] ..."."""
-    if report.eps_actual is None:
-        return "result not available"
-    verb = "lost" if report.eps_actual < 0 else "earned"
-    clause = f"it {verb} {card.cite_text(format_dollars(abs(report.eps_actual)))} a share"
-    surprise = compute_eps_surprise(report)
-    if surprise is None or report.eps_estimate is None:
-        return clause
-    comparison = "better than" if surprise > 0 else "worse than" if surprise < 0 else "matching"
-    estimate = card.cite_text(format_dollars(abs(report.eps_estimate)))
-    noun = " loss" if report.eps_estimate < 0 else " profit" if report.eps_actual < 0 else ""
-    return f"{clause}, {comparison} the {estimate}{noun} that analysts expected"
 
 
 def _list_reports(stock: Stock) -> Sequence[EarningsReport]:
@@ -136,7 +89,7 @@ def _list_reports(stock: Stock) -> Sequence[EarningsReport]:
 def _select_dated_reports(
     context: AnswerContext, draft: AnswerDraft, reports: Sequence[EarningsReport]
 ) -> list[EarningsReport]:
-    """Return the reports of the question's period. "Last quarter" means the latest report."""
+    """Return the reports of the question's period, or none if it means the latest report."""
     period_text = context.question.period_text
     if period_text is None or period_text.endswith(("quarter", "ly")):
         return []
@@ -144,7 +97,6 @@ def _select_dated_reports(
     start, end = period.start - timedelta(days=1), period.end
     if period_text.startswith("q"):
         start, end = start + _QUARTER_REPORT_DELAY, end + _QUARTER_REPORT_DELAY
-        draft.add_caveat("I go by calendar quarters, which can differ from a company’s own.")
     selected = [
         report
         for report in reports
@@ -152,34 +104,74 @@ def _select_dated_reports(
     ]
     if not selected:
         draft.add_caveat("I have no report for that time, so here is the latest.")
-    return selected
+    return [] if selected[:1] == [context.stock.earnings.missing_result] else selected
 
 
-def _build_outcome(stock: Stock, report: EarningsReport) -> Figure:
+def _write_missing_reports(draft: AnswerDraft, stock: Stock) -> None:
+    if stock.company.is_etf:
+        draft.add_caveat(f"{stock.name} is a fund, not a company, so it doesn’t report earnings.")
+    else:
+        draft.add_caveat(f"I don’t have earnings reports or dates for {stock.name}.")
+    draft.add_sentence("I can still show you its price, its trend and how it has performed.")
+
+
+def _write_dated_report(
+    context: AnswerContext, draft: AnswerDraft, reports: Sequence[EarningsReport]
+) -> None:
+    stock, report = context.stock, reports[0]
+    result = describe_result(add_earnings_card(draft, stock, reports), report)
+    verdict, day = _describe_beat_verdict(context, report), draft.describe_day(report.report_date)
+    draft.add_sentence(f"{verdict}{stock.name} {_describe_outcome(report)} {day}: {result}.")
+    _write_reaction(draft, stock, report)
+    if (context.question.period_text or "").startswith("q"):
+        draft.add_caveat(CALENDAR_CAVEAT)
+
+
+def _write_latest_report(context: AnswerContext, draft: AnswerDraft, card: CitedCard) -> None:
+    stock, earnings = context.stock, context.stock.earnings
+    report = earnings.missing_result or earnings.last_result
+    if context.question.has_term("revenue"):
+        write_sales(context, draft)
+        draft.add_caveat("I have analysts’ estimates only for profit, not for sales.")
+    if report and context.question.matches_pattern("react|reacted|reaction"):
+        _write_reaction(draft, stock, report)
+    _write_latest_result(context, draft, card)
+    if report:
+        _write_reaction(draft, stock, report)
+    if earnings.next_report:
+        _write_next_report(draft, stock, card)
+
+
+def _describe_outcome(report: EarningsReport) -> str:
     surprise = compute_eps_surprise(report)
-    if surprise:
-        text = f"{'Beat' if surprise > 0 else 'Missed'} by {format_dollars(abs(surprise))}"
-        value = float(surprise)
-        return Figure(label="Result", text=text, value=value, tone="gain" if value > 0 else "loss")
-    if report.eps_actual is not None:
-        return Figure(label="Result", text="No estimate" if surprise is None else "In line")
-    is_upcoming = report is stock.earnings.next_report
-    return Figure(label="Result", text="Upcoming" if is_upcoming else "Result not available")
+    if surprise is None:
+        return "reported"
+    return f"{'beat' if surprise > 0 else 'missed' if surprise < 0 else 'met'} expectations"
 
 
-def _write_latest_result(draft: AnswerDraft, stock: Stock, card: CitedCard) -> None:
+def _describe_beat_verdict(context: AnswerContext, report: EarningsReport) -> str:
+    surprise = compute_eps_surprise(report)
+    if surprise is None or context.question.has_term("revenue"):
+        return ""
+    return describe_verdict(context, {"beat|top": surprise > 0, "miss|missed": surprise < 0})
+
+
+def _write_latest_result(context: AnswerContext, draft: AnswerDraft, card: CitedCard) -> None:
+    stock = context.stock
     missing, known = stock.earnings.missing_result, stock.earnings.last_result
     subject = get_subject(draft, stock)
     if missing:
         day = draft.describe_day(missing.report_date)
         draft.add_caveat(f"{subject} last reported {day} (result not available in my data).")
-    if known:
-        day, result = draft.describe_day(known.report_date), describe_result(card, known)
-        if missing:
-            draft.add_sentence(f"In the latest result that I have, reported {day}, {result}.")
-        else:
-            verdict = _VERDICTS[_build_outcome(stock, known).tone]
-            draft.add_sentence(f"{subject} {verdict} {day}: {result}.")
+    if known is None:
+        return
+    day, result = draft.describe_day(known.report_date), describe_result(card, known)
+    if missing:
+        draft.add_sentence(f"In the latest result that I have, reported {day}, {result}.")
+    else:
+        verdict = _describe_beat_verdict(context, known) if subject == stock.name else ""
+        outcome = _describe_outcome(known)
+        draft.add_sentence(f"{verdict}{subject} {outcome} last time, {day}: {result}.")
 
 
 def _write_next_report(draft: AnswerDraft, stock: Stock, card: CitedCard) -> None:
@@ -205,7 +197,7 @@ def _write_record(draft: AnswerDraft, stock: Stock, reports: Sequence[EarningsRe
     if len(surprises) < 2:
         draft.add_caveat(f"I have too few results for {stock.name} to show a pattern.")
         return
-    card = add_figures_card(draft, stock, "earnings record", _SOURCE)
+    card = add_figures_card(draft, stock, "earnings record", EARNINGS_SOURCE)
     beats = card.cite_figure(figures.build_count("Beats", sum(value > 0 for value in surprises)))
     total = card.cite_figure(figures.build_count("Reports counted", len(surprises)))
     draft.add_sentence(
@@ -219,7 +211,6 @@ def _write_reaction(draft: AnswerDraft, stock: Stock, report: EarningsReport) ->
     history = load_days_until(stock, day)
     if history is None or len(history) < 2 or history.last_date != day:
         return
-    determiner = "its most recent" if report is stock.earnings.missing_result else "that"
     before, after = history.closes[-2:]
     card = add_figures_card(draft, stock, "reaction")
     change = figures.build_change("Change", compute_distance(after, before))
@@ -229,6 +220,6 @@ def _write_reaction(draft: AnswerDraft, stock: Stock, report: EarningsReport) ->
         change,
     )
     draft.add_sentence(
-        f"The stock {describe_change(card, change)} {draft.describe_day(day)}, "
-        f"in the first session after {determiner} report."
+        f"The stock {describe_change(card, change)} in the first session after the "
+        f"{draft.format_date(report.report_date)} report."
     )

@@ -1,16 +1,20 @@
-"""Valuation and dividends, and the choice of the fundamentals that a question asks for."""
+"""Valuation, and the choice of the fundamentals that a question asks for."""
 
 from decimal import Decimal
 
 from tickerlight.assistant.answers import business
 from tickerlight.assistant.answers.business import add_fundamentals_card
+from tickerlight.assistant.answers.dividends import write_dividend
+from tickerlight.assistant.answers.past_financials import write_period_financials
 from tickerlight.assistant.answers.quote import write_price
 from tickerlight.assistant.drafting import figures
 from tickerlight.assistant.drafting.context import AnswerContext
 from tickerlight.assistant.drafting.drafts import AnswerDraft
+from tickerlight.assistant.drafting.trading_periods import write_unsupported_period
 from tickerlight.assistant.drafting.wording import (
     Writer,
     describe_change,
+    describe_verdict,
     get_possessive,
     get_subject,
     select_writers,
@@ -20,7 +24,6 @@ from tickerlight.news.move_wording import SECTOR_STOCK_NAMES
 
 # A P/E within this fraction of its sector's median is in line with it.
 SIMILAR_PE_FRACTION = Decimal("0.15")
-EXAMPLE_INVESTMENT = 1000
 # The lower limit of each size class, in dollars of market cap.
 _SIZE_CLASSES = {
     200e9: "one of the market’s giants",
@@ -37,12 +40,17 @@ _PROFILE_PATTERN = (
 def write_fundamentals(context: AnswerContext, draft: AnswerDraft) -> None:
     stock = context.stock
     if stock.company.is_etf and not context.question.has_term("dividend", "dividendYield"):
-        draft.add_caveat(f"{stock.name} is a fund, so it has no sales or profit of its own.")
-    else:
+        draft.add_caveat(
+            f"{stock.name} is a fund, and I have neither its holdings nor their financials."
+        )
+    elif not write_period_financials(context, draft):
+        write_unsupported_period(context, draft)
+        if context.question.matches_pattern("how many") and not context.question.terms:
+            draft.add_caveat("I don’t have that figure, so here is what I do have.")
         for write_aspect in _select_aspects(context):
             write_aspect(context, draft)
     if draft.caveats and not draft.data_cards and not context.is_term_defined:
-        write_price(draft, stock, stock.history)
+        write_price(context, draft, stock.history)
 
 
 def write_pe(context: AnswerContext, draft: AnswerDraft) -> None:
@@ -54,27 +62,36 @@ def write_pe(context: AnswerContext, draft: AnswerDraft) -> None:
     card = add_fundamentals_card(draft, stock)
     ratio = card.cite_figure(figures.build_number("P/E ratio", pe))
     owner = get_possessive(draft, stock)
-    sentence = f"{owner} shares cost {ratio} times a year’s profit (the P/E ratio)"
+    gloss = "" if context.is_term_defined else " (share price divided by a year’s profit per share)"
+    sentence = f"{owner} P/E{gloss} is {ratio}"
     median = get_sector_median_pe(context.session, sector)
     if sector and median:
         relation = "pricier than" if pe > median else "cheaper than"
         if abs(pe / median - 1) <= SIMILAR_PE_FRACTION:
             relation = "close to"
         typical = card.cite_figure(figures.build_number("Sector median P/E", median))
-        sentence += f", {relation} the {typical} that is typical of {SECTOR_STOCK_NAMES[sector]}"
+        sentence += f", {relation} the {typical} typical of {SECTOR_STOCK_NAMES[sector]}"
+        truth_by_claim = {
+            "expensive|pricey|high": relation == "pricier than",
+            "cheap|low": relation == "cheaper than",
+        }
+        if not draft.sentences and (verdict := describe_verdict(context, truth_by_claim)):
+            sentence = f"Next to its sector, {verdict.lower().replace(',', ':')}{sentence}"
     draft.add_sentence(f"{sentence}.")
 
 
 def _select_aspects(context: AnswerContext) -> list[Writer]:
     question = context.question
     writers = select_writers(question.terms, _WRITERS)
-    if question.matches_pattern(_PROFILE_PATTERN) and writers in (
-        [],
-        [business.write_profitability],
-    ):
+    # "How does it make money" matches the term for profit but asks for the profile.
+    if question.matches_pattern(_PROFILE_PATTERN) and set(writers) <= {
+        business.write_profitability
+    }:
         return [business.write_profile, _write_market_cap, business.write_sales]
     if not writers and question.matches_pattern("worth|trillion|size"):
         return [_write_market_cap]
+    if not writers and question.matches_pattern("pays?"):
+        return [write_dividend]
     return writers or [write_pe, business.write_sales, business.write_profit]
 
 
@@ -101,8 +118,8 @@ def _write_valuation(context: AnswerContext, draft: AnswerDraft) -> None:
         growth = figures.build_change("Sales growth", stock.quarter.revenue_growth)
         movement = describe_change(add_fundamentals_card(draft, stock), growth)
         draft.add_sentence(
-            "Investors pay more for a growing business, so weigh that against its sales, "
-            f"which {movement} from a year earlier in the latest quarter."
+            "Investors usually pay more for growth, and its latest quarterly sales "
+            f"{movement} from a year earlier."
         )
     elif not context.is_term_defined:
         draft.add_sentence("A higher P/E means that investors expect more growth.")
@@ -130,7 +147,7 @@ def _write_price_ratio(
     value = add_fundamentals_card(draft, stock).cite_figure(figure)
     owner = get_possessive(draft, stock)
     draft.add_sentence(f"{owner} {name} is {value}.")
-    draft.add_sentence(f"That ratio compares the company’s market value with {basis}.")
+    draft.add_sentence(f"In other words, its market value is {value} times {basis}.")
 
 
 def _write_market_cap(context: AnswerContext, draft: AnswerDraft) -> None:
@@ -146,32 +163,6 @@ def _write_market_cap(context: AnswerContext, draft: AnswerDraft) -> None:
     shares = card.cite_figure(figures.build_compact("Shares", market_cap / stock.quote.price))
     price = card.cite_figure(figures.build_price("Price", stock.quote.price))
     draft.add_sentence(f"That figure, its market cap, is {shares} shares at {price} each.")
-
-
-def _write_dividend(context: AnswerContext, draft: AnswerDraft) -> None:
-    stock, valuation = context.stock, context.stock.valuation
-    if not valuation.dividend_yield:
-        if valuation.dividend_yield is None and valuation.trailing_eps is None:
-            draft.add_caveat(f"I don’t have dividend data for {stock.name}.")
-        else:
-            draft.add_sentence(f"{stock.name} pays no dividend, as far as my data shows.")
-            draft.add_sentence("So any return to its shareholders comes from the share price.")
-        return
-    card = add_fundamentals_card(draft, stock)
-    reply = "Yes, " if context.question.matches_pattern(r"^do(es)? .* pay|^is there") else ""
-    fraction = valuation.dividend_yield / 100
-    per_share = figures.build_dollars("Yearly dividend per share", fraction * stock.quote.price)
-    percent = figures.build_percent("Dividend yield", valuation.dividend_yield, decimals=2)
-    draft.add_sentence(
-        f"{reply}{stock.name} pays about {card.cite_figure(per_share)} a share in dividends "
-        f"each year, a yield of {card.cite_figure(percent)} at the current price."
-    )
-    holding = figures.build_whole_dollars("Example holding", EXAMPLE_INVESTMENT)
-    income = figures.build_dollars("Its yearly dividends", fraction * EXAMPLE_INVESTMENT)
-    draft.add_sentence(
-        f"In other words, {card.cite_figure(holding)} of the stock brings in about "
-        f"{card.cite_figure(income)} a year in cash, as long as the dividend isn’t changed."
-    )
 
 
 def _write_eps(context: AnswerContext, draft: AnswerDraft) -> None:
@@ -195,10 +186,10 @@ _WRITERS: dict[str, Writer] = {
     "sharesOutstanding": _write_market_cap,
     "enterpriseValue": _write_market_cap,
     "float": _write_market_cap,
-    "dividend": _write_dividend,
-    "dividendYield": _write_dividend,
-    "exDividendDate": _write_dividend,
-    "payoutRatio": _write_dividend,
+    "dividend": write_dividend,
+    "dividendYield": write_dividend,
+    "exDividendDate": write_dividend,
+    "payoutRatio": write_dividend,
     "eps": _write_eps,
     "revenue": business.write_growth,
     "revenueGrowth": business.write_growth,

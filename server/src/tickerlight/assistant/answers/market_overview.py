@@ -1,10 +1,11 @@
-"""The indexes, the sectors and the market's hours."""
+"""The indexes, the sectors and the share of stocks that rose."""
 
 from collections import defaultdict
 from collections.abc import Sequence
 
 from sqlalchemy import func, select
 
+from tickerlight.assistant.answers.market_hours import write_market_hours
 from tickerlight.assistant.drafting import figures
 from tickerlight.assistant.drafting.charts import build_move_chart, load_period_histories
 from tickerlight.assistant.drafting.context import AnswerContext
@@ -19,41 +20,44 @@ from tickerlight.assistant.drafting.wording import (
     compute_distance,
     describe_change,
     describe_direction,
+    describe_direction_verdict,
 )
+from tickerlight.assistant.understanding.directions import find_direction
 from tickerlight.assistant.understanding.indexes import INDEX_NAMES, find_index_symbols
 from tickerlight.assistant.understanding.periods import Period
-from tickerlight.core.formatting import format_eastern_time, join_words
+from tickerlight.core.formatting import join_words
 from tickerlight.market.attribution import MARKET_SYMBOL
-from tickerlight.market.calendar import MarketState, get_calendar
 from tickerlight.market.models import Quote, Sector, Security
 from tickerlight.market.sector_returns import load_sector_returns
 from tickerlight.screener.interpretation import interpret_screen
 from tickerlight.screener.metrics.industries import INDUSTRIES
 from tickerlight.screener.schemas import MAX_QUERY_LENGTH, ScreenDefinition
-from tickerlight.threads.cards import BarsCard, Figure, FiguresCard
+from tickerlight.threads.cards import BarsCard, FiguresCard
 
 # A move is broad if this share of the stocks that changed went the same way.
 BROAD_MOVE_FRACTION = 0.65
+MIN_BREADTH_STOCK_COUNT = 10
 _HOURS_PATTERN = r"(is|are) .*(open|closed)|(when|what time) .*(open|close)s?|hours|holiday"
+_WEAKEST_PATTERN = "weak|weakest|worst|lagging|laggards?|losing|losers?|hardest"
 _SECTOR_PATTERN = "sectors?|industries|rotation|parts? of|money flowing"
 
 
 def write_market_overview(context: AnswerContext, draft: AnswerDraft) -> None:
     question = context.question
     if question.matches_pattern(_HOURS_PATTERN):
-        _write_hours(context, draft)
+        write_market_hours(context, draft)
         return
-    largest_stocks = context.load_stocks(item.symbol for item in context.directory.companies[:1])
     period = resolve_period(context, draft)
-    for stock in largest_stocks:
-        sectors = _find_sectors(question.text)
+    # The largest company's quote dates the cards that cover many stocks.
+    if stocks := context.load_stocks(item.symbol for item in context.directory.companies[:1]):
+        provenance, sectors = stocks[0].get_provenance(), _find_sectors(draft, question.text)
         if sectors or question.matches_pattern(_SECTOR_PATTERN):
-            _write_sectors(context, draft, period, stock.get_provenance(), sectors)
+            _write_sectors(context, draft, period, provenance, sectors)
             write_index(context, draft, period)
         else:
             write_index(context, draft, period)
-            _write_sectors(context, draft, period, stock.get_provenance(), sectors)
-            _write_breadth(context, draft, period, stock.get_provenance())
+            _write_sectors(context, draft, period, provenance, sectors)
+            _write_breadth(context, draft, period, provenance)
     if not draft.data_cards:
         draft.add_caveat(f"I don’t have market prices {describe_period(draft, period)}.")
     elif question.matches_pattern("why|how come|news|drove|driving|moving|caused"):
@@ -75,28 +79,18 @@ def write_index(context: AnswerContext, draft: AnswerDraft, period: Period) -> N
     change = figures.build_change("Change", compute_distance(history.closes[-1], history.closes[0]))
     card.add_figures(figures.build_price("Price", history.closes[-1]), change)
     is_ongoing = history.last_date == draft.current_date and not fund.quote.is_close
+    opening = "" if draft.sentences else describe_direction_verdict(context, change)
+    is_contrary = find_direction(context.question.text) * (change.value or 0) < 0
+    if is_contrary and not draft.sentences and context.question.matches_pattern("why|how come"):
+        opening = "Actually, "
     draft.add_sentence(
-        f"The {draft.add_label(INDEX_NAMES[fund.symbol])} "
+        f"{opening}{'the' if opening else 'The'} {draft.add_label(INDEX_NAMES[fund.symbol])} "
         f"{describe_change(card, change, is_ongoing=is_ongoing)} {label}, "
         f"going by {fund.symbol}, a fund that tracks it."
     )
 
 
-def _write_hours(context: AnswerContext, draft: AnswerDraft) -> None:
-    calendar, now = get_calendar(), context.now
-    is_open = calendar.get_state(now) is MarketState.OPEN
-    instant = calendar.get_next_close_time(now) if is_open else calendar.get_next_open_time(now)
-    state, event = ("open", "closes") if is_open else ("closed", "opens")
-    card = draft.add_card(
-        FiguresCard(title="Market hours", source="Exchange calendar", as_of=now, figures=[])
-    )
-    card.add_figures(Figure(label="Now", text=state.capitalize()))
-    time = card.cite_figure(Figure(label=event.capitalize(), text=format_eastern_time(instant)))
-    draft.add_sentence(f"The U.S. stock market is {state} for regular trading right now.")
-    draft.add_sentence(f"It next {event} on {time}.")
-
-
-def _find_sectors(text: str) -> list[Sector]:
+def _find_sectors(draft: AnswerDraft, text: str) -> list[Sector]:
     """Return the sectors that `text` names, in the screener's vocabulary: "tech", "banks"."""
     sectors = []
     for item in interpret_screen(ScreenDefinition(query=text[:MAX_QUERY_LENGTH])).filters:
@@ -104,6 +98,9 @@ def _find_sectors(text: str) -> list[Sector]:
         if item.metric == "sector":
             sectors += [Sector(name) for name in names]
         elif item.metric == "industry":
+            draft.add_caveat(
+                "I track whole sectors, not single industries, so here is the closest."
+            )
             sectors += [INDUSTRIES[name].sector for name in names]
     return list(dict.fromkeys(sectors))
 
@@ -123,7 +120,7 @@ def _write_sectors(
     draft: AnswerDraft,
     period: Period,
     provenance: Provenance,
-    asked_sectors: Sequence[Sector],
+    requested_sectors: Sequence[Sector],
 ) -> None:
     changes = _compute_sector_changes(context, period)
     bars = {sector: figures.build_change(sector.value, value) for sector, value in changes.items()}
@@ -134,14 +131,17 @@ def _write_sectors(
         BarsCard(title="Average stock by sector", figures=list(bars.values()), **provenance)
     )
     label = describe_period(draft, period)
-    if asked := [sector for sector in asked_sectors if sector in bars]:
-        moves = [f"in the {key} sector {describe_change(card, bars[key])}" for key in asked]
+    if known_sectors := [sector for sector in requested_sectors if sector in bars]:
+        moves = [f"in the {key} sector {describe_change(card, bars[key])}" for key in known_sectors]
         draft.add_sentence(f"The average stock {join_words(moves)} {label}.")
-    suffix = "" if draft.sentences else f" {label}"
-    lead = "was the strongest sector" if best.tone == "gain" else "held up best of the sectors"
+    extremes = [(best, "strongest"), (worst, "weakest")]
+    if context.question.matches_pattern(_WEAKEST_PATTERN):
+        extremes.reverse()
+    (first, first_rank), (second, second_rank) = extremes
+    suffix = "" if label in draft.text else f" {label}"
     draft.add_sentence(
-        f"{best.label} {lead}{suffix}, {describe_direction(card, best)} on average, "
-        f"while {worst.label} was the weakest, {describe_direction(card, worst)}."
+        f"{first.label} was the {first_rank} sector{suffix}, {describe_direction(card, first)} on "
+        f"average, and {second.label} the {second_rank}, {describe_direction(card, second)}."
     )
 
 
@@ -158,6 +158,8 @@ def _write_breadth(
         .join_from(Quote, Security)
         .where(Quote.trading_date == period.end, ~Security.is_etf)
     ).one()
+    if rising_count + falling_count < MIN_BREADTH_STOCK_COUNT:
+        return
     card = draft.add_card(FiguresCard(title="Risers and fallers", figures=[], **provenance))
     rising = card.cite_figure(figures.build_count("Stocks up", rising_count))
     falling = card.cite_figure(figures.build_count("Stocks down", falling_count))

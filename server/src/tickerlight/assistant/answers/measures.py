@@ -17,26 +17,28 @@ class Measure:
     label: str
     get_value: Callable[[Stock], Number | None]
     build_figure: Callable[[str, Number | None], Figure]
-    # Completes "Apple has the higher ...".
-    description: str
+    # Completes "Apple ... 37.3". The placeholder is the suffix "er" or "est".
+    leader_phrase: str
     # The glossary keys that ask for this measure.
     terms: tuple[str, ...] = ()
     is_lowest_first: bool = False
 
 
-_PRICE = Measure("Price", lambda stock: stock.quote.price, figures.build_price, "share price")
+_PRICE = Measure(
+    "Price", lambda stock: stock.quote.price, figures.build_price, "has the high{} share price, at"
+)
 _MARKET_CAP = Measure(
     "Market cap",
     lambda stock: stock.valuation.market_cap,
     partial(figures.build_compact, prefix="$"),
-    "market cap (the value of the whole company)",
+    "is the bigg{} company, with a market value of",
     ("marketCap",),
 )
 _PE = Measure(
     "P/E",
     lambda stock: stock.valuation.pe,
     figures.build_number,
-    "price for each dollar of yearly profit (P/E)",
+    "is the cheap{} stock relative to profit, with a P/E of",
     ("pe", "valuation", "eps"),
     is_lowest_first=True,
 )
@@ -44,28 +46,28 @@ _GROWTH = Measure(
     "Sales growth",
     lambda stock: stock.quarter.revenue_growth if stock.quarter else None,
     figures.build_change,
-    "sales growth from a year earlier",
+    "has the strong{} sales growth from a year ago, at",
     ("revenueGrowth",),
 )
 _MARGIN = Measure(
     "Profit margin",
     lambda stock: stock.quarter.net_margin if stock.quarter else None,
     figures.build_percent,
-    "profit margin (the share of sales kept as profit)",
-    ("netMargin", "netIncome", "earnings"),
+    "keeps the larg{} share of its sales as profit, at",
+    ("netMargin", "netIncome"),
 )
 _YIELD = Measure(
     "Dividend yield",
     lambda stock: stock.valuation.dividend_yield,
     partial(figures.build_percent, decimals=2),
-    "dividend yield (a year’s payouts as a share of the price)",
+    "has the high{} dividend yield (a year’s payouts as a share of the price), at",
     ("dividend", "dividendYield"),
 )
 _TYPICAL_MOVE = Measure(
     "Typical daily move",
     lambda stock: stock.typical_change,
     figures.build_percent,
-    "volatility, going by a typical day’s move",
+    "has the bigg{} swings, with a typical daily move of",
     ("volatility", "beta"),
 )
 DEFAULT_MEASURES = [_PE, _GROWTH]
@@ -77,21 +79,21 @@ _MEASURES = [
         "Quarterly sales",
         lambda stock: stock.quarter.revenue if stock.quarter else None,
         partial(figures.build_compact, prefix="$"),
-        "sales in the latest quarter",
+        "had the high{} sales in the latest quarter, at",
         ("revenue",),
     ),
     Measure(
         "Gross margin",
         lambda stock: stock.quarter.gross_margin if stock.quarter else None,
         figures.build_percent,
-        "gross margin (the share of sales left after direct costs)",
+        "has the high{} gross margin (the share of sales left after direct costs), at",
         ("grossMargin",),
     ),
     Measure(
         "Price to sales",
         lambda stock: stock.valuation.price_to_sales,
         figures.build_number,
-        "price for each dollar of yearly sales",
+        "is the cheap{} stock relative to sales, with a price-to-sales ratio of",
         ("priceToSales",),
         is_lowest_first=True,
     ),
@@ -99,7 +101,7 @@ _MEASURES = [
         "Price to book",
         lambda stock: stock.valuation.price_to_book,
         figures.build_number,
-        "price for each dollar of book value",
+        "is the cheap{} stock relative to book value, with a price-to-book ratio of",
         ("priceToBook",),
         is_lowest_first=True,
     ),
@@ -107,7 +109,7 @@ _MEASURES = [
         "RSI",
         lambda stock: stock.rsi,
         figures.build_number,
-        "RSI, a momentum score on which lower is closer to oversold",
+        "has the high{} RSI (a momentum score, where low means oversold), at",
         ("rsi", "oversold", "overbought", "momentum", "macd", "technicalAnalysis"),
     ),
 ]
@@ -127,4 +129,5 @@ def select_measures(question: Interpretation) -> list[Measure]:
         for pattern, measure in _MEASURES_BY_PATTERN.items()
         if question.matches_pattern(pattern)
     ]
-    return list(dict.fromkeys(by_term or by_pattern))[:MAX_ASPECT_COUNT]
+    fallback = [_MARGIN] if question.has_term("earnings") else []
+    return list(dict.fromkeys(by_term or by_pattern or fallback))[:MAX_ASPECT_COUNT]

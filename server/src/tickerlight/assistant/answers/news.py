@@ -10,6 +10,7 @@ from tickerlight.assistant.drafting.drafts import AnswerDraft, CitedCard
 from tickerlight.assistant.drafting.recommendations import contains_recommendation
 from tickerlight.assistant.drafting.stocks import Stock
 from tickerlight.assistant.drafting.trading_periods import describe_period
+from tickerlight.assistant.drafting.wording import get_possessive
 from tickerlight.core.clock import EASTERN_TIME
 from tickerlight.market.calendar import get_eastern_date
 from tickerlight.news.aggregation import aggregate_sentiment
@@ -20,7 +21,10 @@ from tickerlight.threads.cards import CardHeadline, FiguresCard, HeadlinesCard
 SHOWN_HEADLINE_COUNT = 5
 SEARCHED_HEADLINE_COUNT = 100
 MAX_QUOTED_LENGTH = 120
+MIN_TONE_HEADLINE_COUNT = 4
 _UNQUOTABLE_PATTERN = re.compile(r"[\d?\[\]]|\b(I|[Mm]y|[Yy]our?|Prediction|Could)\b")
+# A round-up lists several tickers or names and says nothing about any one of them.
+_ROUND_UP_PATTERN = re.compile(r"\b[A-Z]{1,5}, ?[A-Z]{1,5}\b|(?i:highlights|reports for).*, ")
 _SOURCE = "News feeds"
 _TONES = {
     Sentiment.POSITIVE: "leans positive",
@@ -50,8 +54,9 @@ def write_news(context: AnswerContext, draft: AnswerDraft) -> None:
     asks_for_tone = context.question.matches_pattern(r"sentiment|tone|mood|vibe|or (bad|negative)")
     if asks_for_tone or context.question.has_term("newsSentiment"):
         _write_tone(context, draft, headlines[0].published_at)
-    _write_headlines(draft, stock, headlines)
-    if len(draft.data_cards) == 1:
+        _write_headlines(draft, stock, headlines)
+    else:
+        _write_headlines(draft, stock, headlines)
         _write_tone(context, draft, headlines[0].published_at)
 
 
@@ -80,6 +85,7 @@ def find_quotable_headline(headlines: Sequence[ScoredHeadline]) -> ScoredHeadlin
         for headline in headlines
         if len(headline.text) <= MAX_QUOTED_LENGTH
         and not _UNQUOTABLE_PATTERN.search(headline.text)
+        and not _ROUND_UP_PATTERN.search(headline.text)
         and not contains_recommendation(headline.text)
     )
     return next(quotable, None)
@@ -93,7 +99,7 @@ def _write_headlines(draft: AnswerDraft, stock: Stock, headlines: Sequence[Score
         draft.add_sentence(f"{stock.name} was in the news {day}: {quotation}.")
     else:
         day = card.cite_text(draft.describe_day(get_eastern_date(headlines[0].published_at)))
-        draft.add_sentence(f"The headlines on {stock.name} are below; the newest came out {day}.")
+        draft.add_sentence(f"The newest headline that mentions {stock.name} came out {day}.")
 
 
 def _load_headlines(context: AnswerContext, draft: AnswerDraft) -> list[ScoredHeadline]:
@@ -147,11 +153,16 @@ def _write_tone(context: AnswerContext, draft: AnswerDraft, as_of: datetime) -> 
     if tone is None:
         draft.add_caveat("There has been too little coverage lately to judge its tone.")
         return
-    card = draft.add_card(FiguresCard(title="Recent tone", source=_SOURCE, as_of=as_of, figures=[]))
+    title = f"{stock.symbol} news tone"
+    card = draft.add_card(FiguresCard(title=title, source=_SOURCE, as_of=as_of, figures=[]))
     positive = card.cite_figure(figures.build_count("Positive headlines", tone.positive_count))
     negative = card.cite_figure(figures.build_count("Negative headlines", tone.negative_count))
     neutral = card.cite_figure(figures.build_count("Neutral headlines", tone.neutral_count))
-    draft.add_sentence(
-        f"Recent coverage {_TONES[tone.sentiment]}: by my automatic reading, the headlines split "
-        f"into {positive} positive, {negative} negative and {neutral} neutral."
-    )
+    summary = f"{get_possessive(draft, stock)} recent coverage {_TONES[tone.sentiment]}"
+    if tone.positive_count + tone.negative_count + tone.neutral_count < MIN_TONE_HEADLINE_COUNT:
+        draft.add_sentence(f"{card.cite_text(summary)}, though there has been very little of it.")
+    else:
+        draft.add_sentence(
+            f"{summary}: I read the headlines as {positive} positive, {negative} negative and "
+            f"{neutral} neutral."
+        )

@@ -1,7 +1,10 @@
 """How a stock did over a period."""
 
-import re
-
+from tickerlight.assistant.answers.performance_details import (
+    CARD_TITLE,
+    write_peak,
+    write_requested_detail,
+)
 from tickerlight.assistant.drafting import figures
 from tickerlight.assistant.drafting.charts import build_move_chart, load_period_histories
 from tickerlight.assistant.drafting.context import AnswerContext
@@ -16,23 +19,20 @@ from tickerlight.assistant.drafting.wording import (
     add_figures_card,
     compute_distance,
     describe_change,
+    describe_direction_verdict,
 )
-from tickerlight.assistant.understanding.periods import DEFAULT_PERIOD_TEXT
+from tickerlight.assistant.understanding.amounts import find_invested_amount
+from tickerlight.assistant.understanding.period_parsing import parse_period
+from tickerlight.assistant.understanding.periods import DEFAULT_PERIOD_TEXT, Period
 from tickerlight.market.attribution import MARKET_SYMBOL
-from tickerlight.market.benchmarks import compute_returns
 from tickerlight.market.history import PriceHistory
 
 # A return within this many points of the market's is in line with it.
 IN_LINE_POINTS = 0.5
-_CARD_TITLE = "in context"
-_AMOUNT_PATTERN = re.compile(
-    r"(?:\$|(?:invested|put) )([1-9][\d,]{0,10})(k\b)?|\b([1-9][\d,]{0,10}) ?(k\b|dollars|bucks)",
-    re.IGNORECASE,
-)
 
 
 def write_performance(context: AnswerContext, draft: AnswerDraft) -> None:
-    stock, period = context.stock, resolve_period(context, draft, DEFAULT_PERIOD_TEXT)
+    stock, period = context.stock, _select_period(context, draft)
     funds = [] if stock.symbol == MARKET_SYMBOL else context.load_stocks([MARKET_SYMBOL])
     histories = load_period_histories([stock, *funds], period)
     history = histories.pop(stock.id, None)
@@ -45,46 +45,35 @@ def write_performance(context: AnswerContext, draft: AnswerDraft) -> None:
     end_price = chart.cite_figure(figures.build_price("Price", history.closes[-1]))
     change = figures.build_change("Change", _compute_change(history))
     chart.add_figures(change)
-    _write_requested_detail(context, draft, history)
-    card = add_figures_card(draft, stock, _CARD_TITLE)
+    write_requested_detail(context, draft, history)
+    card = add_figures_card(draft, stock, CARD_TITLE)
     start_price = card.cite_figure(figures.build_price("Starting price", history.closes[0]))
-    is_ongoing = period.end >= stock.quote.trading_date and not period.is_single_day
+    is_finished = period.is_single_day or period.label.startswith("in ")
+    is_ongoing = period.end >= stock.quote.trading_date and not is_finished
     movement = describe_change(chart, change, is_ongoing=is_ongoing)
     subject = "The stock" if stock.name in draft.text else stock.name
-    draft.add_sentence(f"{subject} {movement} {label}, from {start_price} to {end_price}.")
+    verdict = "" if draft.sentences else describe_direction_verdict(context, change)
+    draft.add_sentence(f"{verdict}{subject} {movement} {label}, from {start_price} to {end_price}.")
     for market_history in histories.values():
         _write_market_comparison(draft, stock, history, market_history)
     if not period.is_single_day:
-        _write_peak(draft, stock, history)
+        write_peak(draft, stock, history)
     draft.follow_ups.append("What drove that?")
+
+
+def _select_period(context: AnswerContext, draft: AnswerDraft) -> Period:
+    """Money invested "in 2022" is followed from then until now, not only through 2022."""
+    period_text = context.question.period_text or ""
+    is_range = period_text.startswith(("since", "from", "between"))
+    if find_invested_amount(context.question.text) and not is_range:
+        period = context.get_period()
+        if period.end < context.dates.latest_trading_date:
+            return parse_period(f"since {period.start.isoformat()}", context.dates)
+    return resolve_period(context, draft, DEFAULT_PERIOD_TEXT)
 
 
 def _compute_change(history: PriceHistory) -> float:
     return compute_distance(history.closes[-1], history.closes[0])
-
-
-def _write_requested_detail(
-    context: AnswerContext, draft: AnswerDraft, history: PriceHistory
-) -> None:
-    stock, question = context.stock, context.question
-    card = add_figures_card(draft, stock, _CARD_TITLE)
-    if match := _AMOUNT_PATTERN.search(question.text):
-        digits, unit = match[1] or match[3], match[2] or match[4] or ""
-        amount = int(digits.replace(",", "")) * (1000 if unit.lower() == "k" else 1)
-        final_amount = amount * history.closes[-1] / history.closes[0]
-        invested = card.cite_figure(figures.build_whole_dollars("Invested", amount))
-        value = card.cite_figure(figures.build_whole_dollars("Final value", final_amount))
-        draft.add_sentence(
-            f"{invested} in {stock.name} would have become {value}, not counting dividends."
-        )
-    elif question.matches_pattern("(best|worst) days?"):
-        returns = compute_returns(history.closes) * 100
-        for adjective, index in (("Best", returns.argmax()), ("Worst", returns.argmin())):
-            change = card.cite_figure(figures.build_change(f"{adjective} day", returns[index]))
-            day = draft.format_date(history.dates[index + 1].item())
-            draft.add_sentence(f"The {adjective.lower()} day was {day}, at {change}.")
-    elif question.has_term("drawdown") or question.matches_pattern("peak|highs?|top"):
-        _write_peak(draft, stock, history)
 
 
 def _write_market_comparison(
@@ -95,27 +84,9 @@ def _write_market_comparison(
         return
     market_change = _compute_change(market_history)
     lead = _compute_change(history) - market_change
-    relation = "ahead of" if lead > 0 else "behind"
+    relation = "beats" if lead > 0 else "trails"
     if abs(lead) < IN_LINE_POINTS:
-        relation = "in line with"
-    card = add_figures_card(draft, stock, _CARD_TITLE)
+        relation = "is in line with"
+    card = add_figures_card(draft, stock, CARD_TITLE)
     movement = describe_change(card, figures.build_change("S&P 500", market_change))
-    draft.add_sentence(f"That is {relation} the wider market: the S&P 500 {movement}.")
-
-
-def _write_peak(draft: AnswerDraft, stock: Stock, history: PriceHistory) -> None:
-    peak_index = int(history.closes.argmax())
-    peak = history.closes[peak_index]
-    from_peak = figures.build_change("From the peak", compute_distance(history.closes[-1], peak))
-    if from_peak.tone == "neutral":
-        draft.add_sentence("It finished at its highest close of that stretch.")
-    elif peak_index == 0:
-        draft.add_sentence("It never closed above its starting price in that stretch.")
-    else:
-        card = add_figures_card(draft, stock, _CARD_TITLE)
-        peak_price = card.cite_figure(figures.build_price("Highest close", peak))
-        verb = "are" if history.last_date == stock.quote.trading_date else "ended"
-        draft.add_sentence(
-            f"The shares {verb} {card.cite_magnitude(from_peak)} below their peak close of "
-            f"{peak_price}, reached {draft.describe_day(history.dates[peak_index].item())}."
-        )
+    draft.add_sentence(f"That {relation} the wider market, where the S&P 500 {movement}.")

@@ -3,7 +3,7 @@
 from tickerlight.assistant.answers.compare import write_comparison
 from tickerlight.assistant.answers.earnings import write_earnings_outlook
 from tickerlight.assistant.answers.market_overview import write_index
-from tickerlight.assistant.answers.quote import write_year_range
+from tickerlight.assistant.answers.price_ranges import write_year_range
 from tickerlight.assistant.answers.technicals import write_volatility
 from tickerlight.assistant.answers.trend import write_trend
 from tickerlight.assistant.drafting.context import AnswerContext
@@ -12,7 +12,8 @@ from tickerlight.assistant.understanding.periods import DEFAULT_PERIOD_TEXT
 
 
 def write_prediction(context: AnswerContext, draft: AnswerDraft) -> None:
-    draft.add_sentence("Nobody can know that, so I don’t forecast, but here is where things stand.")
+    refusal = "I don’t forecast" if draft.caveats else "Nobody can know that, so I don’t forecast"
+    draft.add_sentence(f"{refusal}, but here is where things stand.")
     if not context.stocks:
         write_index(context, draft, context.get_period(DEFAULT_PERIOD_TEXT))
     elif len(context.stocks) > 1:

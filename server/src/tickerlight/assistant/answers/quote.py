@@ -1,33 +1,33 @@
-"""The price now or on one day, with its volume, day range and 52-week range."""
-
-import re
+"""The price now or on one day, with its volume and day range."""
 
 from tickerlight.assistant.answers.business import write_profile
 from tickerlight.assistant.answers.performance import write_performance
+from tickerlight.assistant.answers.price_ranges import write_record_price, write_year_range
 from tickerlight.assistant.drafting import figures
 from tickerlight.assistant.drafting.charts import build_day_chart, load_days_until
 from tickerlight.assistant.drafting.context import AnswerContext
 from tickerlight.assistant.drafting.drafts import AnswerDraft
 from tickerlight.assistant.drafting.stocks import Stock
-from tickerlight.assistant.drafting.trading_periods import resolve_period, write_missing_prices
+from tickerlight.assistant.drafting.trading_periods import (
+    resolve_period,
+    write_missing_prices,
+    write_price_gap,
+)
 from tickerlight.assistant.drafting.wording import (
     add_figures_card,
     compute_distance,
     describe_direction,
+    describe_direction_verdict,
     get_subject,
 )
+from tickerlight.assistant.understanding.amounts import find_share_count
 from tickerlight.core.formatting import round_price
 from tickerlight.market.attribution import attribute_moves
 from tickerlight.market.calendar import MarketState
 from tickerlight.market.history import PriceHistory
 from tickerlight.market.schemas import TradingStatus
 
-# The share of the 52-week range, at either end, that counts as its top or bottom.
-RANGE_END_FRACTION = 0.2
 _CARD_TITLE = "trading"
-_SHARE_COUNT_PATTERN = re.compile(
-    r"(?<![\d.,$])([1-9]\d{0,5}) (?:<company> )?shares", re.IGNORECASE
-)
 
 
 def write_quote(context: AnswerContext, draft: AnswerDraft) -> None:
@@ -40,18 +40,18 @@ def write_quote(context: AnswerContext, draft: AnswerDraft) -> None:
         write_missing_prices(draft, stock, period)
         return
     _write_requested_detail(context, draft, history)
-    write_price(draft, stock, history)
+    write_price(context, draft, history)
     if period.end == stock.quote.trading_date:
         _write_trading_status(draft, stock)
-        if len(draft.sentences) < 3 and not question.has_term("range52Week"):
+        if len(draft.sentences) < 3 and not question.has_term("range52Week", "allTimeHigh"):
             write_year_range(context, draft)
     else:
         _write_day_range(draft, stock, history)
 
 
-def write_price(draft: AnswerDraft, stock: Stock, history: PriceHistory) -> None:
+def write_price(context: AnswerContext, draft: AnswerDraft, history: PriceHistory) -> None:
     """State the price on the last day of `history`."""
-    quote, closes = stock.quote, history.closes
+    stock, quote, closes = context.stock, context.stock.quote, history.closes
     is_latest = history.last_date == quote.trading_date
     past_change = compute_distance(closes[-1], closes[-2]) if len(closes) > 1 else None
     change = figures.build_change("Day change", quote.change_pct if is_latest else past_change)
@@ -62,42 +62,21 @@ def write_price(draft: AnswerDraft, stock: Stock, history: PriceHistory) -> None
     if is_latest and not quote.is_close:
         verb = "last traded at" if quote.stale else "is trading at"
     movement = "" if change.value is None else f", {describe_direction(card, change)} on the day"
-    subject = get_subject(draft, stock)
-    draft.add_sentence(
-        f"{subject} {verb} {price} {draft.describe_day(history.last_date)}{movement}."
-    )
-
-
-def write_year_range(context: AnswerContext, draft: AnswerDraft) -> None:
-    stock = context.stock
-    low, high = map(float, stock.year_range)
-    card = add_figures_card(draft, stock, _CARD_TITLE)
-    first_date = stock.history.dates[0].item()
-    has_full_year = (stock.quote.trading_date - first_date).days >= 360
-    prefix = "52-week" if has_full_year else "Period"
-    low_text = card.cite_figure(figures.build_price(f"{prefix} low", low))
-    high_text = card.cite_figure(figures.build_price(f"{prefix} high", high))
-    from_high = figures.build_change("From the high", compute_distance(stock.price, high))
-    position = "right at that high"
-    if from_high.tone == "loss":
-        position = f"{card.cite_magnitude(from_high)} below that high"
-    if stock.price - low < RANGE_END_FRACTION * (high - low):
-        position += ", near the bottom of the range"
-    span = "Over the past year" if has_full_year else f"Since {draft.format_date(first_date)}"
-    subject = get_subject(draft, stock)
-    draft.add_sentence(
-        f"{span} {subject} has ranged from a low of {low_text} to a high of {high_text}, "
-        f"and it now sits {position}."
-    )
+    verdict = "" if draft.sentences else describe_direction_verdict(context, change)
+    subject, day = get_subject(draft, stock), draft.describe_day(history.last_date)
+    draft.add_sentence(f"{verdict}{subject} {verb} {price} {day}{movement}.")
+    write_price_gap(draft, stock, history)
 
 
 def _write_requested_detail(
     context: AnswerContext, draft: AnswerDraft, history: PriceHistory
 ) -> None:
     stock, question = context.stock, context.question
-    if question.has_term("range52Week", "allTimeHigh"):
+    if question.has_term("allTimeHigh"):
+        write_record_price(context, draft)
+    elif question.has_term("range52Week"):
         write_year_range(context, draft)
-    elif question.has_term("volume"):
+    elif question.has_term("volume", "relativeVolume"):
         _write_volume(draft, stock, history)
     elif question.has_term("afterHours") and stock.quote.extended_hours is None:
         draft.add_caveat(f"I have no pre-market or after-hours price for {stock.name} right now.")
@@ -107,11 +86,11 @@ def _write_requested_detail(
         _write_day_range(draft, stock, history)
     elif question.matches_pattern("tell me about|overview|info|snapshot"):
         write_profile(context, draft)
-    elif match := _SHARE_COUNT_PATTERN.search(question.text):
+    elif share_count := find_share_count(question.text):
         card = add_figures_card(draft, stock, _CARD_TITLE)
-        count = card.cite_figure(figures.build_count("Shares", int(match[1])))
+        count = card.cite_figure(figures.build_count("Shares", share_count))
         price = round_price(history.closes[-1])
-        total = card.cite_figure(figures.build_dollars("Total", int(match[1]) * price))
+        total = card.cite_figure(figures.build_dollars("Total", share_count * price))
         draft.add_sentence(f"{count} shares of {stock.name} come to {total}.")
 
 
@@ -130,9 +109,10 @@ def _write_volume(draft: AnswerDraft, stock: Stock, history: PriceHistory) -> No
     volume = card.cite_figure(figures.build_compact("Shares traded", history.volumes[-1]))
     sentence = f"{volume} {stock.name} shares changed hands {draft.describe_day(day)}"
     move = attribute_moves(stock.session, [stock.id], day, day).get(stock.id)
-    if move and move.relative_volume is not None:
+    if move and move.relative_volume:
         ratio = figures.build_number("Against a usual day", move.relative_volume, unit="×")
-        sentence += f", {card.cite_figure(ratio)} the volume of a usual full day"
+        usual = figures.build_compact("Average volume", history.volumes[-1] / move.relative_volume)
+        sentence += f", {card.cite_figure(ratio)} its daily average of {card.cite_figure(usual)}"
     draft.add_sentence(f"{sentence}.")
 
 

@@ -4,7 +4,9 @@ import re
 
 from tickerlight.assistant.drafting.context import AnswerContext
 from tickerlight.assistant.drafting.drafts import AnswerDraft, CitedCard
+from tickerlight.assistant.drafting.stocks import get_common_name
 from tickerlight.assistant.drafting.suggestions import format_symbol
+from tickerlight.assistant.understanding.phrases import spell_count
 from tickerlight.core.formatting import join_words
 from tickerlight.screener.runs import run_screen
 from tickerlight.screener.schemas import ScreenResult, ScreenRunRequest, ScreenRunResponse
@@ -30,7 +32,7 @@ def write_screen(context: AnswerContext, draft: AnswerDraft) -> None:
     card = draft.add_card(_build_card(context, screen))
     if ignored:
         draft.add_caveat(f"I can’t screen for {ignored}, so I left that out.")
-    _write_results(draft, card, screen)
+    _write_results(context, draft, card, screen)
     symbols = [format_symbol(result.symbol) for result in _list_results(screen)[:2]]
     draft.follow_ups += [f"Tell me about {symbol}" for symbol in symbols[:1]]
     if len(symbols) == 2:
@@ -61,25 +63,40 @@ def _build_card(context: AnswerContext, screen: ScreenRunResponse) -> ScreenCard
     )
 
 
-def _write_results(draft: AnswerDraft, card: CitedCard, screen: ScreenRunResponse) -> None:
+def _write_results(
+    context: AnswerContext, draft: AnswerDraft, card: CitedCard, screen: ScreenRunResponse
+) -> None:
     day = f" {draft.describe_day(screen.trading_date)}" if screen.trading_date else ""
     if screen.contradictions:
         draft.add_caveat("Those conditions contradict each other, so no stock can meet them all.")
     elif not screen.match_count:
         draft.add_sentence(f"No stock met all of those conditions{day}.")
     elif screen.filters:
-        count = card.cite_text(f"{screen.match_count:,}")
+        count = spell_count(screen.match_count).capitalize()
         noun = "stock" if screen.match_count == 1 else "stocks"
-        draft.add_sentence(f"{count} {noun} matched your screen{day}.")
+        draft.add_sentence(f"{card.cite_numbers(count)} {noun} matched your screen{day}.")
     if not screen.results:
         draft.add_sentence("Try loosening or removing one of them.")
         return
-    first, *others = _list_results(screen)[:3]
-    position = "ranks first" if first.exact_match else "comes closest"
-    when = "" if day in draft.text else day
-    reason = first.reason.removeprefix("Close, but ").rstrip(".").replace(" · ", ", ")
-    reason = card.cite_numbers(re.sub(r"^[A-Z](?=[a-z])", lambda match: match[0].lower(), reason))
-    draft.add_sentence(f"{draft.add_label(first.name)} {position}{when}: {reason}.")
-    if others:
-        names = join_words([draft.add_label(result.name) for result in others])
-        draft.add_sentence(f"Next {'come' if len(others) > 1 else 'comes'} {names}.")
+    results = _list_results(screen)[:3]
+    first_name, *other_names = (_get_result_name(context, draft, result) for result in results)
+    opening = f"{first_name} {'ranks first' if results[0].exact_match else 'comes closest'}"
+    if screen.match_count == 1 and screen.filters:
+        opening = f"It is {first_name}"
+    reason = card.cite_numbers(_describe_reason(results[0], is_today=day == " today"))
+    draft.add_sentence(f"{opening}{'' if day in draft.text else day}: {reason}.")
+    if other_names:
+        verb = "come" if len(other_names) > 1 else "comes"
+        draft.add_sentence(f"Next {verb} {join_words(other_names)}.")
+
+
+def _get_result_name(context: AnswerContext, draft: AnswerDraft, result: ScreenResult) -> str:
+    company = context.directory.companies_by_symbol.get(result.symbol)
+    return draft.add_label(get_common_name(context.directory, company) if company else result.name)
+
+
+def _describe_reason(result: ScreenResult, *, is_today: bool) -> str:
+    """Turn the screener's one-line reason into a clause."""
+    reason = result.reason.removeprefix("Close, but ").rstrip(".").replace(" · ", ", ")
+    reason = re.sub(r"^[A-Z](?=[a-z])", lambda match: match[0].lower(), reason)
+    return reason if is_today else reason.replace("today", "that day")

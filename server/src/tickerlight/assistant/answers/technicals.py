@@ -3,13 +3,16 @@
 from sqlalchemy import select
 
 from tickerlight.assistant.answers import trend
-from tickerlight.assistant.answers.quote import write_price, write_year_range
+from tickerlight.assistant.answers.price_ranges import write_year_range
+from tickerlight.assistant.answers.quote import write_price
 from tickerlight.assistant.drafting import figures
 from tickerlight.assistant.drafting.context import AnswerContext
 from tickerlight.assistant.drafting.drafts import AnswerDraft
+from tickerlight.assistant.drafting.trading_periods import write_unsupported_period
 from tickerlight.assistant.drafting.wording import (
     Writer,
     add_figures_card,
+    describe_verdict,
     get_subject,
     select_writers,
 )
@@ -37,8 +40,9 @@ def write_technicals(context: AnswerContext, draft: AnswerDraft) -> None:
             f"Not enough history: indicators need {needed} trading days of prices, "
             f"and I have only {stored} for {stock.name}."
         )
-        write_price(draft, stock, stock.history)
+        write_price(context, draft, stock.history)
         return
+    write_unsupported_period(context, draft)
     for write_aspect in select_writers(context.question.terms, _WRITERS) or [_write_overview]:
         write_aspect(context, draft)
 
@@ -90,9 +94,9 @@ def _write_overview(context: AnswerContext, draft: AnswerDraft) -> None:
     rsi = context.stock.rsi or 0
     is_improving = compute_macd(context.stock.history.closes).histogram[-1] > 0
     draft.add_sentence(
-        f"Its RSI, a score of how one-sided recent trading has been, is "
-        f"{card.cite_figure(figures.build_number('RSI', rsi))}, which is {_describe_rsi(rsi)}, "
-        f"and the MACD momentum gauge is {'improving' if is_improving else 'weakening'}."
+        f"Momentum (MACD) is {'improving' if is_improving else 'weakening'}, and its RSI, a score "
+        "of how one-sided recent trading has been, is "
+        f"{card.cite_figure(figures.build_number('RSI', rsi))}: {_describe_rsi(rsi)}."
     )
     trend.write_levels(context, draft)
 
@@ -114,12 +118,8 @@ def _write_rsi(context: AnswerContext, draft: AnswerDraft) -> None:
     card = add_figures_card(draft, stock, trend.CARD_TITLE)
     value = card.cite_figure(figures.build_number("RSI", rsi))
     state = _describe_rsi(rsi)
-    asked_states = [key for key in context.question.terms if key in ("oversold", "overbought")]
-    reply = ""
-    if len(asked_states) == 1:
-        replies = {asked_states[0]: "Yes: ", f"close to {asked_states[0]}": "Not quite: "}
-        reply = replies.get(state, "No: ")
-    draft.add_sentence(f"{reply}{stock.possessive_name} RSI is {value}, which is {state}.")
+    verdict = describe_verdict(context, {key: state == key for key in ("oversold", "overbought")})
+    draft.add_sentence(f"{verdict}{stock.possessive_name} RSI is {value}, which is {state}.")
     if not context.is_term_defined:
         lower = card.cite_figure(figures.build_count("Oversold below", RSI_OVERSOLD))
         upper = card.cite_figure(figures.build_count("Overbought above", RSI_OVERBOUGHT))
@@ -140,9 +140,10 @@ def _write_macd(context: AnswerContext, draft: AnswerDraft) -> None:
     signal = card.cite_figure(figures.build_number("Signal line", macd.signal[-1], decimals))
     is_above = macd.histogram[-1] > 0
     side, state = ("above", "improving") if is_above else ("below", "weakening")
+    gloss = "" if context.is_term_defined else ", which compares a fast and a slow price average,"
     draft.add_sentence(
-        f"{stock.possessive_name} momentum is {state}: MACD, which compares a fast and a slow "
-        f"price average, is at {line}, {side} its own recent average (the signal line) of {signal}."
+        f"{stock.possessive_name} momentum is {state}: its MACD{gloss} is {line}, "
+        f"{side} its signal line (a smoothed copy of it) at {signal}."
     )
     cross_date = trend.find_last_cross(stock.history, macd.histogram, RECENT_CROSS_DAY_COUNT)
     if cross_date:

@@ -1,6 +1,7 @@
 """Moving averages, the trend, and support and resistance."""
 
 import re
+from collections import defaultdict
 from datetime import date
 
 import numpy as np
@@ -13,6 +14,7 @@ from tickerlight.assistant.drafting.suggestions import format_subject
 from tickerlight.assistant.drafting.wording import (
     add_figures_card,
     compute_distance,
+    describe_verdict,
     get_possessive,
     get_subject,
 )
@@ -41,7 +43,9 @@ def write_trend(context: AnswerContext, draft: AnswerDraft) -> None:
     card = add_figures_card(draft, stock, CARD_TITLE)
     price = card.cite_figure(figures.build_price("Price", stock.quote.price))
     positions = _describe_positions(card, stock, averages)
-    draft.add_sentence(f"{stock.name} {state}: at {price} it is {positions}.")
+    truth_by_claim = {"uptrend|up": sides == {True}, "downtrend|down": sides == {False}}
+    verdict = "" if draft.sentences else describe_verdict(context, truth_by_claim)
+    draft.add_sentence(f"{verdict}{stock.name} {state}: at {price} it is {positions}.")
 
 
 def write_trend_in_detail(context: AnswerContext, draft: AnswerDraft) -> None:
@@ -51,17 +55,21 @@ def write_trend_in_detail(context: AnswerContext, draft: AnswerDraft) -> None:
 
 def write_moving_averages(context: AnswerContext, draft: AnswerDraft) -> None:
     stock, averages = context.stock, _compute_averages(context.stock)
-    asked = [
-        int(digits) for digits in re.findall(r"(?<![\d$])\d{1,3}(?!\d)", context.question.text)
-    ]
-    if not averages.keys() >= set(asked):
+    text = context.question.text.lower().replace(context.question.period_text or "", "")
+    day_counts = [int(digits) for digits in re.findall(r"(?<![\d$])\d{1,3}(?!\d)", text)]
+    if not averages.keys() >= set(day_counts):
         available = join_words([f"{day_count}-day" for day_count in averages])
         draft.add_caveat(f"I don’t have that average for {stock.name}, only the {available}.")
-    selected = {count: averages[count] for count in asked if count in averages} or averages
+    selected = {count: averages[count] for count in day_counts if count in averages} or averages
     card = add_figures_card(draft, stock, CARD_TITLE)
     price = card.cite_figure(figures.build_price("Price", stock.quote.price))
     subject = get_subject(draft, stock)
-    draft.add_sentence(f"At {price}, {subject} is {_describe_positions(card, stock, selected)}.")
+    sides = {stock.price >= average for average in selected.values()}
+    truth_by_claim = {"above|over": sides == {True}, "below|under": sides == {False}}
+    # With two averages, the question may compare them with each other and not with the price.
+    verdict = describe_verdict(context, truth_by_claim) if len(selected) == 1 else ""
+    positions = _describe_positions(card, stock, selected)
+    draft.add_sentence(f"{verdict}{subject} is at {price}, {positions}.")
     if not context.is_term_defined:
         draft.add_sentence(_AVERAGE_DEFINITION)
 
@@ -99,16 +107,15 @@ def write_levels(context: AnswerContext, draft: AnswerDraft) -> None:
     ]
     if context.question.has_term("resistance", "breakout"):
         sides.reverse()
-    for name, motion, side, levels in sides:
-        owner = get_possessive(draft, stock)
+    owners = (f"On the one-year chart, {get_possessive(draft, stock)}", "Its")
+    for owner, (name, motion, side, levels) in zip(owners, sides, strict=True):
+        gloss = "" if context.is_term_defined else f" (a price where it stopped {motion} before)"
         if levels:
-            draft.add_sentence(
-                f"{owner} nearest {name}, a price where it stopped {motion} before, is "
-                f"{_describe_levels(card, stock, name, levels)}."
-            )
+            level_text = _describe_levels(card, stock, name, levels)
+            draft.add_sentence(f"{owner} nearest {name}{gloss} is {level_text}.")
         else:
             draft.add_sentence(
-                f"{owner} price is {side} every point where it stopped {motion} in the past year, "
+                f"{owner} price is {side} every point where it stopped {motion} before, "
                 f"so there is no {name} level to show."
             )
     _, _, side, levels = sides[0]
@@ -138,13 +145,12 @@ def _cite_average(card: CitedCard, day_count: int, average: float) -> str:
 
 
 def _describe_positions(card: CitedCard, stock: Stock, averages: dict[int, float]) -> str:
-    return join_words(
-        [
-            f"{'above' if stock.price >= average else 'below'} its {day_count}-day average of "
-            f"{_cite_average(card, day_count, average)}"
-            for day_count, average in averages.items()
-        ]
-    )
+    """Return "below its 20-day average of ... and its 50-day ... but above its 200-day ..."."""
+    texts_by_side = defaultdict(list)
+    for day_count, average in averages.items():
+        text = f"its {day_count}-day average of {_cite_average(card, day_count, average)}"
+        texts_by_side["above" if stock.price >= average else "below"].append(text)
+    return " but ".join(f"{side} {join_words(texts)}" for side, texts in texts_by_side.items())
 
 
 def _describe_levels(card: CitedCard, stock: Stock, name: str, levels: list[float]) -> str:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from statistics import fmean
 
-from tickerlight.assistant.answers.explain_move import describe_driver
+from tickerlight.assistant.answers.move_parts import describe_driver
 from tickerlight.assistant.answers.news import add_headlines_card
 from tickerlight.assistant.drafting import figures
 from tickerlight.assistant.drafting.context import AnswerContext
@@ -14,6 +14,9 @@ from tickerlight.assistant.drafting.suggestions import FOLLOW_UP_COUNT, format_s
 from tickerlight.assistant.drafting.trading_periods import describe_period, resolve_period
 from tickerlight.assistant.drafting.wording import compute_distance, describe_change
 from tickerlight.assistant.understanding.periods import Period
+from tickerlight.assistant.understanding.phrases import spell_count
+from tickerlight.core.formatting import join_words
+from tickerlight.market.attribution import MoveDriver
 from tickerlight.market.history import load_price_histories
 from tickerlight.news.move_reasons import explain_moves
 from tickerlight.threads.cards import BarsCard, FiguresCard
@@ -22,6 +25,12 @@ from tickerlight.watchlist.items import list_watched_securities
 SHOWN_STOCK_COUNT = 8
 _WORST_PATTERN = "worst|losers?|weakest|(fell|down|dropped|lost) the most"
 _BEST_PATTERN = "best|winners?|strongest|gainers?|(up|rose|gained) the most"
+_CONTENTS_PATTERN = r"what(['’]?s| is| stocks are) (on|in) my|(what|which)( stocks)? (am|do) i"
+_SCREEN_TERMS = ("earnings", "earningsDate", "rsi", "oversold", "overbought", "pe", "dividend")
+_EXAMPLE_SCREENS = [
+    "Find stocks I watch that report earnings soon",
+    "Screen my watchlist for oversold stocks",
+]
 
 # A stock and its change in percent.
 Mover = tuple[Stock, float]
@@ -38,6 +47,11 @@ def write_watchlist_summary(context: AnswerContext, draft: AnswerDraft) -> None:
             f"Add {format_symbol(item.symbol)} to my watchlist" for item in largest
         ]
         return
+    if context.question.has_term(*_SCREEN_TERMS):
+        draft.add_caveat("I can sum up price moves here; for anything else, screen your watchlist.")
+        draft.follow_ups += _EXAMPLE_SCREENS
+    if context.question.matches_pattern(_CONTENTS_PATTERN):
+        _write_contents(draft, stocks)
     period = resolve_period(context, draft)
     movers = _rank_movers(context, stocks, period)
     if not movers:
@@ -53,6 +67,12 @@ def write_watchlist_summary(context: AnswerContext, draft: AnswerDraft) -> None:
         draft.add_sentence("It is the only stock on your watchlist with a move to report.")
     elif asks_for_mover:
         _write_breadth(draft, movers, period)
+
+
+def _write_contents(draft: AnswerDraft, stocks: Sequence[Stock]) -> None:
+    names = [draft.add_label(stock.name) for stock in stocks[:SHOWN_STOCK_COUNT]]
+    others = ["the others on your Home tab"] if len(stocks) > SHOWN_STOCK_COUNT else []
+    draft.add_sentence(f"You’re watching {join_words([*names, *others])}.")
 
 
 def _rank_movers(context: AnswerContext, stocks: Sequence[Stock], period: Period) -> list[Mover]:
@@ -74,13 +94,20 @@ def _write_breadth(draft: AnswerDraft, movers: Sequence[Mover], period: Period) 
     changes = [change for _, change in movers]
     provenance = movers[0][0].get_provenance()
     card = draft.add_card(FiguresCard(title="Your watchlist", figures=[], **provenance))
-    rising = figures.build_count("Stocks up", sum(change > 0 for change in changes))
-    falling = figures.build_count("Stocks down", sum(change < 0 for change in changes))
-    outcome = (
-        f"Of your stocks, {card.cite_figure(rising)} rose and {card.cite_figure(falling)} fell"
+    rising_count, falling_count = (
+        sum(item > 0 for item in changes),
+        sum(item < 0 for item in changes),
     )
-    if len(changes) in (rising.value, falling.value):
-        outcome = f"All of your stocks {'rose' if rising.value else 'fell'}"
+    card.add_figures(
+        figures.build_count("Stocks up", rising_count),
+        figures.build_count("Stocks down", falling_count),
+    )
+    rising, falling = (
+        spell_count(count) if count else "none" for count in (rising_count, falling_count)
+    )
+    outcome = card.cite_numbers(f"Of your stocks, {rising} rose and {falling} fell")
+    if len(changes) in (rising_count, falling_count):
+        outcome = f"All of your stocks {'rose' if rising_count else 'fell'}"
     average = card.cite_figure(figures.build_change("Average move", fmean(changes)))
     draft.add_sentence(
         f"{outcome} {describe_period(draft, period)}, for an average move of {average}."
@@ -106,15 +133,17 @@ def _write_extremes(
     ):
         extremes.reverse()
     explanations = explain_moves(context.session, {best.id, worst.id}, period.start, period.end)
+    period_label = describe_period(draft, period)
     for stock, rank in extremes:
         explanation = explanations[stock.id]
         reason = describe_driver(explanation.attribution)
         if explanation.earnings and period.is_single_day:
             reason = " after its earnings report"
-        if explanation.headlines:
+        if explanation.headlines and explanation.attribution.driver is MoveDriver.COMPANY:
             headlines = add_headlines_card(draft, stock, explanation.headlines[:1])
             reason += headlines.cite_text(", and was in the news")
-        label = "" if draft.sentences else f" {describe_period(draft, period)}"
+        label = "" if period_label in draft.text else f" {period_label}"
         movement = describe_change(card, bars[stock.id])
         draft.add_sentence(f"{draft.add_label(stock.name)}{rank} {movement}{label}{reason}.")
-        draft.follow_ups.append(f"Why did {format_symbol(stock.symbol)} move?")
+        period_suffix = f" {period.label}" if question.period_text else ""
+        draft.follow_ups.append(f"Why did {format_symbol(stock.symbol)} move{period_suffix}?")

@@ -1,7 +1,7 @@
 """What an answer is written from."""
 
 import uuid
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from functools import cached_property
@@ -11,7 +11,8 @@ from sqlalchemy.orm import Session
 from tickerlight.accounts.models import User
 from tickerlight.assistant.drafting.stocks import Stock, load_stocks
 from tickerlight.assistant.understanding.interpretation import Interpretation
-from tickerlight.assistant.understanding.periods import Period, ReferenceDates, parse_period
+from tickerlight.assistant.understanding.period_parsing import parse_period
+from tickerlight.assistant.understanding.periods import Period, ReferenceDates
 from tickerlight.market.calendar import get_eastern_date
 from tickerlight.market.directory import CompanyDirectory
 from tickerlight.market.securities import get_latest_trading_date
@@ -29,6 +30,8 @@ class AnswerContext:
     question_text: str
     question: Interpretation
     thread_symbol: str | None
+    # The thread's last few questions, newest first.
+    recent_questions: Sequence[Interpretation] = ()
     # Whether the reader has just been given the definition, which the answer then leaves out.
     is_term_defined: bool = False
 
@@ -50,6 +53,4 @@ class AnswerContext:
         return parse_period(self.question.period_text or default_text, self.dates)
 
     def load_stocks(self, symbols: Iterable[str]) -> list[Stock]:
-        """Load those of `symbols` that have a price."""
-        companies = filter(None, map(self.directory.companies_by_symbol.get, symbols))
-        return load_stocks(self.session, list(companies), self.now)
+        return load_stocks(self.session, self.directory, symbols, self.now)

@@ -3,12 +3,14 @@
 import re
 from dataclasses import dataclass, field
 from datetime import date
+from itertools import cycle
 
 from tickerlight.assistant.drafting.verification import verify_numbers
 from tickerlight.core.formatting import MINUS_SIGN, format_date
 from tickerlight.threads.cards import BarsCard, ChartCard, DataCard, Figure, FiguresCard
 
 DISCLAIMER = "For information and education only. Not financial advice."
+MAX_SINGLE_PARAGRAPH_LENGTH = 280
 
 
 @dataclass(frozen=True)
@@ -32,6 +34,10 @@ class CitedCard:
         """Cite `figure` without its sign, for a sentence that states the direction in words."""
         return self.cite_figure(figure).lstrip(f"+{MINUS_SIGN}")
 
+    def cite_points(self, figure: Figure) -> str:
+        """Cite the size of a part of a percent change: "0.7 [2] percentage points"."""
+        return f"{self.cite_magnitude(figure).replace('%', '')} percentage points"
+
     def cite_text(self, text: str) -> str:
         return f"{text} {self.marker}"
 
@@ -53,20 +59,25 @@ class AnswerDraft:
 
     @property
     def text(self) -> str:
-        return " ".join(self.sentences)
+        return "".join(self.list_segments()).rstrip()
+
+    def list_segments(self) -> list[str]:
+        """Return each sentence with the whitespace after it. A long answer gets paragraphs."""
+        is_long = sum(map(len, self.sentences)) > MAX_SINGLE_PARAGRAPH_LENGTH
+        separators = cycle([" ", "\n\n"] if is_long else [" "])
+        return [sentence + next(separators) for sentence in self.sentences]
 
     def add_card(self, card: DataCard) -> CitedCard:
-        """Add `card`, or return the card that already has its title."""
-        titles = [existing.title for existing in self.data_cards]
-        if card.title not in titles:
-            self.data_cards.append(card)
-            titles.append(card.title)
-        index = titles.index(card.title)
-        return CitedCard(self.data_cards[index], f"[{index + 1}]")
+        """Add `card`, or return the same card if the draft already has it."""
+        for number, existing in enumerate(self.data_cards, start=1):
+            if _is_same_card(existing, card):
+                return CitedCard(existing, f"[{number}]")
+        self.data_cards.append(card)
+        return CitedCard(card, f"[{len(self.data_cards)}]")
 
     def add_sentence(self, sentence: str) -> None:
         verify_numbers(sentence, self.data_cards, self.labels)
-        sentence = re.sub(r"^it(?=s? )", "It", sentence)
+        sentence = re.sub(r"^it(?=s?\b)", "It", sentence)
         if sentence not in self.sentences:
             self.sentences.append(sentence)
 
@@ -74,6 +85,13 @@ class AnswerDraft:
         sentence_count = len(self.sentences)
         self.add_sentence(sentence)
         self.caveats += self.sentences[sentence_count:]
+
+    def truncate_sentences(self, max_count: int, start_index: int = 0) -> None:
+        """Keep `max_count` sentences from `start_index`, but every caveat and the direct reply."""
+        sentences = self.sentences[start_index:]
+        optional_sentences = [item for item in sentences if item not in self.caveats][1:]
+        for sentence in optional_sentences[::-1][: max(len(sentences) - max_count, 0)]:
+            self.sentences.remove(sentence)
 
     def add_label(self, label: str) -> str:
         self.labels.add(label)
@@ -90,3 +108,8 @@ class AnswerDraft:
 
     def describe_day(self, day: date) -> str:
         return "today" if day == self.current_date else f"on {self.format_date(day)}"
+
+
+def _is_same_card(first: DataCard, second: DataCard) -> bool:
+    """Compare every field but `figures`, which grows as sentences cite the card."""
+    return {**vars(first), "figures": None} == {**vars(second), "figures": None}

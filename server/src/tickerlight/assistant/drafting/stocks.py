@@ -1,6 +1,6 @@
 """One stock's market data, each part loaded when an answer first needs it."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
 from functools import cached_property
@@ -24,8 +24,10 @@ from tickerlight.market.history import PriceHistory, load_price_histories
 from tickerlight.market.indicators import MIN_CANDLE_COUNT, compute_rsi
 from tickerlight.market.levels import Levels, find_levels, slice_last_year
 from tickerlight.market.models import Security
+from tickerlight.market.names import build_name_key, remove_legal_suffixes
 from tickerlight.market.quotes import load_quotes
 from tickerlight.market.schemas import QuoteResponse
+from tickerlight.market.vocabulary import ABBREVIATIONS, COMMON_NAMES_BY_SYMBOL, NAME_DESCRIPTORS
 
 PRICE_SOURCE = "Daily prices"
 
@@ -40,6 +42,7 @@ class Provenance(TypedDict):
 class Stock:
     session: Session
     company: Company
+    name: str
     quote: QuoteResponse
     now: datetime
 
@@ -50,11 +53,6 @@ class Stock:
     @property
     def symbol(self) -> str:
         return self.company.symbol
-
-    @property
-    def name(self) -> str:
-        """The name in a sentence. A fund goes by its symbol, because its name is too long."""
-        return self.symbol if self.company.is_etf else self.company.name.partition(", ")[0]
 
     @property
     def possessive_name(self) -> str:
@@ -73,6 +71,10 @@ class Stock:
     @cached_property
     def history(self) -> PriceHistory:
         return load_price_histories(self.session, [self.id])[self.id]
+
+    @cached_property
+    def full_history(self) -> PriceHistory:
+        return load_price_histories(self.session, [self.id], candle_count=None)[self.id]
 
     @cached_property
     def rsi(self) -> float | None:
@@ -117,7 +119,7 @@ class Stock:
         symbols = self.session.scalars(
             select(Security.symbol).where(
                 Security.industry == self.industry,
-                Security.name != self.name,
+                Security.name != self.company.name,
                 Security.delisted_on.is_(None),
             )
         )
@@ -125,8 +127,27 @@ class Stock:
         return sorted(peers, key=lambda peer: (peer.size, peer.symbol), reverse=True)
 
 
-def load_stocks(session: Session, companies: Sequence[Company], now: datetime) -> list[Stock]:
+def get_common_name(directory: CompanyDirectory, company: Company) -> str:
+    """Return what people call `company`: "Palantir", "AMD". A fund goes by its symbol."""
+    if company.is_etf or company.symbol in COMMON_NAMES_BY_SYMBOL:
+        return COMMON_NAMES_BY_SYMBOL.get(company.symbol, company.symbol)
+    name = remove_legal_suffixes(company.name)
+    if name.lower() in ABBREVIATIONS:
+        return company.name
+    short_name, _, last_word = name.rpartition(" ")
+    is_unambiguous = directory.companies_by_name_key.get(build_name_key(short_name)) is company
+    return short_name if last_word.lower() in NAME_DESCRIPTORS and is_unambiguous else name
+
+
+def load_stocks(
+    session: Session, directory: CompanyDirectory, symbols: Iterable[str], now: datetime
+) -> list[Stock]:
+    """Load those of `symbols` that have a price."""
+    companies = list(filter(None, map(directory.companies_by_symbol.get, symbols)))
     if not companies:
         return []
     quotes = load_quotes(session, [company.security_id for company in companies], now)
-    return [Stock(session, company, quotes[company.security_id], now) for company in companies]
+    return [
+        Stock(session, item, get_common_name(directory, item), quotes[item.security_id], now)
+        for item in companies
+    ]

@@ -34,7 +34,7 @@ _NEXT_INTENTS = {
     Intent.ADVICE: [Intent.COMPARE, Intent.EARNINGS, Intent.NEWS],
     Intent.PREDICTION: [Intent.CREATE_ALERT, Intent.FUNDAMENTALS, Intent.EARNINGS],
 }
-_FALLBACK_INTENTS = [Intent.EXPLAIN_MOVE, Intent.PERFORMANCE, Intent.TECHNICALS]
+_FALLBACK_INTENTS = [intent for intent in STOCK_QUESTIONS if intent is not Intent.QUOTE]
 _COMPANY_INTENTS = {Intent.FUNDAMENTALS, Intent.EARNINGS, Intent.NEWS}
 
 
@@ -49,13 +49,20 @@ def format_subject(context: AnswerContext, symbol: str) -> str:
 
 def suggest_follow_ups(context: AnswerContext) -> list[str]:
     intent = context.question.intent
+    answered_intents = {
+        clause.intent
+        for question in (context.question, *context.recent_questions)
+        for clause in question.clauses or [question]
+        if clause.symbols[:1] == context.question.symbols[:1]
+    }
     if not context.stocks:
-        return [text for key, text in GENERAL_QUESTIONS.items() if key is not intent]
+        intents = sorted(GENERAL_QUESTIONS, key=answered_intents.__contains__)
+        return [GENERAL_QUESTIONS[key] for key in intents if key is not intent]
     templates = dict(STOCK_QUESTIONS)
     next_intents = [*_NEXT_INTENTS.get(intent, []), *_FALLBACK_INTENTS]
     if Intent.COMPARE in next_intents and (peers := context.stock.find_peers(context.directory)):
         templates[Intent.COMPARE] = f"Compare {{stock}} with {format_symbol(peers[0].symbol)}"
-    excluded = {intent} | (_COMPANY_INTENTS if context.stock.company.is_etf else set())
+    excluded = answered_intents | (_COMPANY_INTENTS if context.stock.company.is_etf else set())
     subject = format_subject(context, context.stock.symbol)
     return [
         templates[key].format(stock=subject)

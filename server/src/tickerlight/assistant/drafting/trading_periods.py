@@ -6,7 +6,21 @@ from tickerlight.assistant.drafting.context import AnswerContext
 from tickerlight.assistant.drafting.drafts import AnswerDraft
 from tickerlight.assistant.drafting.stocks import Stock
 from tickerlight.assistant.understanding.periods import Period, create_day_period
+from tickerlight.core.formatting import format_date
 from tickerlight.market.calendar import get_calendar
+from tickerlight.market.gaps import find_price_gap
+from tickerlight.market.history import PriceHistory
+
+
+def find_past_period(context: AnswerContext) -> Period | None:
+    """Return the question's period if it ended before the latest trading date.
+
+    Here "a year ago" is that one day, where a return would be measured over the year since.
+    """
+    period = context.get_period()
+    if (context.question.period_text or "").endswith(("ago", "back")):
+        return create_day_period(get_calendar().add_trading_days(period.start, -1))
+    return period if period.end < context.dates.latest_trading_date else None
 
 
 def resolve_period(
@@ -35,16 +49,31 @@ def describe_covered_period(draft: AnswerDraft, period: Period, base_date: date)
         return describe_period(draft, period)
     first_day = draft.format_date(base_date)
     draft.add_caveat(f"My prices only go back to {first_day}, so I’ll start there.")
-    return "after that date"
+    return "over that time"
 
 
 def write_missing_prices(draft: AnswerDraft, stock: Stock, period: Period) -> None:
-    draft.add_caveat(
-        f"I don’t have a price move for {stock.name} {describe_period(draft, period)}."
+    draft.add_caveat(f"I don’t have price data for {stock.name} {describe_period(draft, period)}.")
+    first_day, last_day = (
+        draft.add_label(format_date(day, with_year=True))
+        for day in (stock.full_history.dates[0].item(), stock.quote.trading_date)
     )
-    if period.start > stock.quote.trading_date:
-        draft.add_sentence(
-            f"Its latest price is from {draft.format_date(stock.quote.trading_date)}."
+    draft.add_sentence(f"My history for it runs from {first_day} to {last_day}.")
+
+
+def write_price_gap(draft: AnswerDraft, stock: Stock, history: PriceHistory) -> None:
+    """Say so if the last change of `history` spans trading days without a price."""
+    if gap := find_price_gap(history):
+        start, end = draft.format_date(gap.previous_date), draft.format_date(history.last_date)
+        draft.add_caveat(
+            f"I have no prices for {stock.name} between {start} and {end}, "
+            "so that change covers the whole time."
         )
-    else:
-        draft.add_sentence("My price history for it doesn’t cover that, so try a later date.")
+
+
+def write_unsupported_period(context: AnswerContext, draft: AnswerDraft) -> None:
+    """Say so if the question asks for a past value of a figure that is only known for now."""
+    is_latest_quarter = (context.question.period_text or "").endswith("quarter")
+    if not is_latest_quarter and not draft.caveats and (period := find_past_period(context)):
+        label = describe_period(draft, period)
+        draft.add_caveat(f"I can’t show that as it stood {label}, so here is the latest.")

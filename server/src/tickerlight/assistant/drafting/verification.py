@@ -8,7 +8,7 @@ from tickerlight.threads import cards
 
 CITATION_PATTERN = re.compile(r"\[(\d{1,3})\]")
 _NUMBER_PATTERN = re.compile(
-    r"(?P<sign>(?<!\w)[−+-])?(?P<amount>\$?(?P<digits>\d+(?:[,.]\d+)*)(?:[%×]|[KMBT]\b)?)"
+    r"(?P<sign>(?<!\w)[−+-])?(?P<amount>\$?(?P<digits>\d+(?:[,.]\d+)*)(?:[%×]|[A-Za-z]+)?)"
 )
 # Names that contain digits and state no quantity.
 _NAME_PATTERN = re.compile(r"\b(?:(?:20|50|200)-day|52-week|S&P 500|Nasdaq 100)\b")
@@ -45,7 +45,9 @@ def verify_numbers(
     for part, card_number in zip(cited_parts[::2], map(int, cited_parts[1::2]), strict=True):
         if not 1 <= card_number <= len(data_cards):
             raise UnverifiedSentenceError(f"no such card: card_number={card_number}")
-        card_text = " | ".join(list_card_texts(data_cards[card_number - 1]))
+        card = data_cards[card_number - 1]
+        # A headline is third-party text, so its numbers support nothing.
+        card_text = "" if card.type == "headlines" else " | ".join(list_card_texts(card))
         shown_numbers = list(_NUMBER_PATTERN.finditer(_remove_labels(card_text, labels)))
         for number in _NUMBER_PATTERN.finditer(_remove_labels(part, labels)):
             if not any(_is_same_number(number, shown) for shown in shown_numbers):

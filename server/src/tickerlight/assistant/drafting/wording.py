@@ -1,5 +1,6 @@
 """Phrases and cards that several kinds of answer share."""
 
+import re
 from collections.abc import Callable, Mapping, Sequence
 
 from tickerlight.assistant.drafting.context import AnswerContext
@@ -8,6 +9,7 @@ from tickerlight.assistant.drafting.stocks import PRICE_SOURCE, Stock
 from tickerlight.threads.cards import Figure, FiguresCard
 
 MAX_ASPECT_COUNT = 3
+_AMOUNT_PATTERN = re.compile(r"[%$]|percent|\bthan\b", re.IGNORECASE)
 
 # Adds cards and sentences to a draft.
 Writer = Callable[[AnswerContext, AnswerDraft], None]
@@ -27,6 +29,25 @@ def get_subject(draft: AnswerDraft, stock: Stock) -> str:
 
 def get_possessive(draft: AnswerDraft, stock: Stock) -> str:
     return "its" if stock.name in draft.text else stock.possessive_name
+
+
+def describe_verdict(context: AnswerContext, truth_by_claim: Mapping[str, bool]) -> str:
+    """Return "Yes, " or "No, " if the question matches exactly one claim's pattern."""
+    question = context.question
+    truths = [truth for claim, truth in truth_by_claim.items() if question.matches_pattern(claim)]
+    # "Is it up 10%?" claims more than its direction.
+    has_amount = _AMOUNT_PATTERN.search(question.text) is not None
+    if len(truths) != 1 or has_amount or not question.expects_yes_or_no:
+        return ""
+    return "Yes, " if truths[0] else "No, "
+
+
+def describe_direction_verdict(context: AnswerContext, change: Figure) -> str:
+    """Return "Yes, " or "No, " for a question whether the price rose or fell."""
+    return describe_verdict(
+        context,
+        {"up|green|rise|gain": change.tone == "gain", "down|red|fall|drop": change.tone == "loss"},
+    )
 
 
 def describe_change(card: CitedCard, change: Figure, *, is_ongoing: bool = False) -> str:

@@ -12,14 +12,27 @@ from tickerlight.assistant.understanding.features import (
     START_TOKEN,
     remove_possessives,
 )
+from tickerlight.assistant.understanding.period_parsing import find_period_text
 from tickerlight.assistant.understanding.phrases import tokenize_text
 from tickerlight.assistant.understanding.spelling import correct_spelling, load_vocabulary
 from tickerlight.market.directory import Company, CompanyDirectory
-from tickerlight.market.mention_context import MODERATE, STRONG, WEAK, is_modified, score_context
+from tickerlight.market.mention_context import (
+    MODERATE,
+    STRONG,
+    WEAK,
+    ends_clause,
+    is_modified,
+    score_context,
+)
 from tickerlight.market.mentions import Mention, find_question_mentions, find_unknown_symbols
 from tickerlight.market.vocabulary import ABBREVIATIONS, ORDINARY_WORDS
 
 _MIN_WEAK_NAME_LENGTH = 3
+# The word after this is compared with a company, so it names a company too.
+_COMPARISON_PREFIX = re.compile(
+    rf"({COMPANY_MASK} (vs\.?|versus)|compare ({COMPANY_MASK} and|(\S+ )?(with|to))) $",
+    re.IGNORECASE,
+)
 
 
 @dataclass(frozen=True)
@@ -98,11 +111,14 @@ def _find_unknown_names(directory: CompanyDirectory, text: str) -> list[str]:
 
 
 def _is_used_as_name(directory: CompanyDirectory, match: re.Match[str]) -> bool:
-    word = match.group()
-    if is_ordinary_word(word):
+    word, text = match.group(), match.string
+    if is_ordinary_word(word) or find_period_text(word):
         return False
-    score = score_context(match.string, *match.span())
+    if _COMPARISON_PREFIX.search(text, 0, match.start()) and ends_clause(text, match.end()):
+        return True
+    score = score_context(text, *match.span())
     if word.lower() in directory.unpriced_keys:
         return score >= WEAK
-    is_capitalized = word[0].isupper() and match.start() > 0 and not match.string.isupper()
-    return score >= (MODERATE if is_capitalized else STRONG)
+    # Beside a known company, a capitalized word is more often a place or a product.
+    is_capitalized = word[0].isupper() and match.start() > 0 and not text.isupper()
+    return score >= (MODERATE if is_capitalized and COMPANY_MASK not in text else STRONG)

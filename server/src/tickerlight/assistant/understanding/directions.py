@@ -7,11 +7,14 @@ _DIRECTION_PATTERN = re.compile(
     r"|ris(?:e|es|ing)|rose|rall(?:y|ies|ied|ying)|pop(?:s|ped|ping)?|ripp\w+|flying|tops|exceeds"
     r"|(?:jump|soar|surg|spik|climb|gain|moon|skyrocket)\w*)"
     r"|down|lower|red|fell|sank|dip(?:s|ped|ping)?|los(?:e|es|ing|t)|sell-? ?off|hammered|crushed"
-    r"|(?:drop|fall|tank|plung|plummet|crash|sink|slid|slip|slump|tumbl|dump|declin|bleed)\w*)\b",
+    r"|smoked|wrecked|slammed|clobbered|pummeled|destroyed|killed|sold off|selling off|dived?"
+    r"|(?:drop|fall|tank|plung|plummet|crash|sink|slid|slip|slump|tumbl|dump|declin|bleed"
+    r"|crater|collaps|nosediv)\w*)\b",
     re.IGNORECASE,
 )
 _IDIOM_PATTERN = re.compile(
-    r"\b(?:(?:woke|wake me|heads|set|set \w+|end)[ -]up|up with|break down|drop me)\b",
+    r"\b(?:(?:woke|wake me|heads|set|set \w+|end)[ -]up|up with|break down|drop me"
+    r"|what['’]?s up|why \w+n['’]t .*)\b",
     re.IGNORECASE,
 )
 

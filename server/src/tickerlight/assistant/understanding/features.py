@@ -9,7 +9,7 @@ from itertools import combinations, pairwise
 from pathlib import Path
 
 from tickerlight.assistant.understanding.glossary import load_glossary, load_term_index
-from tickerlight.assistant.understanding.periods import find_period_text
+from tickerlight.assistant.understanding.period_parsing import find_period_text
 from tickerlight.assistant.understanding.phrases import PhraseIndex, tokenize_text
 
 COMPANY_MASK = "<company>"

@@ -19,6 +19,10 @@ _ALERT_VALUE_PATTERN = re.compile(
 _WHY_PATTERN = (
     r"^\W*(but |and |so )?(why|how come|what (caused|drove))( is| was)?( that| though)?\W*$"
 )
+_ASSESSMENT_PATTERN = (
+    r"^(is|was) that (good|bad|high|low|a lot|big|normal|unusual)( or \w+)?(?=\W*$)"
+)
+_ELABORATION_PATTERN = r"^(tell me more|more( details?| info)?|go on|what else)(?=\W*$)"
 _PERIOD_INTENTS = frozenset(
     {
         Intent.EXPLAIN_MOVE,
@@ -37,6 +41,10 @@ def continue_question(question: Interpretation, previous: Interpretation) -> Int
     tokens = mask_values(question.text)
     if re.search(_WHY_PATTERN, question.text, re.IGNORECASE):
         return _continue_with_reason(question, previous)
+    if question.matches_pattern(_ASSESSMENT_PATTERN) and previous.symbols:
+        return previous.model_copy(update={"text": question.text})
+    if question.matches_pattern(_ELABORATION_PATTERN) and previous.symbols:
+        return _continue_with_overview(previous)
     if previous.intent is Intent.CREATE_ALERT and _ALERT_VALUE_PATTERN.fullmatch(" ".join(tokens)):
         return previous.model_copy(update={"text": question.text, "terms": []})
 
@@ -54,6 +62,13 @@ def continue_question(question: Interpretation, previous: Interpretation) -> Int
     if question.period_text and previous.intent in _PERIOD_INTENTS:
         return previous.model_copy(update={"period_text": question.period_text})
     return None
+
+
+def _continue_with_overview(previous: Interpretation) -> Interpretation:
+    """Widen one measure to its whole topic, or else turn to a topic that was not covered."""
+    is_technical = previous.intent is (Intent.TECHNICALS if previous.terms else Intent.FUNDAMENTALS)
+    intent = Intent.TECHNICALS if is_technical else Intent.FUNDAMENTALS
+    return Interpretation(intent=intent, symbols=previous.symbols)
 
 
 def _continue_with_reason(

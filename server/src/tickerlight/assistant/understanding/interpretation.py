@@ -37,6 +37,8 @@ class Interpretation(BaseModel):
     period_text: str | None = None
     # The intents to offer as choices. Empty unless the classifier is unsure.
     alternatives: list[Intent] = []
+    # The two questions of "What is its P/E and when does it report?"; empty for one question.
+    clauses: list["Interpretation"] = []
 
     @property
     def accepts_stock(self) -> bool:
@@ -47,6 +49,11 @@ class Interpretation(BaseModel):
     @property
     def lacks_stock(self) -> bool:
         return self.intent in STOCK_INTENTS and not self.symbols
+
+    @property
+    def expects_yes_or_no(self) -> bool:
+        starts_with_verb = self.matches_pattern(r"^(is|are|was|were|did|does|do|has|have)(?! you)")
+        return starts_with_verb and not self.matches_pattern("or|not|why|how|what|when")
 
     def matches_pattern(self, pattern: str) -> bool:
         """Return whether `pattern` matches whole words of the question, in any case."""

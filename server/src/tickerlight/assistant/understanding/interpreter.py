@@ -1,6 +1,7 @@
 """Combines the classifier with the thread's stock and the previous question."""
 
-from collections.abc import Sequence
+import re
+from collections.abc import Sequence, Set
 from functools import partial
 
 from tickerlight.assistant.intents import Intent
@@ -9,7 +10,7 @@ from tickerlight.assistant.understanding.companies import NamedCompanies, find_c
 from tickerlight.assistant.understanding.follow_ups import continue_question
 from tickerlight.assistant.understanding.glossary import load_glossary, load_term_index
 from tickerlight.assistant.understanding.interpretation import GENERAL_VARIANT, Interpretation
-from tickerlight.assistant.understanding.periods import find_period_text
+from tickerlight.assistant.understanding.period_parsing import find_period_text
 from tickerlight.assistant.understanding.phrases import tokenize_text
 from tickerlight.market.directory import CompanyDirectory
 
@@ -21,6 +22,13 @@ ALTERNATIVE_COUNT = 3
 _COMPARABLE_INTENTS = (Intent.QUOTE, Intent.PERFORMANCE, Intent.TECHNICALS, Intent.FUNDAMENTALS)
 _STOCKLESS_INTENTS = (Intent.DEFINITION, Intent.MARKET_OVERVIEW, Intent.WATCHLIST_SUMMARY)
 _BARE_TERM_WORDS = frozenset({"what", "whats", "is", "are", "the", "<term>"})
+_CLAUSE_START = (
+    r"(?:wh(?:at|en|y|ere|o|ich)|how|is|are|was|did|does|has|should|will|any"
+    r"|add|remove|alert|notify|remind|ping|tell|show|compare|set)(?:['’]?s)?\b"
+)
+_CLAUSE_SEPARATOR = re.compile(
+    rf"(?:[,?]? (?:and|also|and also)|\?) (?={_CLAUSE_START} \w)", re.IGNORECASE
+)
 
 
 def interpret_question(
@@ -29,19 +37,48 @@ def interpret_question(
     thread_symbol: str | None = None,
     previous: Interpretation | None = None,
 ) -> Interpretation:
+    text = " ".join(text.split())
+    question = _interpret_clause(directory, text, thread_symbol, previous)
+    first_text, *other_texts = _CLAUSE_SEPARATOR.split(text, maxsplit=1)
+    if other_texts:
+        first = _interpret_clause(directory, first_text, thread_symbol, previous)
+        # "It" in the second clause is the stock of the first, whatever the thread's stock is.
+        second = _interpret_clause(directory, other_texts[0], None, first)
+        if _are_separate_questions(first, second):
+            main_clause = second if question.intent is second.intent else first
+            symbols = list(dict.fromkeys([*first.symbols, *second.symbols]))
+            return main_clause.model_copy(update={"symbols": symbols, "clauses": [first, second]})
+    return question
+
+
+def _are_separate_questions(first: Interpretation, second: Interpretation) -> bool:
+    are_clear = all(clause.symbols and not clause.alternatives for clause in (first, second))
+    return are_clear and (first.intent, first.symbols) != (second.intent, second.symbols)
+
+
+def _interpret_clause(
+    directory: CompanyDirectory,
+    text: str,
+    thread_symbol: str | None,
+    previous: Interpretation | None,
+) -> Interpretation:
     previous_symbols = previous.symbols if previous else []
     implied_symbols = [thread_symbol] if thread_symbol else previous_symbols
-    companies = find_companies(directory, " ".join(text.split()))
+    companies = find_companies(directory, text)
     question = _classify_question(companies, has_implied_stock=bool(implied_symbols))
     continued = continue_question(question, previous) if previous else None
     if continued:
-        question = continued.model_copy(update={"alternatives": [], "unknown_names": []})
+        question = continued.model_copy(
+            update={"alternatives": [], "unknown_names": [], "clauses": []}
+        )
+    elif thread_symbol and (intent := _find_bare_measure_intent(question, {"<term>"})):
+        question.intent, question.symbols, question.alternatives = intent, [thread_symbol], []
     elif thread_symbol or question.intent is not Intent.INSIGHT_STATISTICS:
         _resolve_symbols(question, implied_symbols)
     question.symbols = [key for key in question.symbols if key in directory.companies_by_symbol]
     if len(question.symbols) > 1 and question.intent in _COMPARABLE_INTENTS:
         question.intent = Intent.COMPARE
-    if question.lacks_stock and _is_bare_term(question):
+    if question.lacks_stock and _find_bare_measure_intent(question, _BARE_TERM_WORDS):
         question.intent, question.alternatives = Intent.DEFINITION, []
     if previous and question.intent is Intent.DEFINITION and question.matches_pattern("that|this"):
         question.terms = question.terms or previous.terms
@@ -99,9 +136,9 @@ def _compares_with_implied_stock(question: Interpretation) -> bool:
     return question.intent is Intent.COMPARE and not names_first_stock
 
 
-def _is_bare_term(question: Interpretation) -> bool:
-    """Return whether the question is only an indicator or a ratio, such as "what's the RSI"."""
+def _find_bare_measure_intent(question: Interpretation, allowed_words: Set[str]) -> Intent | None:
+    """Return the topic of a question that is only an indicator or a ratio, in `allowed_words`."""
     words = load_term_index().mask_phrases(tokenize_text(question.text), "term")
     topics = {load_glossary()[key].topic for key in question.terms}
-    is_measure = not topics.isdisjoint({Intent.TECHNICALS, Intent.FUNDAMENTALS})
-    return is_measure and _BARE_TERM_WORDS.issuperset(words)
+    intents = (intent for intent in (Intent.TECHNICALS, Intent.FUNDAMENTALS) if intent in topics)
+    return next(intents, None) if allowed_words >= set(words) else None

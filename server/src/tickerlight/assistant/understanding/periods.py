@@ -1,41 +1,22 @@
-"""Dates and periods in a question: "last week", "this year", "on Feb 3, 2022"."""
+"""The span of dates that a question is about."""
 
-import re
-from collections.abc import Callable
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import date, timedelta
 
-import pandas as pd
+from dateutil.relativedelta import relativedelta
 
 from tickerlight.core.formatting import format_date
 
 # The period of a performance question or a comparison that names none.
 DEFAULT_PERIOD_TEXT = "past year"
-
-_MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"]
-_WEEKDAYS = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
-_NUMBER_WORDS = "one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve"
-_WORDS_BY_COUNT = dict(enumerate(_NUMBER_WORDS.split("|"), start=1))
-_COUNTS = {word: count for count, word in _WORDS_BY_COUNT.items()}
-_COUNTS |= {"a": 1, "couple": 2, "couple of": 2, "few": 3, "several": 4}
-_UNIT_LENGTHS = {
-    "day": pd.DateOffset(days=1),
-    "week": pd.DateOffset(weeks=1),
-    "month": pd.DateOffset(months=1),
-    "quarter": pd.DateOffset(months=3),
-    "year": pd.DateOffset(years=1),
+ONE_DAY = timedelta(days=1)
+UNIT_LENGTHS = {
+    "day": relativedelta(days=1),
+    "week": relativedelta(weeks=1),
+    "month": relativedelta(months=1),
+    "quarter": relativedelta(months=3),
+    "year": relativedelta(years=1),
 }
-_UNITS = {unit[0]: unit for unit in _UNIT_LENGTHS}
-_ONE_DAY = timedelta(days=1)
-
-_MONTH = (
-    r"(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?"
-    r"|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\b"
-)
-_YEAR = r"(?<![$.,])(?:19[89]|20[0-4])\d"
-_DAY = r"\d\d?(?:st|nd|rd|th)?\b(?!%)"
-_COUNT = rf"[1-9]\d{{0,2}}|{_NUMBER_WORDS}|couple(?: of)?|few|several"
-_UNIT = r"day|week|wk|month|mo|quarter|year|yr"
 
 
 @dataclass(frozen=True)
@@ -59,204 +40,17 @@ class Period:
         return self.start == self.end
 
 
-class InvalidDateError(ValueError):
-    pass
-
-
-def find_period_text(text: str) -> str | None:
-    """Return the first expression in `text` that names a date or a period, in lower case."""
-    match = _ANY_PERIOD_PATTERN.search(text.lower())
-    return match.group() if match else None
-
-
-def parse_period(period_text: str, dates: ReferenceDates) -> Period:
-    """Parse a result of `find_period_text`. Raise InvalidDateError for a date like "Feb 30"."""
-    for pattern, parse_match in _PARSERS:
-        if match := re.fullmatch(pattern, period_text):
-            return parse_match(match, dates)
-    raise InvalidDateError("period_text is not a result of find_period_text")
-
-
 def create_day_period(day: date) -> Period:
     return Period(day, day, f"on {format_date(day, with_year=True)}")
 
 
-def _create_date(year: int, month: int, day: int) -> date:
-    try:
-        return date(year, month, day)
-    except ValueError:
-        raise InvalidDateError(f"no such date: year={year}, month={month}, day={day}") from None
-
-
-def _resolve_day(year: str | None, month: int, day: str, dates: ReferenceDates) -> Period:
-    """Without a `year`, resolve to the most recent such day."""
-    today = dates.current_date
-    day_number = int(day.rstrip("stndrh"))
-    if year is None:
-        is_upcoming = (month, day_number) > (today.month, today.day)
-        year_number = today.year - 1 if is_upcoming else today.year
-    else:
-        year_number = int(year if len(year) == 4 else f"20{year}")
-    return create_day_period(_create_date(year_number, month, day_number))
-
-
-def _get_month_number(name: str) -> int:
-    return _MONTHS.index(name[:3]) + 1
-
-
-def _create_calendar_period(day: date, unit: str, label: str) -> Period:
+def create_calendar_period(day: date, unit: str) -> Period:
     """Return the week, month, quarter or year that contains `day`."""
-    period = pd.Period(day, freq=unit[0].upper())
-    return Period(period.start_time.date(), period.end_time.date(), label)
-
-
-def _parse_iso_date(match: re.Match[str], dates: ReferenceDates) -> Period:
-    return _resolve_day(match[1], int(match[2]), match[3], dates)
-
-
-def _parse_numeric_date(match: re.Match[str], dates: ReferenceDates) -> Period:
-    return _resolve_day(match[3], int(match[1]), match[2], dates)
-
-
-def _parse_month_first_date(match: re.Match[str], dates: ReferenceDates) -> Period:
-    return _resolve_day(match[3], _get_month_number(match[1]), match[2], dates)
-
-
-def _parse_day_first_date(match: re.Match[str], dates: ReferenceDates) -> Period:
-    return _resolve_day(match[3], _get_month_number(match[2]), match[1], dates)
-
-
-def _parse_month(match: re.Match[str], dates: ReferenceDates) -> Period:
-    latest = dates.latest_trading_date
-    month = _get_month_number(match[1] or match[3])
-    year = int(match[2] or (latest.year if month <= latest.month else latest.year - 1))
-    first_day = date(year, month, 1)
-    return _create_calendar_period(first_day, "month", f"in {first_day:%B %Y}")
-
-
-def _parse_quarter(match: re.Match[str], dates: ReferenceDates) -> Period:
-    latest = dates.latest_trading_date
-    month = int(match[1]) * 3 - 2
-    year = int(match[2] or (latest.year if month <= latest.month else latest.year - 1))
-    return _create_calendar_period(date(year, month, 1), "quarter", f"in Q{match[1]} {year}")
-
-
-def _parse_year(match: re.Match[str], _dates: ReferenceDates) -> Period:
-    return _create_calendar_period(date(int(match[1]), 1, 1), "year", f"in {match[1]}")
-
-
-def _parse_current_unit(match: re.Match[str], dates: ReferenceDates) -> Period:
-    unit = _UNITS[next(filter(None, match.groups()))[0]]
-    latest = dates.latest_trading_date
-    period = _create_calendar_period(latest, unit, f"this {unit}")
-    if period.end >= dates.current_date:
-        return period
-    return replace(period, label=f"in the {unit} ending {format_date(latest, with_year=True)}")
-
-
-def _parse_previous_unit(match: re.Match[str], dates: ReferenceDates) -> Period:
-    unit = match[1]
-    day = _parse_current_unit(match, dates).start - _ONE_DAY
-    labels = {"month": f"in {day:%B %Y}", "year": f"in {day.year}"}
-    return _create_calendar_period(day, unit, labels.get(unit, f"last {unit}"))
-
-
-def _parse_trailing_period(match: re.Match[str], dates: ReferenceDates) -> Period:
-    count = int(_COUNTS.get(match[1], match[1] or 1))
-    unit = _UNITS[match[2][0]]
-    start = (
-        pd.Timestamp(dates.latest_trading_date) - count * _UNIT_LENGTHS[unit]
-    ).date() + _ONE_DAY
-    count_text = _WORDS_BY_COUNT.get(count, count)
-    label = f"over the past {unit}" if count == 1 else f"over the past {count_text} {unit}s"
-    return Period(start, dates.latest_trading_date, label)
-
-
-def _parse_recent_period(_match: re.Match[str], dates: ReferenceDates) -> Period:
-    return parse_period("past month", dates)
-
-
-def _parse_today(_match: re.Match[str], dates: ReferenceDates) -> Period:
-    return create_day_period(dates.latest_trading_date)
-
-
-def _parse_yesterday(_match: re.Match[str], dates: ReferenceDates) -> Period:
-    # Before the open, the latest trading date is itself yesterday.
-    if dates.current_date - _ONE_DAY == dates.latest_trading_date:
-        return create_day_period(dates.latest_trading_date)
-    return create_day_period(dates.latest_trading_date - _ONE_DAY)
-
-
-def _parse_weekday(match: re.Match[str], dates: ReferenceDates) -> Period:
-    day_count = (dates.latest_trading_date.weekday() - _WEEKDAYS.index(match[2])) % 7
-    day = dates.latest_trading_date - timedelta(days=day_count)
-    is_previous_week = match[1] is not None and day == dates.current_date
-    return create_day_period(day - timedelta(weeks=1) if is_previous_week else day)
-
-
-def _parse_open_range(match: re.Match[str], dates: ReferenceDates) -> Period:
-    start = parse_period(match[1], dates).start
-    label = f"since {format_date(start, with_year=True)}"
-    return Period(start, max(start, dates.latest_trading_date), label)
-
-
-def _parse_closed_range(match: re.Match[str], dates: ReferenceDates) -> Period:
-    last = parse_period(match[2], dates)
-    # In "from March to June 2023", the end supplies the year of the start.
-    has_month = re.search(_MONTH, match[1])
-    first = parse_period(match[1], ReferenceDates(last.end, last.end) if has_month else dates)
-    start, end = min(first.start, last.start), max(first.end, last.end)
-    start_text, end_text = format_date(start, with_year=True), format_date(end, with_year=True)
-    return Period(start, end, f"from {start_text} to {end_text}")
-
-
-def _join_patterns(parsers: "list[_Parser]") -> str:
-    """Return one alternation of the patterns of `parsers`, without their capturing groups."""
-    return "|".join(re.sub(r"\((?!\?)", "(?:", pattern) for pattern, _ in parsers)
-
-
-_Parser = tuple[str, Callable[[re.Match[str], ReferenceDates], Period]]
-
-_SIMPLE_PARSERS: list[_Parser] = [
-    (rf"({_YEAR})-(\d\d?)-(\d\d?)", _parse_iso_date),
-    (r"(1[0-2]|0?[1-9])/([0-3]?\d)(?:/(\d{4}|\d\d))?", _parse_numeric_date),
-    (rf"({_MONTH})\.? (?:the )?({_DAY})(?:,? ?({_YEAR}))?", _parse_month_first_date),
-    (rf"({_DAY}) (?:of )?({_MONTH})(?:,? ({_YEAR}))?", _parse_day_first_date),
-    # "May" is also a verb and "MAR" a symbol, so alone they must follow a preposition.
-    (
-        rf"({_MONTH}),? (?:of )?({_YEAR})"
-        rf"|((?!may\b|mar\b){_MONTH}|(?:(?<=in )|(?<=since )|(?<=from )|(?<=to )|^(?=may$))may)",
-        _parse_month,
-    ),
-    (rf"q([1-4])(?: (?:of )?({_YEAR}))?", _parse_quarter),
-    (rf"({_YEAR})", _parse_year),
-    (
-        r"(?:this|(?:start|beginning) of (?:the|this)) (week|month|quarter|year)"
-        r"|(month|quarter|year)[ -]to[ -]date|([mqy])td",
-        _parse_current_unit,
-    ),
-    (rf"(?:past|last|previous) ({_COUNT}) (?:trading )?({_UNIT})s?", _parse_trailing_period),
-    (rf"(?:past|the last|over the|on the|for the) ()({_UNIT})", _parse_trailing_period),
-    (r"(?:last|previous) (week|month|quarter|year)", _parse_previous_unit),
-    (rf"({_COUNT}|a) ({_UNIT})s? (?:ago|back)", _parse_trailing_period),
-    # "50-day" and "52-week" name indicators, and "next 5 years" is not in the past.
-    (
-        rf"(?<!next )(?!(?:14|20|50|100|200)[ -]?d|52[ -]?w)({_COUNT})[ -]?({_UNIT}|[dwmy])s?",
-        _parse_trailing_period,
-    ),
-    (r"()(week|month|year)ly", _parse_trailing_period),
-    (r"lately|recently|these days", _parse_recent_period),
-    (r"today|this morning|this afternoon", _parse_today),
-    (r"yesterday", _parse_yesterday),
-    (rf"(last )?({'|'.join(_WEEKDAYS)})", _parse_weekday),
-]
-_SIMPLE_PERIOD = _join_patterns(_SIMPLE_PARSERS)
-_PARSERS: list[_Parser] = [
-    (
-        rf"(?:from|between) ({_SIMPLE_PERIOD}) (?:to|and|through|until) ({_SIMPLE_PERIOD})",
-        _parse_closed_range,
-    ),
-    (rf"since (?:the (?:start|beginning) of |early |last )??({_SIMPLE_PERIOD})", _parse_open_range),
-    *_SIMPLE_PARSERS,
-]
-_ANY_PERIOD_PATTERN = re.compile(rf"\b(?:{_join_patterns(_PARSERS)})\b")
+    monday, quarter_index = day - timedelta(days=day.weekday()), (day.month - 1) // 3
+    start, name = {
+        "week": (monday, f"the week of {format_date(monday, with_year=True)}"),
+        "month": (day.replace(day=1), f"{day:%B %Y}"),
+        "quarter": (date(day.year, quarter_index * 3 + 1, 1), f"Q{quarter_index + 1} {day.year}"),
+        "year": (date(day.year, 1, 1), str(day.year)),
+    }[unit]
+    return Period(start, start + UNIT_LENGTHS[unit] - ONE_DAY, f"in {name}")

@@ -5,6 +5,8 @@ from collections.abc import Iterable, Iterator, Mapping, Sequence
 from typing import NamedTuple
 
 _TOKEN_PATTERN = re.compile(r"<\w+>|[a-z]+|\d+(?:[.,]\d+)*|[$%]")
+_COUNT_WORDS = "one two three four five six seven eight nine ten eleven twelve"
+WORDS_BY_COUNT = dict(enumerate(_COUNT_WORDS.split(), start=1))
 
 
 class PhraseMatch(NamedTuple):
@@ -17,6 +19,11 @@ class PhraseMatch(NamedTuple):
 def tokenize_text(text: str) -> list[str]:
     """Split `text` into lower-case tokens. Apostrophes are dropped, so "what's" equals "whats"."""
     return _TOKEN_PATTERN.findall(re.sub("['’]", "", text.lower()))
+
+
+def spell_count(count: int) -> str:
+    """Return a small `count` as a word, and a larger one in digits."""
+    return WORDS_BY_COUNT.get(count, f"{count:,}")
 
 
 class PhraseIndex:

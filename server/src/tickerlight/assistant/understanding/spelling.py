@@ -11,6 +11,8 @@ from tickerlight.assistant.understanding.features import load_word_classes
 
 # One edit turns a shorter word into another valid word too often.
 _MIN_CORRECTION_LENGTH = 6
+# A capitalized word after a lower-case one is a name: "Stripe" is not a typo of "strike".
+_CORRECTABLE_WORD = re.compile(r"\b(?!(?<=[a-z] )[A-Z][a-z])[A-Za-z]{5,}\b")
 
 
 @cache
@@ -21,11 +23,11 @@ def load_vocabulary() -> frozenset[str]:
 
 def correct_spelling(text: str) -> str:
     """Replace each unknown word that is one edit away from an investing word."""
-    return re.sub(r"\b[A-Za-z]{5,}\b", lambda match: _correct_word(match.group()), text)
+    return _CORRECTABLE_WORD.sub(lambda match: _correct_word(match.group()), text)
 
 
 def _correct_word(word: str) -> str:
-    if word.lower() in load_vocabulary():
+    if not load_vocabulary().isdisjoint({word.lower(), f"{word.lower()}s"}):
         return word
     candidates = _list_corrections(word[0].lower())
     match = process.extractOne(word.lower(), candidates, scorer=OSA.distance, score_cutoff=1)
