@@ -1,10 +1,9 @@
 """Production entry point of the Celery workers and of beat."""
 
-import gc
-
 from celery.signals import setup_logging
 
 from tickerlight.core.connectivity import log_connection_failures
+from tickerlight.core.garbage_collection import tune_garbage_collector
 from tickerlight.core.logs import configure_logging
 from tickerlight.production import create_production_app
 
@@ -19,5 +18,4 @@ def start_logging(loglevel: int, **_options: object) -> None:
     log_connection_failures(flask_app.extensions["settings"])
 
 
-# Exempts the start-up heap from garbage collection, whose full passes would otherwise scan it.
-gc.freeze()
+tune_garbage_collector()

@@ -1,11 +1,10 @@
 """Production entry point of the API and of the `flask` commands."""
 
-import gc
-
 import click
 
 from tickerlight.assistant.warm_up import warm_up_assistant
 from tickerlight.core.connectivity import log_connection_failures
+from tickerlight.core.garbage_collection import tune_garbage_collector
 from tickerlight.core.logs import configure_logging
 from tickerlight.production import create_production_app
 
@@ -17,5 +16,4 @@ if not _is_command:
     log_connection_failures(app.extensions["settings"])
     warm_up_assistant(app)
 
-# Exempts the start-up heap from garbage collection, whose full passes would otherwise scan it.
-gc.freeze()
+tune_garbage_collector()

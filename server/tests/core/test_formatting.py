@@ -36,6 +36,10 @@ def test_compact_number_uses_the_largest_suffix(value, expected):
     assert formatting.format_compact(value, prefix="$") == expected
 
 
+def test_rounding_accepts_more_digits_than_the_default_precision():
+    assert formatting.round_half_up(1e30, 2) == 10**30
+
+
 def test_time_uses_the_new_york_date():
     instant = datetime.fromisoformat("2027-01-12T01:05:00Z")
 

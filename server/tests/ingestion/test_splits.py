@@ -59,6 +59,15 @@ def test_split_rescales_per_share_figures(ingest_client, clock, session):
     assert (figures, select_values(session, EarningsReport.eps_actual)) == ([(4, 5000)], [1])
 
 
+def test_extreme_ratio_caps_the_volume_instead_of_overflowing(ingest_client, clock, session):
+    ingest_items(ingest_client, "candles", build_candle("2027-01-12", 1000, v=10**13))
+    clock.set_eastern_time(AFTER_SPLIT)
+
+    ingest_items(ingest_client, "splits", SPLIT | {"newShares": 10_000, "oldShares": 0.0001})
+
+    assert select_values(session, DailyCandle.volume) == [10**15]
+
+
 def test_reverse_split_multiplies_prices(ingest_client, client, clock):
     clock.set_eastern_time(AFTER_SPLIT)
 

@@ -2,18 +2,20 @@
 
 from collections.abc import Sequence
 from datetime import date, datetime
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import MAX_PREC, ROUND_HALF_UP, Context, Decimal
 
 from tickerlight.core.clock import EASTERN_TIME
 
 MINUS_SIGN = "−"
 _MAGNITUDE_SUFFIXES = ("", "K", "M", "B", "T")
+# The default context raises InvalidOperation for a result of more than 28 digits.
+_ROUNDING_CONTEXT = Context(prec=MAX_PREC, rounding=ROUND_HALF_UP)
 
 Number = Decimal | float
 
 
 def round_half_up(value: Number, decimals: int) -> Decimal:
-    return Decimal(str(value)).quantize(Decimal(1).scaleb(-decimals), ROUND_HALF_UP)
+    return _ROUNDING_CONTEXT.quantize(Decimal(str(value)), Decimal(1).scaleb(-decimals))
 
 
 def round_price(price: Number) -> Decimal:

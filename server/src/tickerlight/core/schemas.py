@@ -1,5 +1,6 @@
 """The base class and field types of request and response schemas."""
 
+from datetime import date, datetime, timedelta
 from decimal import Decimal
 from typing import Annotated
 
@@ -34,6 +35,13 @@ def _reject_nul(text: str) -> str:
     return text
 
 
+def _reject_large_offset(value: date) -> date:
+    offset = value.utcoffset() if isinstance(value, datetime) else None
+    if offset and abs(offset) >= timedelta(hours=16):
+        raise ValueError("UTC offset must be less than 16 hours")
+    return value
+
+
 def _build_number_schema(schema: CoreSchema, handler: GetJsonSchemaHandler) -> JsonSchemaValue:
     """Keep the number branch, with its bounds, of pydantic's number-or-string schema."""
     json_schema = handler(schema)
@@ -43,6 +51,8 @@ def _build_number_schema(schema: CoreSchema, handler: GetJsonSchemaHandler) -> J
 
 # PostgreSQL cannot store NUL. Annotate client text: Annotated[str, Field(max_length=9), NoNul].
 NoNul = AfterValidator(_reject_nul)
+# pydantic accepts larger UTC offsets than PostgreSQL does. Annotate each instant from a client.
+StorableOffset = AfterValidator(_reject_large_offset)
 
 JsonDecimal = Annotated[
     Decimal,

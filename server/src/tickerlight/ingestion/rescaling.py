@@ -2,8 +2,9 @@
 
 from collections.abc import Sequence
 from datetime import datetime, time
+from decimal import Decimal
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, case, func, select, update
 from sqlalchemy.orm import Session
 
 from tickerlight.alerts.splits import post_split_corrections, rescale_alerts
@@ -22,6 +23,9 @@ from tickerlight.market.models import (
     Quote,
     Split,
 )
+
+# Keeps a volume within BIGINT whatever the ratio, so that one split cannot fail the others.
+MAX_SHARE_COUNT = 10**15
 
 _CANDLE_PRICES = ("open", "high", "low", "close")
 _PER_SHARE_COLUMNS: dict[type[Base], Sequence[str]] = {
@@ -64,11 +68,12 @@ def _rescale_rows(
 ) -> int:
     """Rescale the security's rows that match `condition`, and return their count."""
     columns = model.__table__.c
-    values = {
+    values: dict[str, ColumnElement[Decimal]] = {
         name: func.round(columns[name] * split.old_shares / split.new_shares, 6)
         for name in _PER_SHARE_COLUMNS[model]
     }
     if name := _SHARE_COUNT_COLUMNS.get(model):
-        values[name] = func.round(columns[name] * split.new_shares / split.old_shares)
+        count = func.round(columns[name] * split.new_shares / split.old_shares)
+        values[name] = case((count > MAX_SHARE_COUNT, MAX_SHARE_COUNT), else_=count)
     statement = update(model).where(columns.security_id == split.security_id, condition)
     return session.connection().execute(statement.values(values)).rowcount

@@ -6,7 +6,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, AwareDatetime, Field, HttpUrl
 
-from tickerlight.core.schemas import NoNul, Schema
+from tickerlight.core.schemas import NoNul, Schema, StorableOffset
 from tickerlight.market.schemas import SymbolParameters
 from tickerlight.news.sentiment.labels import Sentiment
 
@@ -34,7 +34,7 @@ class HeadlineRecord(Schema):
     symbols: list[Annotated[str, Field(max_length=20), NoNul]] = Field(default=[], max_length=50)
     headline: Annotated[str, Field(max_length=500), NoNul, PlainText]
     source: Annotated[str, Field(max_length=100), NoNul, PlainText]
-    published_at: AwareDatetime
+    published_at: Annotated[AwareDatetime, StorableOffset]
     url: Annotated[str, Field(max_length=2000), NoNul, AfterValidator(_normalize_http_url)]
 
 

@@ -4,7 +4,8 @@ import logging
 import time
 from collections.abc import Iterator
 
-from redis import Redis, RedisError
+from redis import ConnectionPool, RedisError
+from redis.client import PubSub
 from socketio import RedisManager
 
 from tickerlight.core.connectivity import REDIS_SOCKET_OPTIONS, describe_redis_failure
@@ -22,11 +23,13 @@ class DisconnectingRedisManager(RedisManager):  # type: ignore[misc]
 
     def _listen(self) -> Iterator[bytes]:
         """Yield published events. After an outage, disconnect every client so that it refetches."""
-        client = Redis.from_url(self.redis_url, client_name=self.channel, **REDIS_SOCKET_OPTIONS)
+        pool = ConnectionPool.from_url(
+            self.redis_url, client_name=self.channel, **REDIS_SOCKET_OPTIONS
+        )
         has_missed_events = False
         while True:
             try:
-                with client.pubsub(ignore_subscribe_messages=True) as subscription:
+                with PubSub(pool, ignore_subscribe_messages=True) as subscription:
                     subscription.subscribe(self.channel)
                     if has_missed_events:
                         self.basic_close_room(room=None, namespace="/")
