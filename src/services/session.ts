@@ -43,7 +43,8 @@ export async function expireSession(tokenStorage: TokenStorage): Promise<void> {
 /** Signs out at once, also offline. The token stays stored for `revokeStoredToken`. */
 export async function endSession(): Promise<void> {
   await clearUserData();
-  useAuthStore.setState({ session: null });
+  // A 401 can precede the response to DELETE /account, and does not mean that the session expired.
+  useAuthStore.setState({ session: null, isExpired: false });
 }
 
 /** Revokes the token of an ended session, which stops its pushes, and then removes it. */

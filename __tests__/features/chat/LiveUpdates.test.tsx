@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { navigationRef } from '@/navigation/navigationRef';
 import { getCurrentRoute, getFakeSocket, mockApi, pressButton, TEST_SESSION } from '@tests/support';
 import { launchApp } from '@tests/support/launchApp';
+import { buildQuote, mockQuotes, mockWatchlist } from '@tests/support/market';
 import {
   buildAlertMessage,
   buildAnswer,
@@ -57,6 +58,18 @@ describe('socket', () => {
     getFakeSocket().receive('messageSaved', buildAnswer());
 
     expect(await screen.findByText(buildQuestion().text)).toBeOnTheScreen();
+  });
+
+  test('a fired alert refreshes the displayed price', async () => {
+    mockWatchlist(['AAPL']);
+    mockQuotes([buildQuote({ price: 129 })]);
+    await launchSignedInApp();
+    await screen.findByText('$129.00');
+    mockQuotes([buildQuote({ price: 131 })]);
+
+    getFakeSocket().receive('messageSaved', buildAlertMessage());
+
+    expect(await screen.findByText('$131.00')).toBeOnTheScreen();
   });
 
   test('a changed thread updates its row', async () => {

@@ -62,6 +62,12 @@ test('without a stock thread, an example opens the general thread', async () => 
   expect(getCurrentRoute()).toEqual({ name: 'Thread', params: { symbol: null, question } });
 });
 
+test('the examples remain while no thread has a message', async () => {
+  await renderStockThread({ lastMessage: null });
+
+  expect(screen.getByText('Try asking')).toBeOnTheScreen();
+});
+
 test('the header opens the list of alerts', async () => {
   await renderStockThread();
 

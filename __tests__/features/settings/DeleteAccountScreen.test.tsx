@@ -1,8 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DeleteAccountScreen } from '@/features/settings/DeleteAccountScreen';
+import { expireSession } from '@/services/session';
 import { useAuthStore } from '@/store/authStore';
 import { mockApi, renderScreen } from '@tests/support';
+
+import { FakeTokenStorage } from '../../../dev/fakes/FakeTokenStorage';
 
 function renderAndType(text: string) {
   renderScreen(DeleteAccountScreen, { name: 'DeleteAccount' });
@@ -27,6 +30,15 @@ describe('DeleteAccountScreen', () => {
     fireEvent.press(renderAndType('DELETE'));
 
     await waitFor(() => expect(useAuthStore.getState().session).toBeNull());
+  });
+
+  test('confirms the deletion, and not an expiry, if a 401 arrives first', async () => {
+    mockApi.delete('/account', () => expireSession(new FakeTokenStorage()));
+
+    fireEvent.press(renderAndType('DELETE'));
+
+    expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
+    expect(useAuthStore.getState().isExpired).toBe(false);
   });
 
   test('keeps the session when the deletion fails', async () => {

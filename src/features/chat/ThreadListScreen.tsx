@@ -65,7 +65,7 @@ export function ThreadListScreen(): ReactElement {
                 <ThreadRow thread={item} />
               </ListCardItem>
             )}
-            ListFooterComponent={threads.length === 1 ? FirstSteps : null}
+            ListFooterComponent={<FirstSteps threads={threads} />}
             contentContainerStyle={CONTENT_STYLE}
             maintainVisibleContentPosition={{ disabled: true }}
             refreshControl={refreshControl}
@@ -76,9 +76,12 @@ export function ThreadListScreen(): ReactElement {
   );
 }
 
-/** Shown while the general thread is the only one. */
-function FirstSteps(): ReactElement {
+/** Shown until the user has a stock's thread and a message. */
+function FirstSteps({ threads }: { threads: Thread[] }): ReactElement | null {
   const navigation = useNavigation();
+  const hasStockThread = threads.some(({ symbol }) => symbol !== null);
+  if (hasStockThread && threads.some(({ lastMessage }) => lastMessage !== null)) return null;
+
   return (
     <Stack gap="xl" paddingY="xl">
       <Stack gap="md">
@@ -88,14 +91,16 @@ function FirstSteps(): ReactElement {
           onSelect={(question) => navigation.navigate('Thread', { symbol: null, question })}
         />
       </Stack>
-      <ListCard>
-        <ListRow
-          title="Watch a stock"
-          subtitle="Each one gets its own chat"
-          leading={<IconCircle icon="add" />}
-          onPress={() => navigation.navigate('Search')}
-        />
-      </ListCard>
+      {!hasStockThread && (
+        <ListCard>
+          <ListRow
+            title="Watch a stock"
+            subtitle="Each one gets its own chat"
+            leading={<IconCircle icon="add" />}
+            onPress={() => navigation.navigate('Search')}
+          />
+        </ListCard>
+      )}
     </Stack>
   );
 }

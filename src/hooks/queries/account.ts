@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { showToast } from '@/components/ui';
 import { deleteAccount, fetchAccount, fetchQuotas, updateAccount } from '@/services/api/account';
 import type { Schemas } from '@/services/api/types';
 import { endSession } from '@/services/session';
@@ -44,5 +45,11 @@ export function useUpdateAccount(): UseMutationResult<
 
 /** Deletes the account, then clears the device and returns to Welcome. */
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
-  return useMutation({ mutationFn: deleteAccount, onSuccess: endSession });
+  return useMutation({
+    mutationFn: deleteAccount,
+    onSuccess: async () => {
+      await endSession();
+      showToast({ message: 'Your account was deleted' });
+    },
+  });
 }

@@ -34,6 +34,7 @@ export const marketKeys = {
   all: ['market'] as const,
   status: ['market', 'status'] as const,
   quote: (symbol: string) => ['market', 'quote', symbol] as const,
+  quoteBatches: ['market', 'quoteBatch'] as const,
   quoteBatch: (symbols: string[]) => ['market', 'quoteBatch', [...symbols].sort()] as const,
   search: (query: string) => ['market', 'search', query] as const,
   candles: (params: CandleParams) => ['market', 'candles', params] as const,

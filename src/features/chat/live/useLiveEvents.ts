@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { accountKeys } from '@/hooks/queries/account';
 import { alertKeys } from '@/hooks/queries/alerts';
 import { insightKeys } from '@/hooks/queries/insights';
+import { marketKeys } from '@/hooks/queries/market';
 import { cacheMessage, isMessageCached } from '@/hooks/queries/messages';
 import { cacheThread, threadKeys } from '@/hooks/queries/threads';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
@@ -44,9 +45,9 @@ function createHandlers(queryClient: QueryClient): LiveEventHandlers {
       }
       refetchQueries(threadKeys.list);
       if (message.kind === 'insight') refetchQueries(insightKeys.all);
-      if (message.kind === 'userAlert') refetchQueries(alertKeys.all);
+      if (message.kind === 'userAlert') refetchQueries(alertKeys.all, marketKeys.quoteBatches);
     },
     onThreadChanged: (thread) => cacheThread(queryClient, thread),
-    onInsightGraded: () => refetchQueries(insightKeys.all),
+    onInsightGraded: () => refetchQueries(insightKeys.all, marketKeys.quoteBatches),
   };
 }
