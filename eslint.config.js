@@ -73,6 +73,10 @@ module.exports = defineConfig([
               group: ['**/dev/**', '**/e2e/**', '**/__tests__/**', '@tests/*'],
               message: 'Production code must not import development or test code.',
             },
+            {
+              group: ['@/features/*/*/*'],
+              message: 'The subdirectories of a feature are private to it.',
+            },
           ],
         },
       ],

@@ -17,7 +17,6 @@ const config: ExpoConfig = {
   slug: expo.slug,
   version: expo.version,
   scheme: expo.scheme,
-  icon: `../${expo.icon}`,
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -54,7 +54,7 @@ export const mockApi = {
   stream: mockStream,
 };
 
-/** Ends the stalled requests, whose timeouts would keep the process alive. */
+/** Ends the stalled requests and open streams, whose timeouts would keep the process alive. */
 export function failStalledRequests() {
   stalledResponders
     .splice(0)
@@ -104,6 +104,8 @@ function mockStream(path: string) {
       controller = streamController;
     },
   });
+  const abort = () => controller.error(new TypeError('terminated'));
+  stalledResponders.push(abort);
 
   return {
     requests: mockRoute('post', path, () => new HttpResponse(body)),
@@ -112,6 +114,6 @@ function mockStream(path: string) {
       controller.enqueue(new TextEncoder().encode(`${JSON.stringify(event)}\n`)),
     close: () => controller.close(),
     /** Breaks the connection in the middle of the response. */
-    abort: () => controller.error(new TypeError('terminated')),
+    abort,
   };
 }

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { AlertsScreen } from '@/features/alerts/AlertsScreen';
 import type { Alert } from '@/services/api/alerts';
-import { buildAccount, getCurrentRoute, mockApi, renderScreen } from '@tests/support';
+import { buildAccount, getCurrentRoute, mockApi, pressButton, renderScreen } from '@tests/support';
 import { buildAlert, buildFullQuota, mockAlerts } from '@tests/support/alerts';
 import { buildQuote, mockQuotes } from '@tests/support/market';
 
@@ -11,10 +11,6 @@ function renderAlerts(alerts: Alert[]) {
   const listAlerts = mockAlerts(alerts);
   renderScreen(AlertsScreen, { name: 'Alerts' });
   return listAlerts;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function findSwitch() {

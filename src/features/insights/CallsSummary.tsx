@@ -14,9 +14,10 @@ import {
   Stack,
 } from '@/components/ui';
 import { useThreadInsights } from '@/hooks/queries/insights';
+import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
 import { formatPercent } from '@/lib/formatNumber';
 import type { InsightStatistics } from '@/services/api/insights';
-import type { ColorName } from '@/theme';
+import { breakpoints, spacing, type ColorName } from '@/theme';
 
 import { CallsSheet } from './CallsSheet';
 
@@ -51,57 +52,62 @@ export function CallsSummary({ threadId, ...stock }: CallsSummaryProps): ReactEl
   );
 }
 
-function SummaryCard({ statistics }: { statistics: InsightStatistics }): ReactElement {
+type StatisticsProps = { statistics: InsightStatistics };
+/** At a large text size, the counts and the rates each become a line of text. */
+type LayoutProps = { isInline: boolean };
+
+function SummaryCard({ statistics }: StatisticsProps): ReactElement {
+  const isInline = useScaledWindowWidth() < breakpoints.narrow;
+  const { rightCount, wrongCount, openCount } = statistics;
+
   return (
-    <Card direction="row" gap="sm" padding="md">
-      <Counts justify="around" gap="sm">
-        <CallCount label="Right" count={statistics.rightCount} color="gain" />
-        <CallCount label="Wrong" count={statistics.wrongCount} color="loss" />
-        <CallCount label="Open" count={statistics.openCount} color="text" />
-      </Counts>
-      <Divider vertical />
-      <HitRate statistics={statistics} />
-      <Stack justify="center">
-        <Icon name="chevron-forward" size={16} color="mutedText" />
+    <Card direction="row" align="center" gap="xs" padding="md">
+      <Stack flex direction={isInline ? 'column' : 'row'} gap={isInline ? 'none' : 'sm'}>
+        <Counts justify={isInline ? 'start' : 'around'} wrap={isInline}>
+          <CallCount label="Right" count={rightCount} color="gain" isInline={isInline} />
+          <CallCount label="Wrong" count={wrongCount} color="loss" isInline={isInline} />
+          <CallCount label="Open" count={openCount} color="text" isInline={isInline} />
+        </Counts>
+        {!isInline && <Divider vertical />}
+        <HitRate statistics={statistics} isInline={isInline} />
       </Stack>
+      <Icon name="chevron-forward" size={16} color="mutedText" />
     </Card>
   );
 }
 
-type CallCountProps = { label: string; count: number; color: ColorName };
+type CallCountProps = LayoutProps & { label: string; count: number; color: ColorName };
 
-function CallCount({ label, count, color }: CallCountProps): ReactElement {
+function CallCount({ label, count, color, isInline }: CallCountProps): ReactElement {
   return (
-    <Stack align="center" accessibilityLabel={`${count} ${label}`}>
-      <AppText variant="rowTitle" color={count > 0 ? color : 'mutedText'}>
+    <Figure $isInline={isInline} accessible accessibilityLabel={`${count} ${label}`}>
+      <AppText
+        variant={isInline ? 'footnote' : 'rowTitle'}
+        weight="bold"
+        color={count > 0 ? color : 'mutedText'}
+      >
         {count}
       </AppText>
-      <AppText variant="caption" color="secondaryText">
+      <AppText variant={isInline ? 'footnote' : 'caption'} color="secondaryText">
         {label}
       </AppText>
-    </Stack>
+    </Figure>
   );
 }
 
-function HitRate({ statistics }: { statistics: InsightStatistics }): ReactElement {
-  if (statistics.hitRate === null) {
-    return (
-      <Rates justify="center">
-        <AppText variant="caption" color="secondaryText" align="center">
-          No resolved calls yet
-        </AppText>
-      </Rates>
-    );
-  }
+function HitRate({ statistics, isInline }: StatisticsProps & LayoutProps): ReactElement {
+  const { hitRate, chanceRate } = statistics;
   return (
-    <Rates justify="center">
-      <AppText variant="rowTitle" align="center">
-        {formatPercent(statistics.hitRate, 0)} hit rate
+    <Figure $isInline={isInline} accessible style={{ flexGrow: 1, flexShrink: 1 }}>
+      {hitRate !== null && (
+        <AppText variant={isInline ? 'footnote' : 'rowTitle'} weight="bold" align="center">
+          {formatPercent(hitRate, 0)} hit rate
+        </AppText>
+      )}
+      <AppText variant={isInline ? 'footnote' : 'caption'} color="secondaryText" align="center">
+        {hitRate === null ? 'No resolved calls yet' : `${formatPercent(chanceRate, 0)} by chance`}
       </AppText>
-      <AppText variant="caption" color="secondaryText" align="center">
-        {formatPercent(statistics.chanceRate, 0)} by chance
-      </AppText>
-    </Rates>
+    </Figure>
   );
 }
 
@@ -120,9 +126,12 @@ function SummarySkeleton(): ReactElement {
 
 const Counts = styled(Row)`
   flex-grow: 3;
+  column-gap: ${spacing.sm}px;
 `;
 
-const Rates = styled(Stack)`
-  flex-grow: 1;
-  flex-shrink: 1;
+const Figure = styled.View<{ $isInline: boolean }>`
+  flex-flow: ${({ $isInline }) => ($isInline ? 'row wrap' : 'column nowrap')};
+  align-items: center;
+  justify-content: ${({ $isInline }) => ($isInline ? 'flex-start' : 'center')};
+  column-gap: ${spacing.xs}px;
 `;
