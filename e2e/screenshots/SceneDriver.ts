@@ -1,10 +1,9 @@
-import { setTimeout } from 'node:timers/promises';
-
 import type { AxiosInstance } from 'axios';
-import type { Page, Request, Route } from 'playwright-core';
+import type { Disposable, Page, Route } from 'playwright-core';
 
 import type { RootStackParamList } from '@/navigation/types';
 
+import { PageMonitor } from './PageMonitor';
 import type { PreviewControls } from '../../dev/previewControls';
 import { createTestUser, type TestUser, type TestUserOptions } from '../support/createTestUser';
 
@@ -13,25 +12,19 @@ export type Scenes = Record<string, (app: SceneDriver) => Promise<void>>;
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 type RouteName = keyof RootStackParamList;
-type ServerUrls = { previewUrl: string; apiUrl: string };
-
-/** Outlasts a sheet's spring and the search field's debounce. */
-const QUIET_PERIOD_MS = 600;
-const POLL_INTERVAL_MS = 20;
-const SETTLE_TIMEOUT_MS = 30_000;
+export type ServerUrls = { previewUrl: string; apiUrl: string };
 
 /** Brings the development preview into the state that a scene shows. */
 export class SceneDriver {
+  readonly monitor: PageMonitor;
   private user: TestUser | undefined;
-  private readonly pendingRequests = new Set<Request>();
+  private readonly initScripts: Disposable[] = [];
 
   constructor(
     readonly page: Page,
     private readonly urls: ServerUrls,
   ) {
-    page.on('request', (request) => this.pendingRequests.add(request));
-    page.on('requestfinished', (request) => this.pendingRequests.delete(request));
-    page.on('requestfailed', (request) => this.pendingRequests.delete(request));
+    this.monitor = new PageMonitor(page);
   }
 
   /** Calls the API as the signed-in user, to arrange data. */
@@ -43,26 +36,28 @@ export class SceneDriver {
   /** Stores the session of a test login, by default a new free user. Call it before `open`. */
   async signIn(options?: TestUserOptions): Promise<void> {
     this.user = await createTestUser(this.urls.apiUrl, options);
-    await this.page.addInitScript(
+    const script = await this.page.addInitScript(
       ({ token, userId }) => {
         sessionStorage.setItem('tickerlight.sessionToken', token);
         localStorage.setItem('tickerlight.userId', userId);
       },
       { token: this.user.token, userId: this.user.userId },
     );
+    this.initScripts.push(script);
   }
 
   /** Runs `configure` in the page before the app renders. Call it once, before `open`. */
   async configureServices(
     configure: (services: PreviewControls['services']) => void,
   ): Promise<void> {
-    await this.page.addInitScript(`{
+    const script = await this.page.addInitScript(`{
       let controls;
       Object.defineProperty(globalThis, 'tickerlight', {
         get: () => controls,
         set(value) { controls = value; (${configure})(value.services); },
       });
     }`);
+    this.initScripts.push(script);
   }
 
   /** Launches the app, and navigates to the route `name` if it is given. */
@@ -119,7 +114,7 @@ export class SceneDriver {
 
   /** Never responds, which holds the loading state. */
   async stall(method: Method, path: string): Promise<void> {
-    await this.intercept(method, path, (route) => this.pendingRequests.delete(route.request()));
+    await this.intercept(method, path, (route) => this.monitor.ignoreRequest(route.request()));
   }
 
   /** Lets the current screen finish loading, then disconnects the browser. */
@@ -130,15 +125,20 @@ export class SceneDriver {
 
   /** Waits until no request is pending, stalled ones aside, and transitions have ended. */
   async waitUntilSettled(): Promise<void> {
-    const deadline = Date.now() + SETTLE_TIMEOUT_MS;
-    let lastActiveAt = Date.now();
-    while (Date.now() - lastActiveAt < QUIET_PERIOD_MS) {
-      await setTimeout(POLL_INTERVAL_MS);
-      const [request] = this.pendingRequests;
-      if (!request) continue;
-      lastActiveAt = Date.now();
-      if (lastActiveAt > deadline) throw new Error(`Request is still pending: ${request.url()}`);
-    }
+    await this.monitor.waitUntilIdle();
+  }
+
+  /** Unloads the app and removes the scene's state from `page`, which the next scene reuses. */
+  async resetPage(): Promise<void> {
+    this.monitor.removeListeners();
+    await Promise.all(this.initScripts.map((script) => script.dispose()));
+    await this.page.context().setOffline(false);
+    // Metro's status page has the app's origin, so it keeps the renderer process and its storage.
+    await this.page.goto(`${this.urls.previewUrl}/status`);
+    await this.page.evaluate(() => [localStorage, sessionStorage].forEach((area) => area.clear()));
+    await this.page.unrouteAll({ behavior: 'ignoreErrors' });
+    await this.page.mouse.up();
+    await this.page.mouse.move(0, 0);
   }
 
   private async intercept(

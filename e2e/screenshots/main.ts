@@ -1,8 +1,7 @@
-import { chromium, type Browser } from 'playwright-core';
-
 import { captureScene, type Screenshot } from './captureScene';
 import { loadScenes, type Scene } from './loadScenes';
-import { parseOptions, type Options } from './options';
+import { DEVICES, parseOptions, type Options, type Size } from './options';
+import { PreviewBrowser } from './PreviewBrowser';
 import { writeContactSheets } from './writeContactSheets';
 
 async function main(): Promise<void> {
@@ -10,41 +9,50 @@ async function main(): Promise<void> {
   const scenes = await loadScenes(options.scenePrefixes);
   if (scenes.length === 0) throw new Error(`No scene starts with: ${options.scenePrefixes}`);
 
-  const browser = await chromium.launch({
-    executablePath: options.chromiumPath,
-    args: ['--disable-gpu'],
-  });
+  const preview = await PreviewBrowser.launch(options);
   try {
-    const screenshots = await captureScenes(browser, scenes, options);
+    const screenshotsBySize = await Promise.all(
+      options.sizes.map((size) => captureScenes(preview, scenes, size, options)),
+    );
     if (options.writesContactSheets) {
-      const sheetPaths = await writeContactSheets(browser, screenshots, options.outputDirectory);
-      console.log(sheetPaths.join('\n'));
+      const screenshots = screenshotsBySize.flat();
+      const paths = await writeContactSheets(preview.browser, screenshots, options.outputDirectory);
+      console.log(paths.join('\n'));
     }
   } finally {
-    await browser.close();
+    await preview.browser.close();
   }
 }
 
 /** A failed scene sets the exit code and does not stop the others. */
 async function captureScenes(
-  browser: Browser,
+  preview: PreviewBrowser,
   scenes: Scene[],
+  size: Size,
   options: Options,
 ): Promise<Screenshot[]> {
-  const screenshots: Screenshot[] = [];
-  for (const scene of scenes) {
-    for (const size of options.sizes) {
+  const sceneOptions = { ...options, ...preview.urls };
+  const screenshotsByScene: Screenshot[][] = [];
+  // The pages share this iterator, so each scene is captured once.
+  const remainingScenes = scenes.entries();
+
+  async function captureRemainingScenes(): Promise<void> {
+    const page = await preview.openPage(DEVICES[size]);
+    for (const [index, scene] of remainingScenes) {
       const label = `${scene.feature}/${scene.name} (${size})`;
       try {
-        screenshots.push(...(await captureScene(browser, scene, size, options)));
+        screenshotsByScene[index] = await captureScene(page, scene, size, sceneOptions);
         console.log(`ok      ${label}`);
       } catch (error) {
         process.exitCode = 1;
         console.error(`FAILED  ${label}\n${error}`);
       }
     }
+    await page.close();
   }
-  return screenshots;
+
+  await Promise.all(Array.from({ length: options.pageCountPerSize }, captureRemainingScenes));
+  return screenshotsByScene.flat();
 }
 
 void main();

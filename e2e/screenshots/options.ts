@@ -13,6 +13,7 @@ const themesSchema = z.array(z.enum(['light', 'dark']));
 const sizesSchema = z.array(z.enum(['large', 'small']));
 
 export type Size = keyof typeof DEVICES;
+export type Device = (typeof DEVICES)[Size];
 export type Options = ReturnType<typeof parseOptions>;
 
 export function parseOptions() {
@@ -21,6 +22,7 @@ export function parseOptions() {
     options: {
       theme: { type: 'string', multiple: true, default: ['light', 'dark'] },
       size: { type: 'string', multiple: true, default: ['large', 'small'] },
+      jobs: { type: 'string', default: '1' },
       sheet: { type: 'boolean', default: false },
       output: { type: 'string', default: 'screenshots' },
       'preview-url': { type: 'string', default: 'http://localhost:8081' },
@@ -31,6 +33,7 @@ export function parseOptions() {
     scenePrefixes: positionals,
     themes: themesSchema.parse(values.theme),
     sizes: sizesSchema.parse(values.size),
+    pageCountPerSize: z.coerce.number().int().min(1).max(16).parse(values.jobs),
     writesContactSheets: values.sheet,
     outputDirectory: values.output,
     previewUrl: new URL(values['preview-url']).origin,

@@ -33,7 +33,6 @@ async function openEditor(app: SceneDriver, alerts = ALERTS.slice(2)) {
 async function requestProposal(app: SceneDriver) {
   await app.signIn();
   await app.open('Thread', { symbol: 'AAPL', question: 'Alert me when AAPL goes above 360' });
-  await app.press('Send');
   await app.page.getByRole('button', { name: 'Set alert' }).waitFor();
 }
 
@@ -56,6 +55,10 @@ export const scenes: Scenes = {
     await openEditor(app);
     await app.page.getByLabel('Alert price').fill('0');
     await app.press('Save alert');
+  },
+  'editor-offline': async (app) => {
+    await openEditor(app);
+    await app.goOffline();
   },
   'editor-quota-full': (app) => openEditor(app, [...ALERTS, { symbol: 'MSFT', type: 'earnings' }]),
   'editor-saved': async (app) => {

@@ -68,11 +68,12 @@ export const scenes: Scenes = {
     await enterCode(app, '481516');
   },
 
-  'code-wrong': (app) => enterCode(app, '481516'),
+  'code-expired': (app) => enterCode(app, '481516'),
 
   'code-resend': async (app) => {
     await enterCode(app, '');
-    await app.page.clock.setSystemTime(Date.now() + 60_000);
+    // Unlike page.clock, this ends with the document and leaves later scenes on the system time.
+    await app.page.evaluate((time) => void (Date.now = () => time), Date.now() + 60_000);
     await app.page.getByRole('button', { name: 'Resend code' }).waitFor();
   },
 };

@@ -4,6 +4,7 @@ import type { Message } from '@/services/api/threads';
 import type { Schemas } from '@/services/api/types';
 import { buildAlertMessage, buildAnswer, buildQuestion, buildThread } from '@tests/support/threads';
 
+import { overrideQuotes } from '../marketOverrides';
 import type { SceneDriver, Scenes } from '../SceneDriver';
 
 const MESSAGES_PATH = '/threads/:id/messages';
@@ -26,8 +27,12 @@ async function openThreadList(app: SceneDriver) {
   await app.open('Tabs', { screen: 'Chat' });
 }
 
-async function sendQuestion(app: SceneDriver, text: string) {
+async function typeQuestion(app: SceneDriver, text: string) {
   await app.page.getByLabel('Question', { exact: true }).fill(text);
+}
+
+async function sendQuestion(app: SceneDriver, text: string) {
+  await typeQuestion(app, text);
   await app.press('Send');
   await app.waitUntilSettled();
 }
@@ -108,10 +113,7 @@ export const scenes: Scenes = {
   'answer-compare-two': (app) => askQuestion(app, null, 'Compare Apple and Microsoft'),
   'answer-compare-four': async (app) => {
     await askQuestion(app, null, 'Compare AAPL, MSFT, NVDA and GOOGL');
-    await app.page
-      .getByText(/Not financial advice/)
-      .last()
-      .scrollIntoViewIfNeeded();
+    await app.page.getByText('Not financial advice').last().scrollIntoViewIfNeeded();
   },
   'answer-market': (app) => askQuestion(app, null, 'How is the market doing today?'),
   'answer-screen': (app) => askQuestion(app, null, 'Find tech stocks in an uptrend'),
@@ -144,8 +146,13 @@ export const scenes: Scenes = {
   'thread-offline': async (app) => {
     await app.signIn();
     await storeAnswers(app, 'NVDA', 'Any news?', 'Why did it move today?');
-    await app.open('Thread', { symbol: 'NVDA', question: 'Is it oversold?' });
+    await app.open('Thread', { symbol: 'NVDA' });
+    await typeQuestion(app, 'Is it oversold?');
     await app.goOffline();
+  },
+  'thread-stale': async (app) => {
+    await overrideQuotes(app, () => ({ stale: true }));
+    await showMessages(app, [buildQuestion(), buildAnswer()]);
   },
   'thread-waiting': (app) =>
     showMessages(app, [buildQuestion(), buildAnswer({ status: 'streaming', text: '' })]),
@@ -203,8 +210,8 @@ export const scenes: Scenes = {
   },
 
   'composer-too-long': async (app) => {
-    await app.signIn();
-    await app.open('Thread', { symbol: 'NVDA', question: LONG_QUESTION });
+    await openThread(app);
+    await typeQuestion(app, LONG_QUESTION);
   },
   'composer-send-error': async (app) => {
     await app.fail('post', '/chat');

@@ -50,7 +50,7 @@ export const scenes: Scenes = {
     await app.press('Edit watchlist');
     await app.press('Remove TSLA');
   },
-  extremeValues: async (app) => {
+  'extreme-values': async (app) => {
     await signInWithWatchlist(app);
     await app.mock('get', '/summary', { summary: null });
     await overrideQuotes(app, ({ symbol }) => EXTREME_QUOTES[symbol]);
@@ -78,7 +78,7 @@ export const scenes: Scenes = {
     await app.open();
     await app.goOffline();
   },
-  quotesError: async (app) => {
+  'quotes-error': async (app) => {
     await signInWithWatchlist(app);
     await app.fail('get', '/quotes');
     await app.open();

@@ -53,6 +53,11 @@ export const scenes: Scenes = {
     await openPaywall(app);
   },
 
+  error: async (app) => {
+    await app.fail('get', '/quotas');
+    await openPaywall(app);
+  },
+
   offline: async (app) => {
     await openPaywall(app, 'alerts');
     await app.goOffline();

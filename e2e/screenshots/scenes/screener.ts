@@ -74,7 +74,12 @@ export const scenes: Scenes = {
     await runQuery(app);
   },
 
-  'run-results': (app) => runQuery(app),
+  'run-results': (app) => runQuery(app, 'tech near support'),
+
+  'run-stale': async (app) => {
+    await app.override<ScreenRun>('post', '/screens/run', (run) => ({ ...run, stale: true }));
+    await runQuery(app, 'top 10 gainers today');
+  },
 
   'run-sorted': (app) => runQuery(app, 'top 10 gainers today'),
 
@@ -89,10 +94,7 @@ export const scenes: Scenes = {
 
   'run-end-of-list': async (app) => {
     await runQuery(app, '3 highest yields');
-    await app.page
-      .getByText(/Not financial advice/)
-      .last()
-      .scrollIntoViewIfNeeded();
+    await app.page.getByText('Not financial advice').last().scrollIntoViewIfNeeded();
   },
 
   'run-no-exact-match': (app) => runQuery(app, 'RSI under 15 and P/E under 20'),

@@ -28,7 +28,7 @@ export const scenes: Scenes = {
     await openSearch(app);
     await typeQuery(app, 'qzxwv');
   },
-  extremeValues: async (app) => {
+  'extreme-values': async (app) => {
     await app.mock('get', '/symbols', {
       items: [
         { symbol: 'BRK.A', name: 'Berkshire Hathaway', price: 700_000, changePct: -0.74 },

@@ -44,6 +44,11 @@ export const scenes: Scenes = {
     await openSettings(app);
   },
 
+  offline: async (app) => {
+    await openSettings(app);
+    await app.goOffline();
+  },
+
   'offline-sign-out': async (app) => {
     await app.signIn();
     await app.open('TickerDetail', { symbol: 'AAPL' });
@@ -54,6 +59,11 @@ export const scenes: Scenes = {
   },
 
   delete: openDeletion,
+
+  'delete-offline': async (app) => {
+    await openDeletion(app);
+    await app.goOffline();
+  },
 
   'delete-failed': async (app) => {
     await app.fail('delete', '/account', 500, SERVER_ERROR);

@@ -47,12 +47,12 @@ export const scenes: Scenes = {
     await overrideSummary(app, { isToday: true, stale: false });
     await app.open();
   },
-  staleSingleStock: async (app) => {
+  'stale-single-stock': async (app) => {
     await signInWithWatchlist(app, ['AAPL']);
     await overrideSummary(app, { isToday: false, stale: true });
     await app.open();
   },
-  extremeValues: async (app) => {
+  'extreme-values': async (app) => {
     await signInWithWatchlist(app);
     await overrideSummary(app, EXTREME_SUMMARY);
     await app.open();

@@ -91,7 +91,7 @@ export const scenes: Scenes = {
     await app.waitUntilSettled();
     await dragCrosshair(app);
   },
-  fiveYears: async (app) => {
+  'five-years': async (app) => {
     await openFreshTicker(app, 'BRK.B');
     await app.press('5 years', 'radio');
     for (const name of ['MA20', 'MA50', 'MA200']) await app.press(name);
@@ -101,7 +101,7 @@ export const scenes: Scenes = {
     await mockIntradayCandles(app);
     await app.press('1 day', 'radio');
   },
-  noIntraday: async (app) => {
+  'no-intraday': async (app) => {
     await openFreshTicker(app);
     await app.mock('get', '/candles', { interval: '1m', warmupCount: 0, items: [] });
     await app.press('1 day', 'radio');
@@ -118,7 +118,7 @@ export const scenes: Scenes = {
     await openFreshTicker(app);
     await scrollToText(app, 'Fundamentals');
   },
-  missingEarningsResult: async (app) => {
+  'missing-earnings-result': async (app) => {
     await app.override<Schemas['FundamentalsResponse']>('get', '/fundamentals', (body) => ({
       ...body,
       missingResultDate: '2026-11-18',
@@ -130,9 +130,9 @@ export const scenes: Scenes = {
     await openFreshTicker(app);
     await scrollToText(app, 'News');
   },
-  highPrice: (app) => openRescaledTicker(app, 700_000),
-  lowPrice: (app) => openRescaledTicker(app, 0.0449),
-  shortHistory: async (app) => {
+  'high-price': (app) => openRescaledTicker(app, 700_000),
+  'low-price': (app) => openRescaledTicker(app, 0.0449),
+  'short-history': async (app) => {
     await app.override<Schemas['CandleSeries']>('get', '/candles', ({ interval, items }) => ({
       interval,
       warmupCount: 0,
@@ -141,12 +141,12 @@ export const scenes: Scenes = {
     await openFreshTicker(app);
     await app.page.getByText('Not enough history').scrollIntoViewIfNeeded();
   },
-  noNewsOrFundamentals: async (app) => {
+  'no-news-or-fundamentals': async (app) => {
     await app.mock('get', '/news', { items: [], aggregate: null, nextCursor: null });
     await openFreshTicker(app, 'SPY');
     await scrollToText(app, 'Fundamentals');
   },
-  afterHours: async (app) => {
+  'after-hours': async (app) => {
     await overrideQuotes(app, ({ price, tradingDate }) => ({
       extendedHours: {
         price: price * 1.02,
@@ -174,5 +174,5 @@ export const scenes: Scenes = {
     await openFreshTicker(app);
     await app.goOffline();
   },
-  unknownSymbol: (app) => openTicker(app, 'QZXWV'),
+  'unknown-symbol': (app) => openTicker(app, 'QZXWV'),
 };
