@@ -69,8 +69,8 @@ def _summarize_quarters(quarters: Sequence[QuarterlyFinancials]) -> QuarterSumma
         net_income=latest.net_income,
         revenue_growth=_compute_growth(latest.revenue, year_earlier.revenue),
         earnings_growth=_compute_growth(latest.net_income, year_earlier.net_income),
-        gross_margin=_compute_margin(latest.gross_profit, latest.revenue),
-        net_margin=_compute_margin(latest.net_income, latest.revenue),
+        gross_margin=compute_margin(latest.gross_profit, latest.revenue),
+        net_margin=compute_margin(latest.net_income, latest.revenue),
     )
 
 
@@ -78,7 +78,7 @@ def _compute_growth(current: Decimal | None, earlier: Decimal | None) -> Decimal
     return None if current is None else compute_change_percent(current, earlier)
 
 
-def _compute_margin(profit: Decimal | None, revenue: Decimal | None) -> Decimal | None:
+def compute_margin(profit: Decimal | None, revenue: Decimal | None) -> Decimal | None:
     # A profit above revenue means that the source reports only a part of the revenue, as some do
     # for banks and REITs, or a one-off gain. Neither is a margin.
     if profit is None or revenue is None or revenue <= 0 or profit > revenue:
