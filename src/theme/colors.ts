@@ -4,7 +4,7 @@ export const darkColors = {
   card: '#1a1a2e',
   pressed: '#252540',
   track: '#2e2e4a',
-  skeleton: 'rgba(190, 190, 255, 0.13)',
+  skeleton: 'rgba(190, 190, 255, 0.16)',
   border: 'rgba(255, 255, 255, 0.08)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   elevated: '#252540',
@@ -69,7 +69,7 @@ export const darkTones: ToneColors = {
 
 export const lightTones: ToneColors = {
   neutral: { text: lightColors.secondaryText, fill: '#e9eef5' },
-  accent: { text: lightColors.accent, fill: lightColors.accentTint },
+  accent: { text: lightColors.accent, fill: '#e4e6ff' },
   gain: { text: '#065f46', fill: '#d1fae5' },
   loss: { text: '#991b1b', fill: '#fee2e2' },
   warning: { text: '#92400e', fill: '#fef3c7' },

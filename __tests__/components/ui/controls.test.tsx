@@ -20,6 +20,12 @@ test.each([{ disabled: true }, { loading: true }])('a button with %p ignores pre
   expect(onPress).not.toHaveBeenCalled();
 });
 
+test('a loading button is not dimmed', () => {
+  renderScreen(<Button label="Save" onPress={jest.fn()} loading />);
+
+  expect(screen.getByRole('button', { name: 'Save' })).toHaveStyle({ opacity: 1 });
+});
+
 test('a removable chip is named for its action', () => {
   renderScreen(<Chip kind="removable" label="RSI under 30" onPress={jest.fn()} />);
 

@@ -1,18 +1,19 @@
 import { parseCitations } from '@/features/chat/messages/parseCitations';
 
-test.each(['3.1%', '$1,250.50', '−$0.10', '1.8×'])('%s before a citation is a figure', (figure) => {
-  expect(parseCitations(`It is (${figure} [2]).`, 2)).toEqual([
-    { type: 'text', text: 'It is (' },
-    { type: 'figure', text: figure },
-    { type: 'citation', cardNumber: 2 },
-    { type: 'text', text: ').' },
-  ]);
-});
+test.each(['3.1%', '$1,250.50', '−$0.10', '1.8×', 'Jan 19', 'Oct 19, 2026'])(
+  '%s before a citation is a figure',
+  (figure) => {
+    expect(parseCitations(`It is (${figure} [2]).`, 2)).toEqual([
+      { type: 'text', text: 'It is (' },
+      { type: 'citation', figure, cardNumber: 2, punctuation: ').' },
+    ]);
+  },
+);
 
 test('a cited word without a digit stays text', () => {
   expect(parseCitations('“Chips slide” [1]', 1)).toEqual([
     { type: 'text', text: '“Chips slide”' },
-    { type: 'citation', cardNumber: 1 },
+    { type: 'citation', figure: '', cardNumber: 1, punctuation: '' },
   ]);
 });
 

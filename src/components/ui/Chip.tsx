@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 
-import type { ColorName } from '@/theme';
+import { spacing, type ColorName } from '@/theme';
 
 import { AppText } from './AppText';
 import type { Action } from './Button';
@@ -56,7 +56,7 @@ export function Chip({
       accessibilityLabel={accessibilityLabel}
       aria-selected={selected}
     >
-      <Container $colors={colors}>
+      <Container $colors={colors} style={trailingIcon && { paddingRight: spacing.sm }}>
         {dotColor && <Dot color={dotColor} />}
         {icon && <Icon name={icon} size={14} color={colors.text} />}
         <AppText variant="caption" weight="semibold" color={colors.text}>

@@ -2,15 +2,18 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import type { TextStyle } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import type { ColorName } from '@/theme';
+import { spacing, type ColorName } from '@/theme';
 
 import { BareTextInput, type BareTextInputProps } from './BareTextInput';
 
+/** Unlike padding, the margin keeps scrolled lines clear of the border. */
 const INPUT_STYLE: TextStyle = {
   flex: 1,
-  maxHeight: 132,
-  paddingVertical: 14,
+  maxHeight: 116,
+  marginVertical: spacing.sm,
+  paddingVertical: 6,
 };
+const INPUT_HIT_SLOP = { top: spacing.sm, bottom: spacing.sm };
 
 type FramedTextInputProps = BareTextInputProps & {
   leading?: ReactNode;
@@ -34,6 +37,7 @@ export function FramedTextInput({
       {leading}
       <BareTextInput
         {...inputProps}
+        hitSlop={INPUT_HIT_SLOP}
         style={[INPUT_STYLE, style]}
         onFocus={(event) => {
           setIsFocused(true);

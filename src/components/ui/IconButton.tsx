@@ -7,10 +7,11 @@ import type { ColorName } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 
-type Variant = 'circle' | 'plain' | 'filled';
+type Variant = 'circle' | 'floating' | 'plain' | 'filled';
 
 const DEFAULT_COLORS: Record<Variant, ColorName> = {
   circle: 'text',
+  floating: 'accent',
   plain: 'secondaryText',
   filled: 'onAccent',
 };
@@ -65,6 +66,12 @@ const circleStyle = css`
   background-color: ${({ theme }) => theme.colors.card};
 `;
 
+const floatingStyle = css`
+  border-radius: ${({ theme }) => theme.radii.round}px;
+  border: 1px solid ${({ theme }) => theme.colors.accentBorder};
+  background-color: ${({ theme }) => theme.tones.accent.fill};
+`;
+
 const filledStyle = css`
   border-radius: ${({ theme }) => theme.radii.button}px;
   background-color: ${({ theme }) => theme.colors.accentFill};
@@ -76,5 +83,6 @@ const Container = styled(PressableScale)<{ $variant: Variant }>`
   align-items: center;
   justify-content: center;
   ${({ $variant }) => $variant === 'circle' && circleStyle}
+  ${({ $variant }) => $variant === 'floating' && floatingStyle}
   ${({ $variant }) => $variant === 'filled' && filledStyle}
 `;

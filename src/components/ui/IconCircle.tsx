@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 
-import { sizes, type Tone } from '@/theme';
+import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
+import { breakpoints, sizes, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 
@@ -9,11 +10,10 @@ const GLYPH_SIZE_RATIO = 0.46;
 
 type IconCircleProps = { icon: IconName; tone?: Tone; size?: number };
 
-export function IconCircle({
-  icon,
-  tone = 'accent',
-  size = sizes.touchTarget,
-}: IconCircleProps): ReactElement {
+export function IconCircle({ icon, tone = 'accent', ...props }: IconCircleProps): ReactElement {
+  const isCompact = useScaledWindowWidth() < breakpoints.compact;
+  const size = props.size ?? (isCompact ? sizes.chip : sizes.touchTarget);
+
   return (
     <Circle $tone={tone} $size={size}>
       <Icon name={icon} tone={tone} size={Math.round(size * GLYPH_SIZE_RATIO)} />

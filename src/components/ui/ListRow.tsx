@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ColorName } from '@/theme';
+import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
+import { breakpoints, type ColorName } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -11,6 +12,7 @@ import { Stack } from './Stack';
 type ListRowProps = {
   title: string;
   subtitle?: string;
+  /** Decorative: it is omitted when large text needs its width. */
   leading?: ReactNode;
   /** Defaults to a chevron in a row that has `onPress`. */
   trailing?: ReactNode;
@@ -29,9 +31,10 @@ export function ListRow({
   titleColor,
   ...pressableProps
 }: ListRowProps): ReactElement {
+  const isNarrow = useScaledWindowWidth() < breakpoints.narrow;
   const content = (
     <>
-      {leading}
+      {!isNarrow && leading}
       <Stack flex>
         <AppText variant="rowTitle" weight="semibold" color={titleColor}>
           {title}

@@ -18,6 +18,8 @@ type PressableScaleProps = Omit<
 export function PressableScale({ style, ...pressableProps }: PressableScaleProps): ReactElement {
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  // A busy control ignores presses but keeps its spinner legible.
+  const isDimmed = pressableProps.disabled && !pressableProps['aria-busy'];
 
   function animateScale(target: number): void {
     scale.set(withTiming(target, { duration: motion.pressDuration }));
@@ -29,7 +31,7 @@ export function PressableScale({ style, ...pressableProps }: PressableScaleProps
       {...pressableProps}
       onPressIn={() => animateScale(motion.pressScale)}
       onPressOut={() => animateScale(1)}
-      style={[{ opacity: pressableProps.disabled ? opacities.disabled : 1 }, style, scaleStyle]}
+      style={[{ opacity: isDimmed ? opacities.disabled : 1 }, style, scaleStyle]}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-/** The edges of a screen whose tab bar or BottomBar already covers the bottom inset. */
+/** The edges of a screen whose tab bar, BottomBar or BottomInset covers the bottom inset. */
 export const TOP_EDGES: readonly Edge[] = ['top', 'left', 'right'];
 
 type ScreenProps = PropsWithChildren<{ edges?: readonly Edge[] }>;

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { playSelectionHaptic } from '@/lib/haptics';
+import { sizes } from '@/theme';
 
 import { AppText } from './AppText';
 import { PressableScale } from './PressableScale';
+
+const SEGMENT_INSET = 3;
 
 type SegmentedControlProps<Value> = {
   /** The name of the group for screen readers. */
@@ -20,6 +24,11 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  // Segments that would be narrower than a touch target extend into the gutters, without a track.
+  const minimumWidth = options.length * sizes.touchTarget + 2 * SEGMENT_INSET;
+  const availableWidth = useWindowDimensions().width - 2 * sizes.gutter;
+  const overhang = Math.max(0, minimumWidth - availableWidth) / 2;
+
   function selectValue(nextValue: Value): void {
     if (nextValue === value) return;
     playSelectionHaptic();
@@ -27,7 +36,7 @@ export function SegmentedControl<Value extends string>({
   }
 
   return (
-    <Track accessibilityRole="radiogroup" accessibilityLabel={label}>
+    <Track $overhang={overhang} accessibilityRole="radiogroup" accessibilityLabel={label}>
       {options.map((option) => (
         <TouchTarget
           key={option.value}
@@ -36,7 +45,7 @@ export function SegmentedControl<Value extends string>({
           aria-checked={option.value === value}
           onPress={() => selectValue(option.value)}
         >
-          <Segment $isSelected={option.value === value}>
+          <Segment collapsable={false} $isSelected={option.value === value}>
             <AppText
               variant="caption"
               weight="semibold"
@@ -53,13 +62,12 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const SEGMENT_INSET = 3;
-
-const Track = styled.View`
+const Track = styled.View<{ $overhang: number }>`
   flex-direction: row;
   padding: 0 ${SEGMENT_INSET}px;
   border-radius: ${({ theme }) => theme.radii.button}px;
-  background-color: ${({ theme }) => theme.colors.pressed};
+  margin: 0 ${({ $overhang }) => -$overhang}px;
+  background-color: ${({ theme, $overhang }) => ($overhang > 0 ? 'transparent' : theme.tones.neutral.fill)};
 `;
 
 const TouchTarget = styled(PressableScale)`
@@ -74,5 +82,5 @@ const Segment = styled.View<{ $isSelected: boolean }>`
   justify-content: center;
   border-radius: ${({ theme }) => theme.radii.button - SEGMENT_INSET}px;
   background-color: ${({ theme, $isSelected }) =>
-    $isSelected ? theme.colors.accentFill : theme.colors.pressed};
+    $isSelected ? theme.colors.accentFill : 'transparent'};
 `;

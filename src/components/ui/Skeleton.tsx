@@ -22,5 +22,5 @@ export function Skeleton({
 }
 
 const Shape = styled.View`
-  background-color: ${({ theme }) => theme.colors.track};
+  background-color: ${({ theme }) => theme.colors.skeleton};
 `;

@@ -10,7 +10,9 @@ import { PressableScale } from './PressableScale';
 
 const THUMB_SIZE = 26;
 const THUMB_INSET = 2;
+const OFF_THUMB_SCALE = 0.7;
 const THUMB_TRAVEL = 20;
+const TIMING = { duration: motion.pressDuration };
 
 type SwitchProps = {
   /** The name that screen readers announce. */
@@ -23,7 +25,8 @@ type SwitchProps = {
 export function Switch({ label, value, onValueChange, disabled }: SwitchProps): ReactElement {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: motion.pressDuration }) },
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, TIMING) },
+      { scale: withTiming(value ? 1 : OFF_THUMB_SCALE, TIMING) },
     ],
   }));
 
@@ -42,7 +45,7 @@ export function Switch({ label, value, onValueChange, disabled }: SwitchProps): 
     >
       <Track $isOn={value}>
         <Animated.View style={thumbStyle}>
-          <Dot color="onAccent" size={THUMB_SIZE} />
+          <Dot color={value ? 'onAccent' : 'mutedText'} size={THUMB_SIZE} />
         </Animated.View>
       </Track>
     </TouchTarget>
@@ -59,6 +62,5 @@ const Track = styled.View<{ $isOn: boolean }>`
   align-items: flex-start;
   padding: ${THUMB_INSET}px;
   border-radius: ${({ theme }) => theme.radii.round}px;
-  background-color: ${({ theme, $isOn }) =>
-    $isOn ? theme.colors.accentFill : theme.colors.mutedText};
+  background-color: ${({ theme, $isOn }) => ($isOn ? theme.colors.accentFill : theme.colors.track)};
 `;

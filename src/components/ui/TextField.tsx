@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
+
 import { AppText } from './AppText';
 import type { BareTextInputProps } from './BareTextInput';
 import { FramedTextInput } from './FramedTextInput';
@@ -13,6 +15,7 @@ type TextFieldProps = BareTextInputProps & {
 };
 
 export function TextField({ label, error, hint, ...inputProps }: TextFieldProps): ReactElement {
+  useErrorAnnouncement(error);
   const message = error ?? hint;
   return (
     <Stack gap="sm">

@@ -13,6 +13,8 @@ type TextLinkProps = Action & {
   trailingIcon?: IconName;
   color?: ColorName;
   variant?: 'body' | 'caption';
+  /** Puts a label that is narrower than the touch target at its trailing edge. */
+  alignsEnd?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
 };
@@ -24,11 +26,13 @@ export function TextLink({
   trailingIcon,
   color = 'accent',
   variant = 'body',
+  alignsEnd = false,
   disabled = false,
   accessibilityLabel = label,
 }: TextLinkProps): ReactElement {
   return (
     <Container
+      $alignsEnd={alignsEnd}
       onPress={() => onPress()}
       disabled={disabled}
       accessibilityLabel={accessibilityLabel}
@@ -42,12 +46,12 @@ export function TextLink({
   );
 }
 
-const Container = styled(PressableScale)`
+const Container = styled(PressableScale)<{ $alignsEnd: boolean }>`
   min-width: ${({ theme }) => theme.sizes.touchTarget}px;
   min-height: ${({ theme }) => theme.sizes.touchTarget}px;
   flex-shrink: 1;
   flex-direction: row;
   align-items: center;
-  justify-content: center;
+  justify-content: ${({ $alignsEnd }) => ($alignsEnd ? 'flex-end' : 'center')};
   gap: ${({ theme }) => theme.spacing.xs}px;
 `;

@@ -42,3 +42,4 @@ export { TextField } from './TextField';
 export { TextLink } from './TextLink';
 export { ToastHost } from './toast/ToastHost';
 export { hideToast, showToast } from './toast/toastStore';
+export { useBottomPadding } from './useBottomPadding';

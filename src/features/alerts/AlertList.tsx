@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
-import { AppText, ListCard, Stack } from '@/components/ui';
+import { AppText, BottomInset, ListCard, Stack } from '@/components/ui';
 import { alertKeys } from '@/hooks/queries/alerts';
 import { marketKeys, useQuotePolling } from '@/hooks/queries/market';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -54,6 +54,7 @@ function AlertRules(): ReactElement {
         Each alert is sent at most once a trading day. Prices outside regular market hours don’t
         count.
       </AppText>
+      <BottomInset />
     </Stack>
   );
 }

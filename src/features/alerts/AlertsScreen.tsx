@@ -9,6 +9,7 @@ import {
   Screen,
   ScreenHeader,
   ScreenScrollView,
+  TOP_EDGES,
 } from '@/components/ui';
 import { useAlerts } from '@/hooks/queries/alerts';
 import type { RootStackScreenProps } from '@/navigation/types';
@@ -36,7 +37,7 @@ export function AlertsScreen({ navigation }: RootStackScreenProps<'Alerts'>): Re
   }
 
   return (
-    <Screen>
+    <Screen edges={TOP_EDGES}>
       <ScreenHeader
         title="Alerts"
         subtitle={quota?.summary}
@@ -75,7 +76,7 @@ export function AlertsScreen({ navigation }: RootStackScreenProps<'Alerts'>): Re
 function AlertsSkeleton(): ReactElement {
   return (
     <ScreenScrollView>
-      <ListSkeleton label="Loading alerts" rowCount={4} />
+      <ListSkeleton label="Loading alerts" hasAvatars rowCount={4} />
     </ScreenScrollView>
   );
 }

@@ -10,12 +10,12 @@ const FEATURES: Feature[] = [
   {
     icon: 'sparkles',
     title: 'See why a stock moved',
-    description: 'The market, its sector or the company',
+    description: 'Market, sector or company',
   },
   {
     icon: 'checkmark-done',
     title: 'Check our record',
-    description: 'Every call is graded Right or Wrong',
+    description: 'Calls are graded Right or Wrong',
   },
 ];
 

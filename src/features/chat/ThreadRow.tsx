@@ -81,5 +81,5 @@ const Avatar = styled.View<{ $isFilled: boolean }>`
   justify-content: center;
   border-radius: ${({ theme }) => theme.radii.round}px;
   background-color: ${({ theme, $isFilled }) =>
-    $isFilled ? theme.colors.accentFill : theme.colors.accentTint};
+    $isFilled ? theme.colors.accentFill : theme.tones.accent.fill};
 `;

@@ -24,7 +24,7 @@ export function WatchlistEditor({ stocks, onDone }: WatchlistEditorProps): React
       <Stack paddingX="lg">
         <SectionHeader
           title={`${stocks.length} of ${MAX_WATCHLIST_SIZE} stocks`}
-          trailing={<TextLink label="Done" onPress={onDone} />}
+          trailing={<TextLink alignsEnd label="Done" onPress={onDone} />}
         />
       </Stack>
       <ScreenScrollView contentContainerStyle={{ paddingTop: 0 }}>

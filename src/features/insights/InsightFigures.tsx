@@ -13,7 +13,7 @@ import { formatPriceWithMove } from './insightText';
 // Estimates that decide whether three columns fit, without a second layout pass.
 const LABEL_CHARACTER_WIDTH = 7.2;
 const VALUE_CHARACTER_WIDTH = 8.4;
-const HORIZONTAL_SPACING = 82;
+const HORIZONTAL_SPACING = 98;
 
 export function InsightFigures({ insight }: { insight: Insight }): ReactElement {
   const availableWidth = useWindowDimensions().width - HORIZONTAL_SPACING;

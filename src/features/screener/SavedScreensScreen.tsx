@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { OfflineBar } from '@/components/OfflineBar';
 import { QueryContent } from '@/components/QueryContent';
 import {
+  BottomInset,
   EmptyState,
   IconButton,
   IconCircle,
@@ -13,6 +14,7 @@ import {
   ScreenHeader,
   ScreenScrollView,
   Stack,
+  TOP_EDGES,
 } from '@/components/ui';
 import { screenerKeys, useSavedScreens } from '@/hooks/queries/screener';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -70,7 +72,7 @@ export function SavedScreensScreen({
   }
 
   return (
-    <Screen>
+    <Screen edges={TOP_EDGES}>
       <ScreenHeader
         title="Saved screens"
         subtitle={isOnline ? undefined : 'Reconnect to run a screen.'}
@@ -81,13 +83,14 @@ export function SavedScreensScreen({
         <Stack gap="xl">
           <QueryContent
             query={savedScreens}
-            skeleton={<ListSkeleton label="Loading saved screens" rowCount={3} />}
+            skeleton={<ListSkeleton label="Loading saved screens" rowCount={3} hasAvatars />}
             errorTitle="Couldn’t load your screens"
           >
             {renderScreens}
           </QueryContent>
           <RecentScreens onRun={openScreener} />
         </Stack>
+        <BottomInset />
       </ScreenScrollView>
       <EditScreenSheet screen={editedScreen} onClose={() => setEditedScreen(null)} />
     </Screen>

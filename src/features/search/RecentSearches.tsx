@@ -18,6 +18,7 @@ export function RecentSearches({
         title="Recent"
         trailing={
           <TextLink
+            alignsEnd
             label="Clear"
             accessibilityLabel="Clear recent searches"
             onPress={clearRecentSearches}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { OfflineBar } from '@/components/OfflineBar';
 import {
+  BottomInset,
   FramedTextInput,
   Icon,
   IconButton,
@@ -10,6 +11,7 @@ import {
   ScreenScrollView,
   Stack,
   TextLink,
+  TOP_EDGES,
 } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { RootStackScreenProps } from '@/navigation/types';
@@ -32,7 +34,7 @@ export function SearchScreen({ navigation }: RootStackScreenProps<'Search'>): Re
   }
 
   return (
-    <Screen>
+    <Screen edges={TOP_EDGES}>
       <Row gap="md" paddingX="lg" paddingY="md">
         <Stack flex>
           <FramedTextInput
@@ -71,6 +73,7 @@ export function SearchScreen({ navigation }: RootStackScreenProps<'Search'>): Re
         ) : (
           <SearchResults query={query} onOpen={openStock} />
         )}
+        <BottomInset />
       </ScreenScrollView>
     </Screen>
   );

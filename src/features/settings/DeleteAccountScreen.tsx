@@ -4,12 +4,14 @@ import { OfflineBar } from '@/components/OfflineBar';
 import {
   AppText,
   Banner,
+  BottomInset,
   Button,
   Screen,
   ScreenHeader,
   ScreenScrollView,
   Stack,
   TextField,
+  TOP_EDGES,
 } from '@/components/ui';
 import { useDeleteAccount } from '@/hooks/queries/account';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -29,7 +31,7 @@ export function DeleteAccountScreen({
   const [confirmation, setConfirmation] = useState('');
 
   return (
-    <Screen>
+    <Screen edges={TOP_EDGES}>
       <ScreenHeader onBack={() => navigation.goBack()} />
       <OfflineBar />
       <ScreenScrollView>
@@ -64,6 +66,7 @@ export function DeleteAccountScreen({
           loading={isPending}
           onPress={() => deleteAccount()}
         />
+        <BottomInset />
       </ScreenScrollView>
     </Screen>
   );

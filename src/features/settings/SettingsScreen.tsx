@@ -5,6 +5,7 @@ import { OfflineBar } from '@/components/OfflineBar';
 import { QueryContent } from '@/components/QueryContent';
 import {
   AppText,
+  BottomInset,
   Card,
   IconCircle,
   ListCard,
@@ -14,6 +15,7 @@ import {
   ScreenHeader,
   ScreenScrollView,
   Stack,
+  TOP_EDGES,
 } from '@/components/ui';
 import { appConfig } from '@/config';
 import { useAccount } from '@/hooks/queries/account';
@@ -28,7 +30,7 @@ export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>)
   const accountQuery = useAccount();
 
   return (
-    <Screen>
+    <Screen edges={TOP_EDGES}>
       <ScreenHeader title="Settings" onBack={() => navigation.goBack()} />
       <OfflineBar updatedAt={accountQuery.dataUpdatedAt} />
       <ScreenScrollView>
@@ -71,6 +73,7 @@ export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>)
           </AppText>
           <LegalLinks />
         </Stack>
+        <BottomInset />
       </ScreenScrollView>
     </Screen>
   );
@@ -80,10 +83,10 @@ function SettingsSkeleton(): ReactElement {
   return (
     <>
       <SettingsSection title="Account">
-        <ListSkeleton label="Loading your account" rowCount={2} />
+        <ListSkeleton label="Loading your account" rowCount={2} hasAvatars />
       </SettingsSection>
       <SettingsSection title="Notifications">
-        <ListSkeleton label="Loading notification settings" rowCount={3} />
+        <ListSkeleton label="Loading notification settings" rowCount={3} hasAvatars />
       </SettingsSection>
     </>
   );

@@ -21,7 +21,7 @@ export function SummarySkeleton(): ReactElement {
             </Stack>
           </Row>
         ))}
-        <Skeleton width="55%" height={20} />
+        <Skeleton width="55%" height={24} />
       </SkeletonGroup>
     </Card>
   );

@@ -25,13 +25,11 @@ export function QuoteHeader({ query }: { query: QuoteResult }): ReactElement {
     >
       {(quote) => (
         <Stack gap="xs">
-          <Row>
+          <Row wrap align="baseline" style={{ columnGap: spacing.sm }}>
             <LivePrice price={quote.price} variant="price" />
-          </Row>
-          <Row wrap style={{ columnGap: spacing.sm, rowGap: spacing.xs }}>
             <PriceChange {...quote} />
-            <QuoteTime quote={quote} hasRefreshFailed={query.error !== null} />
           </Row>
+          <QuoteTime quote={quote} hasRefreshFailed={query.error !== null} />
           {quote.extendedHours && <ExtendedHoursLine {...quote.extendedHours} />}
         </Stack>
       )}
@@ -66,8 +64,8 @@ function ExtendedHoursLine(quote: NonNullable<Quote['extendedHours']>): ReactEle
 function QuoteSkeleton(): ReactElement {
   return (
     <SkeletonGroup label="Loading price" gap="sm">
-      <Skeleton width={150} height={41} />
-      <Skeleton width={260} height={18} />
+      <Skeleton width={260} height={41} />
+      <Skeleton width={180} height={18} />
     </SkeletonGroup>
   );
 }

@@ -3,7 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { OfflineBar } from '@/components/OfflineBar';
-import { Disclaimer, EmptyState, Screen, ScreenHeader, Stack, TOP_EDGES } from '@/components/ui';
+import {
+  Disclaimer,
+  Divider,
+  EmptyState,
+  Screen,
+  ScreenHeader,
+  Stack,
+  TOP_EDGES,
+} from '@/components/ui';
 import { ExplanationSheet } from '@/features/chat/ExplanationSheet';
 import { marketKeys, useChartPrefetch, useQuote, type QuoteResult } from '@/hooks/queries/market';
 import { newsKeys } from '@/hooks/queries/news';
@@ -83,6 +91,9 @@ function TickerContent({
         chartRange={range}
         showsPrice={isPriceHidden}
       />
+      <Stack style={{ opacity: isPriceHidden ? 1 : 0 }}>
+        <Divider />
+      </Stack>
       <OfflineBar updatedAt={quote.dataUpdatedAt} />
       <ScrollView
         refreshControl={refreshControl}
@@ -116,12 +127,14 @@ function UnknownSymbol({ symbol }: { symbol: string }): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={symbol} onBack={() => navigation.goBack()} />
-      <EmptyState
-        icon="search"
-        title="No U.S. stock found"
-        message={`${symbol} may have changed its ticker or left the market.`}
-        action={{ label: 'Search stocks', onPress: () => navigation.navigate('Search') }}
-      />
+      <Stack paddingX="lg" paddingY="xxxl">
+        <EmptyState
+          icon="search"
+          title="No U.S. stock found"
+          message={`${symbol} may have changed its ticker or left the market.`}
+          action={{ label: 'Search stocks', onPress: () => navigation.navigate('Search') }}
+        />
+      </Stack>
     </Screen>
   );
 }

@@ -46,7 +46,7 @@ export function SheetPanel({
   children,
 }: SheetPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const paddingBottom = useBottomPadding();
+  const bottomPadding = useBottomPadding();
   const gutter = useScaledWindowWidth() < breakpoints.compact ? 'lg' : 'xl';
   const { dragGesture, backdropStyle, panelStyle, measurePanel } = useSheetMotion({
     visible,
@@ -58,7 +58,7 @@ export function SheetPanel({
     <GestureHandlerRootView>
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={spacing.md - paddingBottom}
+        keyboardVerticalOffset={spacing.md - bottomPadding}
         style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + spacing.xl }}
       >
         <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
@@ -68,7 +68,7 @@ export function SheetPanel({
           <Panel
             accessibilityViewIsModal
             onAccessibilityEscape={onClose}
-            style={{ paddingBottom, pointerEvents: visible ? 'auto' : 'none' }}
+            style={{ pointerEvents: visible ? 'auto' : 'none' }}
           >
             <Freezable isFrozen={!visible}>
               <GestureDetector gesture={dragGesture}>

@@ -16,8 +16,8 @@ import { hideToast, useToastStore, type Toast } from './toastStore';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
-/** Clears the tab bar and the BottomBar. */
-const BOTTOM_OFFSET = 84;
+/** Clears the tab bar and the tallest BottomBar, the composer with its hint. */
+const BOTTOM_OFFSET = 108;
 
 /** Draws the toast of `showToast`. Mount it once, after the navigator. */
 export function ToastHost(): ReactElement | null {

@@ -25,5 +25,5 @@ const Container = styled.View<{ $isSelected: boolean }>`
   justify-content: center;
   border-radius: 6px;
   background-color: ${({ theme, $isSelected }) =>
-    $isSelected ? theme.colors.accentFill : theme.colors.accentTint};
+    $isSelected ? theme.colors.accentFill : theme.tones.accent.fill};
 `;

@@ -8,10 +8,18 @@ import { FigureText } from './FigureText';
 
 /** The window width that each column needs, the labels' column included. */
 const MIN_WINDOW_WIDTH_PER_COLUMN = 95;
+/** With less window width for each stock, adjacent figures would touch. */
+const MIN_WINDOW_WIDTH_PER_STOCK = 78;
 
-export function ComparisonTable({ card }: { card: Schemas['ComparisonCard'] }): ReactElement {
+type ComparisonTableProps = { card: Schemas['ComparisonCard'] };
+
+export function ComparisonTable({ card }: ComparisonTableProps): ReactElement {
   const { symbols, rows } = card;
   const scaledWidth = useScaledWindowWidth();
+  if (scaledWidth < symbols.length * MIN_WINDOW_WIDTH_PER_STOCK) {
+    return <ComparisonList card={card} />;
+  }
+
   const hasLabelColumn = scaledWidth >= (symbols.length + 1) * MIN_WINDOW_WIDTH_PER_COLUMN;
   const cellProps = {
     variant: 'caption',
@@ -50,6 +58,28 @@ export function ComparisonTable({ card }: { card: Schemas['ComparisonCard'] }): 
             </Row>
           </Stack>
         </Fragment>
+      ))}
+    </Stack>
+  );
+}
+
+function ComparisonList({ card: { symbols, rows } }: ComparisonTableProps): ReactElement {
+  return (
+    <Stack gap="md">
+      {rows.map((row) => (
+        <Stack key={row.label} accessible accessibilityLabel={describeRow(row, symbols)}>
+          <AppText variant="footnote" color="secondaryText">
+            {row.label}
+          </AppText>
+          {row.cells.map((cell, index) => (
+            <Row key={index} justify="between">
+              <AppText variant="caption" weight="bold" color="accent">
+                {symbols[index]}
+              </AppText>
+              <FigureText figure={cell} variant="caption" />
+            </Row>
+          ))}
+        </Stack>
       ))}
     </Stack>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { AppText, Badge, Button, PressableRow, Row, Stack } from '@/components/ui';
-import { ScoreMeter } from '@/features/screener/results/ScoreMeter';
+import { ScoreMeter } from '@/features/screener/ScoreMeter';
 import { createDefinition } from '@/features/screener/screenDefinition';
 import { formatCount } from '@/lib/formatNumber';
 import type { Schemas } from '@/services/api/types';

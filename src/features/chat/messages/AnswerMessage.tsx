@@ -54,7 +54,13 @@ export function AnswerMessage({
         dataCards={dataCards}
         onRevealCard={onRevealCard}
       />
-      {!isStreaming && <Disclaimer text={message.disclaimer ?? undefined} />}
+      {isStreaming ? (
+        <SkeletonGroup label="Writing the answer">
+          <Skeleton height={14} width="40%" />
+        </SkeletonGroup>
+      ) : (
+        <Disclaimer text={message.disclaimer ?? undefined} />
+      )}
     </Stack>
   );
 }

@@ -30,16 +30,18 @@ export function CitedContent({ text, dataCards, onRevealCard }: CitedContentProp
       <AppText>
         {parseCitations(text, dataCards.length).map((segment, index) =>
           segment.type === 'citation' ? (
-            <InlineCitation
-              key={index}
-              cardNumber={segment.cardNumber}
-              isSelected={segment.cardNumber === selectedNumber}
-              onPress={() => selectCard(segment.cardNumber)}
-            />
-          ) : (
-            <AppText key={index} weight={segment.type === 'figure' ? 'bold' : undefined}>
-              {segment.text}
+            // numberOfLines keeps a figure, its citation and its punctuation on one line.
+            <AppText key={index} numberOfLines={1}>
+              <AppText weight="bold">{segment.figure}</AppText>
+              <InlineCitation
+                cardNumber={segment.cardNumber}
+                isSelected={segment.cardNumber === selectedNumber}
+                onPress={() => selectCard(segment.cardNumber)}
+              />
+              {segment.punctuation}
             </AppText>
+          ) : (
+            segment.text
           ),
         )}
       </AppText>

@@ -1,21 +1,24 @@
 type TextSegment =
-  { type: 'text' | 'figure'; text: string } | { type: 'citation'; cardNumber: number };
+  | { type: 'text'; text: string }
+  | { type: 'citation'; figure: string; cardNumber: number; punctuation: string };
 
-/** Matches "[n]", and the word before it if that word has a digit. */
-const CITATION_PATTERN = /([^\s[\]()]*\d[^\s[\]()]*)? ?\[(\d+)\]/g;
+const MONTH = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
+/** A date, or any word that has a digit. */
+const FIGURE = String.raw`${MONTH} \d+(?:, \d{4})?|[^\s[\]()]*\d[^\s[\]()]*`;
+/** Matches "[n]" with the figure before it and the punctuation after it. */
+const CITATION_PATTERN = new RegExp(String.raw`(${FIGURE})? ?\[(\d+)\]([.,;:)]*)`, 'g');
 
 /** Splits `text` at its citations. A bracketed number outside 1..`cardCount` stays plain text. */
 export function parseCitations(text: string, cardCount: number): TextSegment[] {
   const segments: TextSegment[] = [];
   let offset = 0;
   for (const match of text.matchAll(CITATION_PATTERN)) {
-    const [matchedText, figure = '', digits] = match;
+    const [matchedText, figure = '', digits, punctuation = ''] = match;
     const cardNumber = Number(digits);
     if (cardNumber < 1 || cardNumber > cardCount) continue;
     segments.push(
       { type: 'text', text: text.slice(offset, match.index) },
-      { type: 'figure', text: figure },
-      { type: 'citation', cardNumber },
+      { type: 'citation', figure, cardNumber, punctuation },
     );
     offset = match.index + matchedText.length;
   }

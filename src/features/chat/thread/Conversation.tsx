@@ -1,11 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBar } from '@/components/OfflineBar';
 import { QueryContent } from '@/components/QueryContent';
-import { Stack } from '@/components/ui';
+import { Stack, useBottomPadding } from '@/components/ui';
 import { CallsSummary } from '@/features/insights/CallsSummary';
 import { useMessages } from '@/hooks/queries/messages';
 import { useMarkThreadRead } from '@/hooks/queries/threads';
@@ -28,7 +27,7 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
   useReadReceipt(thread, query.data?.at(-1)?.sequence);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   // The keyboard covers the home indicator, so the composer's padding for it may go underneath.
-  const keyboardOverlap = Math.max(useSafeAreaInsets().bottom - spacing.md, 0);
+  const keyboardOverlap = useBottomPadding() - spacing.md;
 
   return (
     <KeyboardAvoidingView
@@ -38,7 +37,7 @@ export function Conversation({ thread }: { thread: Thread }): ReactElement {
     >
       <OfflineBar updatedAt={query.dataUpdatedAt} />
       {thread.symbol !== null && !isKeyboardVisible && (
-        <Stack paddingX="lg" paddingY="xs">
+        <Stack paddingX="lg" paddingY="xs" style={{ marginTop: spacing.xs }}>
           <CallsSummary
             threadId={thread.id}
             symbol={thread.symbol}

@@ -57,7 +57,7 @@ export function MessageList({ symbol, messages, query, sender }: MessageListProp
         <FloatingSlot>
           <IconButton
             icon="arrow-down"
-            color="accent"
+            variant="floating"
             label="Jump to the latest message"
             onPress={scrollToLatest}
           />

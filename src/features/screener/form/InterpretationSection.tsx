@@ -51,6 +51,7 @@ export function InterpretationSection({
         trailing={
           <TextLink
             variant="caption"
+            alignsEnd
             label="Clear"
             accessibilityLabel="Clear screen"
             onPress={onClear}

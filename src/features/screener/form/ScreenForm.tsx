@@ -35,6 +35,7 @@ export function ScreenForm({ draft, isRunning, onSubmit, onClear }: ScreenFormPr
           icon="sparkles"
           sendLabel="Run screen"
           sendIcon="arrow-forward"
+          multiline
           returnKeyType="search"
           autoCapitalize="none"
           autoCorrect={false}

@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 
-import { AppText, Badge, PressableRow, ProgressBar, Row, Stack } from '@/components/ui';
+import { AppText, Badge, PressableRow, Row, Stack } from '@/components/ui';
 import { formatPrice } from '@/lib/formatNumber';
 import type { ScreenResult } from '@/services/api/screener';
+import { spacing } from '@/theme';
 
-import { getScoreColor } from './scoreBands';
+import { ScoreMeter } from '../ScoreMeter';
 
 const UNSHRINKABLE_STYLE = { flexShrink: 0 };
 
@@ -28,15 +29,15 @@ export const ResultRow = memo(function ResultRow({
         {rank}
       </Rank>
       <Stack flex gap="xs">
-        <Row gap="xs" align="baseline">
+        <Row align="baseline" wrap style={{ columnGap: spacing.sm }}>
           <AppText style={UNSHRINKABLE_STYLE} variant="rowTitle">
             {symbol}
           </AppText>
-          <CompanyName variant="caption" color="secondaryText" numberOfLines={1}>
+          <AppText style={UNSHRINKABLE_STYLE} variant="caption" tabular>
+            {price}
+          </AppText>
+          <AppText variant="caption" color="secondaryText" numberOfLines={1} flex>
             {name}
-          </CompanyName>
-          <AppText style={UNSHRINKABLE_STYLE} variant="caption" color="secondaryText" tabular>
-            · {price}
           </AppText>
         </Row>
         <Row gap="sm">
@@ -46,12 +47,7 @@ export const ResultRow = memo(function ResultRow({
           </AppText>
         </Row>
       </Stack>
-      <Score gap="xs" align="center">
-        <AppText variant="rowTitle" tabular>
-          {score}
-        </AppText>
-        <ProgressBar label="Score" value={score / 100} color={getScoreColor(score)} height={4} />
-      </Score>
+      <ScoreMeter score={score} />
     </PressableRow>
   );
 });
@@ -59,12 +55,4 @@ export const ResultRow = memo(function ResultRow({
 const Rank = styled(AppText)`
   min-width: 18px;
   flex-shrink: 0;
-`;
-
-const CompanyName = styled(AppText)`
-  flex-shrink: 1;
-`;
-
-const Score = styled(Stack)`
-  min-width: 40px;
 `;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 
-import { AppText, Badge, Row, SectionHeader, Stack } from '@/components/ui';
-import { useMarketStatus } from '@/hooks/queries/market';
+import { DataTime } from '@/components/DataTime';
+import { Badge, Row, SectionHeader, Stack } from '@/components/ui';
 import { formatEasternDateTime } from '@/lib/formatDate';
 import { formatCount } from '@/lib/formatNumber';
 
@@ -13,7 +13,6 @@ import type { CompletedRun } from '../useScreenRunner';
 type ResultsHeaderProps = { run: CompletedRun; asOf: string };
 
 export function ResultsHeader({ run, asOf }: ResultsHeaderProps): ReactElement {
-  const dataLabel = useMarketStatus().data?.dataLabel;
   const newCount = run.results.filter((result) => result.isNew).length;
   const title =
     run.matchCount > 0 ? formatCount(run.matchCount, 'match', 'matches') : 'No exact matches';
@@ -29,13 +28,13 @@ export function ResultsHeader({ run, asOf }: ResultsHeaderProps): ReactElement {
           </Row>
         }
       />
-      <Details gap="xs" wrap>
-        <AppText variant="footnote" color="secondaryText">
-          As of {formatEasternDateTime(asOf)}
-        </AppText>
-        {run.stale && <Badge label="Stale" tone="warning" />}
-        {dataLabel ? <Badge label={dataLabel} /> : null}
-        {newCount > 0 && <Badge label={`${newCount} new since last run`} tone="accent" />}
+      <Details>
+        <DataTime
+          text={`As of ${formatEasternDateTime(asOf)}`}
+          warning={run.stale ? 'Stale' : null}
+        >
+          {newCount > 0 && <Badge label={`${newCount} new since last run`} tone="accent" />}
+        </DataTime>
       </Details>
     </Stack>
   );

@@ -1,11 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { styled } from 'styled-components/native';
 
 import { AppText, BottomSheet, Card, IconButton, ProgressBar, Row, Stack } from '@/components/ui';
+import { useFontScale } from '@/hooks/useFontScale';
 
-import { SCORE_BANDS } from './scoreBands';
+import { SCORE_BANDS } from '../scoreBands';
+
+const RANGE_WIDTH = 60;
 
 export function ScoreInfoButton(): ReactElement {
+  const minWidth = RANGE_WIDTH * useFontScale();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -23,12 +26,12 @@ export function ScoreInfoButton(): ReactElement {
         <Card variant="inset" gap="lg">
           {SCORE_BANDS.map(({ min, max, color, title, description }) => (
             <Row key={title} gap="lg">
-              <ScoreRange gap="xs" align="center">
+              <Stack gap="xs" align="center" style={{ minWidth }}>
                 <AppText weight="bold" tabular>
                   {min}–{max}
                 </AppText>
                 <ProgressBar label={title} value={max / 100} color={color} height={4} />
-              </ScoreRange>
+              </Stack>
               <Stack flex>
                 <AppText weight="semibold">{title}</AppText>
                 <AppText variant="caption" color="secondaryText">
@@ -46,7 +49,3 @@ export function ScoreInfoButton(): ReactElement {
     </>
   );
 }
-
-const ScoreRange = styled(Stack)`
-  min-width: 60px;
-`;

@@ -4,6 +4,7 @@ import { QueryContent } from '@/components/QueryContent';
 import {
   Badge,
   Banner,
+  Card,
   MetricTile,
   Row,
   SectionHeader,
@@ -98,11 +99,21 @@ function FundamentalsSkeleton(): ReactElement {
   return (
     <SkeletonGroup label="Loading fundamentals" gap="md">
       {Array.from({ length: 3 }, (_, index) => (
-        <Row key={index} justify="between">
-          <Skeleton width="48%" height={104} radius="card" />
-          <Skeleton width="48%" height={104} radius="card" />
+        <Row key={index} gap="md">
+          <TileSkeleton />
+          <TileSkeleton />
         </Row>
       ))}
     </SkeletonGroup>
+  );
+}
+
+function TileSkeleton(): ReactElement {
+  return (
+    <Card flex gap="md">
+      <Skeleton width="60%" height={12} />
+      <Skeleton width="45%" height={22} />
+      <Skeleton width="80%" height={12} />
+    </Card>
   );
 }

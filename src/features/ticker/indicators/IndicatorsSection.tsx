@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { QueryContent } from '@/components/QueryContent';
-import { Skeleton, SkeletonGroup, Stack } from '@/components/ui';
+import { Card, Skeleton, SkeletonGroup, Stack } from '@/components/ui';
 import { useCandles } from '@/hooks/queries/market';
 import type { ChartRange } from '@/services/api/market';
 
@@ -13,6 +13,8 @@ import { MovingAveragesCard } from './MovingAveragesCard';
 import { RsiCard } from './RsiCard';
 
 const MIN_CANDLE_COUNT = 35;
+/** The RSI gauge and the MACD chart. */
+const SKELETON_GRAPHIC_HEIGHTS = [74, 118];
 
 type IndicatorsSectionProps = { symbol: string; range: ChartRange; onExplain: ExplainTerm };
 
@@ -74,8 +76,15 @@ function MomentumCards({
 function IndicatorsSkeleton(): ReactElement {
   return (
     <SkeletonGroup label="Loading indicators" gap="md">
-      <Skeleton height={228} radius="card" />
-      <Skeleton height={272} radius="card" />
+      {SKELETON_GRAPHIC_HEIGHTS.map((height) => (
+        <Card key={height} gap="lg">
+          <Skeleton width="30%" height={14} />
+          <Skeleton height={height} />
+          <Skeleton height={14} />
+          <Skeleton width="60%" height={14} />
+          <Skeleton width="45%" height={14} />
+        </Card>
+      ))}
     </SkeletonGroup>
   );
 }

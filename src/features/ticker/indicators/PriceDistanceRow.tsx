@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText, Dot, Row, Stack } from '@/components/ui';
 import { formatPercent, formatPrice } from '@/lib/formatNumber';
-import type { ColorName } from '@/theme';
+import { spacing, type ColorName } from '@/theme';
 
 type PriceDistanceRowProps = {
   label: string;
@@ -23,14 +23,16 @@ export function PriceDistanceRow({
     <Row gap="md" accessible>
       <Dot color={color} />
       <Stack flex>
-        <AppText>{label}</AppText>
+        <Row justify="between" wrap style={{ columnGap: spacing.sm }}>
+          <AppText>{label}</AppText>
+          <AppText variant="rowTitle" tabular>
+            {formatPrice(value)}
+          </AppText>
+        </Row>
         <AppText variant="caption" color="secondaryText">
           {describeDistance(value, price)}
         </AppText>
       </Stack>
-      <AppText variant="rowTitle" tabular>
-        {formatPrice(value)}
-      </AppText>
     </Row>
   );
 }
