@@ -17,6 +17,23 @@ def test_regression_set_fails_only_on_its_known_failures():
     assert failed_queries == {case.query for case in CASES if case.known_failure}
 
 
+def test_regression_set_has_no_silently_dropped_criterion():
+    queries = [case.query for case in CASES if case.unsupported]
+
+    assert [query for query in queries if not parse_screen_query(query).unsupported_terms] == []
+
+
+@pytest.mark.parametrize(
+    "criterion",
+    ["oversold a week ago", "failed breakout", "yield greater than P/E", "up 20% since their IPO"],
+)
+def test_unsupported_modifier_is_reported_with_its_criterion(criterion):
+    criteria = parse_screen_query(f"under $50, {criterion}")
+
+    assert criteria.filters == (NumericFilter("price", "lt", 50),)
+    assert criteria.unsupported_terms == (criterion,)
+
+
 @pytest.mark.parametrize(
     ("query", "expected_terms"),
     [

@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from tickerlight.screener.criteria import Filter, NumericFilter
+from tickerlight.screener.criteria import NumericFilter
 from tickerlight.screener.language.clauses import Binding, Clause
 from tickerlight.screener.language.comparisons import build_filters
 from tickerlight.screener.language.meanings import (
@@ -32,7 +32,7 @@ _IMPLICIT_METRICS = ("price", "marketCap", "volume")
 def bind_clause(clause: Clause) -> Binding | None:
     if clause.negation is Marker.INDIFFERENCE:
         return Binding() if clause.subject and clause.has_only("subject", "negation") else None
-    binding = _bind_subject(_attach_bound(clause))
+    binding = None if clause.modifier else _bind_subject(_attach_bound(clause))
     if binding is None or not clause.negation:
         return binding
     if len(binding.filters) != 1 or clause.slots[-1] == "negation":
@@ -46,9 +46,8 @@ def _attach_bound(clause: Clause) -> Clause:
     if not (side and quantity) or quantity.comparison or side.comparison not in ("lte", "gte"):
         return clause
     slots = tuple(slot for slot in clause.slots if slot != "side")
-    return clause._replace(
-        quantity=replace(quantity, comparison=side.comparison), side=None, slots=slots
-    )
+    bound = replace(quantity, comparison=side.comparison)
+    return clause._replace(quantity=bound, side=None, slots=slots)
 
 
 def _bind_subject(clause: Clause) -> Binding | None:
@@ -85,26 +84,23 @@ def _bind_preset(preset: Preset, clause: Clause) -> Binding | None:
     timeframe = find_timeframe(period) if period and first_filter.metric == "trend" else None
     if period and not timeframe and not is_incidental_period(first_filter.metric, period):
         return None
-    if clause.superlative:
-        return _sort_by_preset(first_filter, clause.superlative, clause)
-    is_complete = clause.has_only("subject", "period", "negation")
-    return Binding(preset.filters, timeframe=timeframe) if is_complete else None
-
-
-def _sort_by_preset(
-    preset_filter: Filter, superlative: Superlative, clause: Clause
-) -> Binding | None:
-    is_graded = superlative.kind == "degree" and not (clause.move or clause.level or clause.side)
-    if not is_graded or not isinstance(preset_filter, NumericFilter):
+    if clause.superlative is None:
+        is_complete = clause.has_only("subject", "period", "negation")
+        return Binding(preset.filters, timeframe=timeframe) if is_complete else None
+    is_qualified = clause.move or clause.level or clause.side or clause.superlative.kind != "degree"
+    if is_qualified or not isinstance(first_filter, NumericFilter):
         return None
-    level = Level(1 if preset_filter.is_lower_bound else -1, "size")
-    return bind_sort(NUMERIC_METRICS[preset_filter.metric], clause._replace(level=level))
+    level = Level(1 if first_filter.is_lower_bound else -1, "size")
+    return bind_sort(NUMERIC_METRICS[first_filter.metric], clause._replace(level=level))
 
 
 def _bind_without_subject(clause: Clause) -> Binding | None:
     quantity, period = clause.quantity, clause.period
     if clause.move:
-        return _bind_metric(clause.move.metric, clause)
+        # "Biggest gainers" sorts by the move, but "cheapest gainers" does not.
+        key = clause.superlative and clause.superlative.metric
+        is_one_criterion = key in (None, ANY_RETURN, "marketCap")
+        return _bind_metric(clause.move.metric, clause) if is_one_criterion else None
     if clause.superlative:
         return _bind_lone_superlative(clause.superlative, clause)
     if period and clause.has_only("period"):
@@ -128,12 +124,10 @@ def _is_implicit_return(clause: Clause) -> bool:
 
 
 def _bind_lone_superlative(superlative: Superlative, clause: Clause) -> Binding | None:
-    if superlative.metric:
-        return _bind_metric(superlative.metric, clause)
-    if superlative.kind != "quality":
+    if superlative.kind != "quality" and not superlative.metric:
         return None
-    if clause.period:
-        return _bind_metric(ANY_RETURN, clause)
+    if superlative.metric or clause.period:
+        return _bind_metric(superlative.metric or ANY_RETURN, clause)
     # "Best" and "top 10" alone ask for the best fit, which is the default order.
     has_no_threshold = clause.quantity is None or clause.quantity.is_count
     if has_no_threshold and clause.has_only("superlative", "quantity"):
@@ -156,8 +150,8 @@ def _bind_metric(key: str, clause: Clause) -> Binding | None:
 
 def _starts_with_limit(metric: NumericMetric, clause: Clause) -> bool:
     """Whether the number is a limit, as in "10 dividend stocks", unlike that in "12 P/E"."""
-    is_unitless_metric = metric.unit in (MetricUnit.RATIO, MetricUnit.NUMBER)
-    if is_unitless_metric and clause.slots == ("quantity", "subject"):
+    needs_no_unit = metric.unit in (MetricUnit.RATIO, MetricUnit.NUMBER, MetricUnit.DAYS)
+    if needs_no_unit and clause.slots == ("quantity", "subject"):
         return False
     return bool(clause.quantity and clause.quantity.is_count and clause.slots[0] == "quantity")
 
@@ -166,7 +160,7 @@ def _resolve_metric(key: str, clause: Clause) -> NumericMetric | None:
     move, period = clause.move, clause.period
     if move and move.metric != key and not move.is_generic:
         return None
-    if clause.level and not clause.level.describes_metric(key):
+    if clause.level and clause.level.metrics and key not in clause.level.metrics:
         return None
     if key != ANY_RETURN:
         return None if period and not is_incidental_period(key, period) else NUMERIC_METRICS[key]

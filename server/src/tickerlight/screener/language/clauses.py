@@ -18,7 +18,7 @@ from tickerlight.screener.language.meanings import (
 )
 from tickerlight.screener.metrics.definitions import MetricUnit
 
-_SLOTS_BY_CLASS: dict[type, str] = {
+_SLOTS: dict[type | Marker, str] = {
     Measure: "subject",
     Preset: "subject",
     Unsupported: "subject",
@@ -27,13 +27,12 @@ _SLOTS_BY_CLASS: dict[type, str] = {
     Move: "move",
     Level: "level",
     Superlative: "superlative",
-}
-_SLOTS_BY_MARKER = {
     Marker.NEGATION: "negation",
     Marker.EXCLUSION: "negation",
     Marker.INDIFFERENCE: "negation",
     Marker.SORT: "sort_marker",
     Marker.BASELINE: "baseline",
+    Marker.MODIFIER: "modifier",
 }
 
 
@@ -49,6 +48,7 @@ class Clause(NamedTuple):
     negation: Marker | None = None
     sort_marker: Marker | None = None
     baseline: Marker | None = None
+    modifier: Marker | None = None
     # The names of the filled slots, in the order of their terms.
     slots: tuple[str, ...] = ()
 
@@ -65,11 +65,9 @@ class Clause(NamedTuple):
     def has_only(self, *slots: str) -> bool:
         return all(slot in slots for slot in self.slots)
 
-    def has_order(self, first_slot: str, second_slot: str) -> bool:
-        """Whether both slots are filled, and `first_slot` earlier."""
-        return (
-            second_slot in self.slots and first_slot in self.slots[: self.slots.index(second_slot)]
-        )
+    def has_order(self, *slots: str) -> bool:
+        """Whether all of `slots` are filled, in that order."""
+        return tuple(slot for slot in self.slots if slot in slots) == slots
 
 
 @dataclass(frozen=True)
@@ -83,8 +81,6 @@ class Binding:
 
 
 def _get_slot(meaning: Meaning) -> str | None:
-    if isinstance(meaning, Marker):
-        return _SLOTS_BY_MARKER.get(meaning)
     if isinstance(meaning, Quantity) and meaning.unit is MetricUnit.DAYS:
         return "period"
-    return _SLOTS_BY_CLASS.get(type(meaning))
+    return _SLOTS.get(meaning if isinstance(meaning, Marker) else type(meaning))

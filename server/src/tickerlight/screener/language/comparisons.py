@@ -72,11 +72,8 @@ def _compare_level(metric: NumericMetric, level: Level) -> list[NumericFilter]:
     threshold = metric.high if sign > 0 else metric.low
     if level.kind == "sign":
         threshold = 0 if sign > 0 or metric.bounds[0] < 0 else None
-    return (
-        []
-        if threshold is None
-        else [NumericFilter(metric.key, "gt" if sign > 0 else "lt", threshold)]
-    )
+    operator: NumericOperator = "gt" if sign > 0 else "lt"
+    return [] if threshold is None else [NumericFilter(metric.key, operator, threshold)]
 
 
 def _compare_magnitude(metric: NumericMetric, quantity: Quantity, sign: int) -> list[NumericFilter]:
@@ -93,9 +90,11 @@ def _compare_plain(metric: NumericMetric, clause: Clause) -> list[NumericFilter]
         return []
     if quantity is None:
         return _compare_level(metric, level) if level else []
+    # "RSI 70" asks for a high value, whereas "P/E 40" is the most that the user accepts.
+    is_high = metric.unit is MetricUnit.NUMBER and quantity.value >= (metric.high or 0)
     is_upper_bound = metric.prefers_low or quantity.value < 0 or quantity.value == metric.bounds[0]
     # A negated number is one that the stock has not reached: "RSI has not hit 70".
-    sign = -1 if is_upper_bound and not clause.negation else 1
+    sign = -1 if is_upper_bound and not (is_high or clause.negation) else 1
     if level:
         sign = get_level_sign(metric, level)
         # The number in "high yield under 50" cannot be the yield.
@@ -116,7 +115,9 @@ def _compare_multiple(metric: NumericMetric, clause: Clause) -> list[NumericFilt
     if quantity is None and sign:
         return [NumericFilter(metric.key, "gt" if sign > 0 else "lt", 1)]
     if quantity and quantity.unit is MetricUnit.PERCENT and quantity.upper_value is None:
-        filters = _compare_magnitude(metric, quantity, sign or 1)
+        # "Vol under 20%" names no average, so it is a volatility.
+        is_relative = sign or clause.baseline or quantity.value >= 100
+        filters = _compare_magnitude(metric, quantity, sign or 1) if is_relative else []
         return [replace(item, value=abs(sign) + item.value / 100) for item in filters]
     if not _accepts_unit(metric, quantity):
         return []
@@ -177,14 +178,11 @@ def _compare_countdown(metric: NumericMetric, clause: Clause) -> list[NumericFil
         return []
     if period is None:
         is_near = clause.side and clause.side.comparison == "near" and not clause.quantity
-        return (
-            _compare_level(metric, Level(-1, "size")) if is_near else _compare_plain(metric, clause)
-        )
+        return _compare_plain(metric, Clause(level=Level(-1, "size")) if is_near else clause)
     # "Over the next 2 weeks" and "within 2 weeks" name a window; "over 2 weeks away" does not.
-    is_window = period.tense is not None or period.comparison == "near"
-    return _compare_quantity(
-        metric, replace(period, comparison=None) if is_window else period, "lte"
-    )
+    if period.tense or period.comparison == "near":
+        period = replace(period, comparison=None)
+    return _compare_quantity(metric, period, "lte")
 
 
 _COMPARERS: dict[MetricKind, Callable[[NumericMetric, Clause], list[NumericFilter]]] = {

@@ -7,6 +7,8 @@ from tickerlight.screener.language.clauses import Clause
 from tickerlight.screener.language.meanings import Level, Unsupported
 from tickerlight.screener.language.terms import Term
 
+# Two skipped terms cost more than the clause that they form: "upcoming reports".
+_SKIPPED_TERM_COST = 0.6
 _CLAUSE_COST = 1.0
 _SKIPPED_ADJECTIVE_COST = 1.5
 BOUNDARY_COST = 2.0
@@ -16,27 +18,19 @@ ISOLATED_TERM_COST = 10.0
 # These only break ties.
 _PENALTY_COST = 0.1
 _UNSUPPORTED_TERM_COST = 0.2
-_SKIPPED_TERM_COST = 0.3
 _SURPLUS_NUMBER_COST = 0.3
 
 
-def compute_bound_cost(clause: Clause) -> float:
-    clause_count = 2 if _has_detached_threshold(clause) else 1
-    return _CLAUSE_COST * clause_count + _compute_order_cost(clause)
-
-
-def compute_unsupported_cost(clause: Clause) -> float:
+def compute_clause_cost(clause: Clause, *, is_bound: bool) -> float:
+    order_cost = _compute_order_cost(clause)
+    if is_bound:
+        return order_cost + _CLAUSE_COST * (2 if _has_detached_threshold(clause) else 1)
     # The discount keeps an unsupported subject's adjective and number out of adjacent clauses.
     is_described = clause.has_order("level", "subject") or (
         clause.slots[-1] == "quantity" and not _has_surplus_number(clause)
     )
     discount = _CLAUSE_COST if isinstance(clause.subject, Unsupported) and is_described else 0
-    return (
-        _UNSUPPORTED_COST
-        + _UNSUPPORTED_TERM_COST * len(clause.slots)
-        + _compute_order_cost(clause)
-        - discount
-    )
+    return order_cost + _UNSUPPORTED_COST + _UNSUPPORTED_TERM_COST * len(clause.slots) - discount
 
 
 def get_skip_cost(term: Term) -> float:
@@ -53,12 +47,12 @@ def _has_detached_threshold(clause: Clause) -> bool:
 
 
 def _compute_order_cost(clause: Clause) -> float:
-    """Penalize the terms that `clause` lacks, or that are in an unusual order."""
+    """Penalize the terms that `clause` lacks, those in an unusual order, and a negation."""
     head = "subject" if clause.subject else "move"
     leading_count = sum(clause.has_order(slot, head) for slot in ("quantity", "move", "period"))
     has_trailing_level = clause.level is not None and not clause.has_order("level", "subject")
     missing_count = 0 if clause.subject else 1 + (clause.move is None)
-    penalty_count = leading_count + has_trailing_level + missing_count
+    penalty_count = leading_count + has_trailing_level + missing_count + bool(clause.negation)
     return _PENALTY_COST * penalty_count + _SURPLUS_NUMBER_COST * _has_surplus_number(clause)
 
 

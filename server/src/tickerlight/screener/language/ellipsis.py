@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
+from itertools import product
 
 from tickerlight.screener.language.binding import bind_clause
 from tickerlight.screener.language.clauses import Binding
@@ -13,7 +14,7 @@ from tickerlight.screener.language.meanings import (
     Preset,
     Quantity,
 )
-from tickerlight.screener.language.periods import MAX_RECENT_DAY_COUNT, is_incidental_period
+from tickerlight.screener.language.periods import is_incidental_period
 from tickerlight.screener.language.segmentation import Segment
 from tickerlight.screener.metrics.catalogue import NUMERIC_METRICS
 from tickerlight.screener.metrics.definitions import MetricUnit
@@ -56,10 +57,8 @@ def _complete_from_next(segment: Segment, next_segment: Segment) -> Segment:
     clause, source = segment.clause, next_segment.clause
     if segment.binding is None and source.slots[:1] == ("subject",):
         return _share_predicate(segment, next_segment)
-    is_one_move = (
-        clause.move and clause.move == source.move and not (clause.subject or source.subject)
-    )
-    if is_one_move and _completes_range(next_segment, segment):
+    is_one_move = clause.move and clause.move == source.move and not clause.subject
+    if is_one_move and not source.subject and _completes_range(next_segment, segment):
         return _add_meanings(segment, [source.period])
     return segment
 
@@ -131,24 +130,16 @@ def _share_predicate(segment: Segment, source: Segment) -> Segment:
 
 
 def _share_superlative(segments: list[Segment]) -> list[Segment]:
-    """Complete "the 5 smallest banks by P/E"."""
-    sources = [
-        item
-        for item in segments
-        if item.clause.superlative and item.clause.has_only("superlative", "quantity")
-    ]
-    targets = [
-        item
-        for item in segments
-        if item.binding and item.binding.sort and not item.clause.superlative
-    ]
-    if not sources or not targets:
-        return segments
-    source, target = sources[0], targets[0]
-    completed = _add_meanings(target, [source.clause.superlative, source.clause.quantity])
-    if completed is target:
-        return segments
-    return [completed if item is target else item for item in segments if item is not source]
+    """Complete "the 5 smallest banks by P/E" and "top 5 tech losers"."""
+    for source, target in product(segments, segments):
+        clause, move = source.clause, target.clause.move
+        is_sortable = (target.binding and target.binding.sort) or (move and move.is_noun)
+        is_lone = clause.superlative and clause.has_only("superlative", "quantity")
+        if is_lone and is_sortable and not (target.clause.superlative or target.clause.quantity):
+            merged = _add_meanings(target, [clause.superlative, clause.quantity])
+            others = [item for item in segments if item is not source or merged is target]
+            return [merged if item is target else item for item in others]
+    return segments
 
 
 def _share_period(segments: list[Segment]) -> list[Segment]:
@@ -171,7 +162,7 @@ def _share_period(segments: list[Segment]) -> list[Segment]:
 def _is_unsupported_history(period: Quantity, segments: Sequence[Segment]) -> bool:
     """Whether `period` asks for a past value of current metrics: "P/E under 10 last year"."""
     keys = [item.metric for segment in segments for item in segment.filters]
-    if not keys or period.tense != "past" or period.value <= MAX_RECENT_DAY_COUNT:
+    if not keys or period.tense == "current" or period.value <= 1:
         return False
     return not any(key == "trend" or is_incidental_period(key, period) for key in keys)
 

@@ -16,22 +16,20 @@ _LIST_MARKERS = (*_CONJUNCTIONS, *_NON_CONTENT_MARKERS, Marker.FOCUS)
 def extract_groups(terms: Sequence[Term]) -> tuple[list[SetFilter], list[Term]]:
     """Return a filter for each group, and `terms` with each group replaced by a boundary."""
     filters: list[SetFilter] = []
-    remaining_terms = list(terms)
+    other_terms = list(terms)
     for index, term in enumerate(terms):
         group = term.find_meaning(Group)
         if group is None:
             continue
-        negation_index = _find_negation(terms, index)
-        operator: SetOperator = "in" if negation_index is None else "notIn"
+        negation_indexes = {_find_negation(terms, index), _find_suffix(terms, index)} - {None}
+        operator: SetOperator = "notIn" if negation_indexes else "in"
         filters.append(SetFilter(group.metric, operator, group.members))
-        for used_index in (index, negation_index, _find_disjunction(terms, index)):
+        for used_index in (index, *negation_indexes, _find_disjunction(terms, index)):
             if used_index is not None:
-                remaining_terms[used_index] = replace(
-                    terms[used_index], meanings=(Marker.BOUNDARY,)
-                )
+                other_terms[used_index] = replace(terms[used_index], meanings=(Marker.BOUNDARY,))
         if index:
-            remaining_terms[index - 1] = _resolve_adjective(remaining_terms[index - 1])
-    return filters, remaining_terms
+            other_terms[index - 1] = _resolve_adjective(other_terms[index - 1])
+    return filters, other_terms
 
 
 def _resolve_adjective(term: Term) -> Term:
@@ -40,13 +38,18 @@ def _resolve_adjective(term: Term) -> Term:
     return replace(term, meanings=(preset,)) if preset and term.find_meaning(Level) else term
 
 
-def _find_negation(terms: Sequence[Term], group_index: int) -> int | None:
-    """Return the index of the negation of the group's list: "except banks and utilities"."""
+def _find_suffix(terms: Sequence[Term], group_index: int) -> int | None:
+    """Return the index of a negation after the group's list: "banks and utilities excluded"."""
     for index, term in enumerate(terms[group_index:], group_index):
         if term.has_marker(Marker.EXCLUSION_SUFFIX):
             return index
         if not (term.find_meaning(Group) or term.has_marker(Marker.AND, *_NON_CONTENT_MARKERS)):
             break
+    return None
+
+
+def _find_negation(terms: Sequence[Term], group_index: int) -> int | None:
+    """Return the index of a negation before the group's list: "except banks and utilities"."""
     for index in reversed(range(group_index)):
         term = terms[index]
         if term.has_marker(Marker.NEGATION, Marker.EXCLUSION):

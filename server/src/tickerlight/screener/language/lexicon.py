@@ -6,10 +6,11 @@ from collections.abc import Iterator, Mapping
 from dataclasses import dataclass
 from functools import cache
 from importlib.resources import files
+from typing import get_args
 
 from pydantic import TypeAdapter
+from pydantic.alias_generators import to_snake
 
-from tickerlight.screener.language import meanings
 from tickerlight.screener.language.meanings import Group, Marker, Meaning, Measure
 from tickerlight.screener.language.patterns import expand_pattern
 from tickerlight.screener.language.spelling import SpellingCorrector
@@ -21,19 +22,7 @@ Phrase = tuple[str, ...]
 
 _MIN_COMPOUND_LENGTH = 6
 _IGNORED_MARKERS = frozenset({Marker.FILLER, Marker.BOUNDARY})
-_MEANING_CLASSES: dict[str, type[Meaning]] = {
-    "comparator": meanings.Comparator,
-    "level": meanings.Level,
-    "measure": meanings.Measure,
-    "move": meanings.Move,
-    "period_prefix": meanings.PeriodPrefix,
-    "preset": meanings.Preset,
-    "quantity": meanings.Quantity,
-    "sector": meanings.Group,
-    "superlative": meanings.Superlative,
-    "unit": meanings.Unit,
-    "unsupported": meanings.Unsupported,
-}
+_CLASSES_BY_TABLE = {to_snake(item.__name__): item for item in get_args(Meaning)}
 
 
 @dataclass(frozen=True)
@@ -81,6 +70,6 @@ def load_entries() -> Iterator[tuple[Meaning, str]]:
         for name, pattern in tables.pop("markers", {}).items():
             yield Marker(name), pattern
         for table_name, entries in tables.items():
-            adapter: TypeAdapter[Meaning] = TypeAdapter(_MEANING_CLASSES[table_name])
+            adapter: TypeAdapter[Meaning] = TypeAdapter(_CLASSES_BY_TABLE[table_name])
             for entry in entries:
                 yield adapter.validate_python(entry), entry["phrases"]

@@ -109,6 +109,7 @@ class Move:
     day_count: int | None = None
     # Whether it can describe another metric, as "up" does in "revenue up 10%".
     is_generic: bool = False
+    is_noun: bool = False
 
 
 @dataclass(frozen=True)
@@ -119,9 +120,6 @@ class Level:
     kind: Literal["size", "quality", "sign", "average"]
     # The metrics that it can describe, if not all: "cheap dividend stocks" have no low yield.
     metrics: tuple[str, ...] = ()
-
-    def describes_metric(self, key: str) -> bool:
-        return not self.metrics or key in self.metrics
 
 
 @dataclass(frozen=True)
@@ -153,6 +151,7 @@ class Marker(StrEnum):
     INDIFFERENCE = auto()  # cancels its subject: "regardless of"
     SORT = auto()
     BASELINE = auto()  # "its 20-day average", when it follows "volume"
+    MODIFIER = auto()  # makes its clause unsupported: "failed" in "failed breakout"
     HEAD = auto()  # a noun that an unknown word redefines: "subscriber growth"
 
 

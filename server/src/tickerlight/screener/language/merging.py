@@ -1,15 +1,54 @@
-"""Merges the filters of all clauses, so that the order of the clauses does not matter."""
+"""Merges the segments into criteria, so that the order of the filters does not matter."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
+from dataclasses import replace
 
-from tickerlight.screener.criteria import Filter, NumericFilter, SetFilter, SetOperator
-from tickerlight.screener.language.clauses import Clause
-from tickerlight.screener.language.meanings import ANY_RETURN, Move, Preset
+from tickerlight.screener.criteria import Criteria, Filter, NumericFilter, SetFilter, SetOperator
+from tickerlight.screener.language.clauses import Binding, Clause
+from tickerlight.screener.language.meanings import ANY_RETURN, Marker, Move, Preset
+from tickerlight.screener.language.periods import select_timeframe
 from tickerlight.screener.language.segmentation import Segment
 
 
-def merge_filters(group_filters: Sequence[SetFilter], segments: Sequence[Segment]) -> list[Filter]:
+def merge_criteria(query: str, group_filters: list[SetFilter], segments: list[Segment]) -> Criteria:
+    segments = list(_reject_unsupported_combinations(segments))
+    bindings = [segment.binding for segment in segments if segment.binding]
+    filters = _merge_filters(group_filters, segments)
+    sort = next((binding.sort for binding in bindings if binding.sort), None)
+    unsupported_terms = [query[item.start : item.end] for item in segments if item.binding is None]
+    if not (filters or unsupported_terms or any(item != Binding() for item in bindings)):
+        unsupported_terms = query.strip().splitlines()
+    return Criteria(
+        filters=tuple(filters),
+        sort=sort,
+        limit=next((binding.limit for binding in bindings if binding.limit), None),
+        timeframe=select_timeframe(bindings, filters),
+        unsupported_terms=tuple(dict.fromkeys(unsupported_terms)),
+    )
+
+
+def _reject_unsupported_combinations(segments: Sequence[Segment]) -> Iterator[Segment]:
+    """Mark as unsupported a second sort or limit, and an "or" between different criteria."""
+    sort, limit = None, None
+    for index, segment in enumerate(segments):
+        binding = segment.binding or Binding()
+        sort, limit = sort or binding.sort, limit or binding.limit
+        if binding.sort not in (None, sort) or binding.limit not in (None, limit):
+            yield replace(segment, binding=None)
+        elif index and segment.separator and _are_alternatives(segments[index - 1], segment):
+            yield replace(segment, binding=None, start=segment.separator.start)
+        else:
+            yield segment
+
+
+def _are_alternatives(first: Segment, second: Segment) -> bool:
+    is_disjunction = second.follows_marker(Marker.OR) and not first.clause.negation
+    comparisons = {(item.metric, item.operator) for item in (*first.filters, *second.filters)}
+    return bool(is_disjunction and first.filters and second.filters and len(comparisons) > 1)
+
+
+def _merge_filters(group_filters: Sequence[SetFilter], segments: Sequence[Segment]) -> list[Filter]:
     set_filters = list(group_filters)
     bounds: dict[tuple[str, bool], list[tuple[bool, NumericFilter]]] = defaultdict(list)
     for segment in segments:

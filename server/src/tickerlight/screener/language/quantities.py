@@ -19,8 +19,9 @@ from tickerlight.screener.language.meanings import (
 from tickerlight.screener.language.terms import Term
 from tickerlight.screener.metrics.definitions import MetricUnit
 
-# Receives the meanings of consecutive terms; returns how many it merges, and into what.
-MergeRule = Callable[[Sequence[Meaning]], tuple[int, Meaning] | None]
+# How many consecutive terms a rule merges, and into what.
+Merge = tuple[int, Meaning]
+MergeRule = Callable[[Sequence[Meaning]], Merge | None]
 
 _MAX_RULE_LENGTH = 4
 
@@ -33,7 +34,6 @@ def merge_quantities(terms: list[Term]) -> list[Term]:
         _merge_range,
         _merge_tense,
         _merge_comparator,
-        _merge_left_operand,
         _merge_suffix,
         _merge_dollar_move,
     ):
@@ -43,26 +43,22 @@ def merge_quantities(terms: list[Term]) -> list[Term]:
 
 def _apply_rule(original_terms: list[Term], rule: MergeRule) -> list[Term]:
     terms = list(original_terms)
-    index = 0
-    while index < len(terms):
-        window = terms[index : index + _MAX_RULE_LENGTH]
-        merges = _list_merges(window, rule)
-        if not merges:
-            index += 1
-            continue
-        length = merges[0][0]
-        meanings = tuple(dict.fromkeys(meaning for count, meaning in merges if count == length))
-        terms[index : index + length] = [Term(meanings, window[0].start, window[length - 1].end)]
+    for index in range(len(terms)):
+        while merges := _list_merges(terms[index : index + _MAX_RULE_LENGTH], rule):
+            length = merges[0][0]
+            meanings = tuple(dict.fromkeys(item for count, item in merges if count == length))
+            end = index + length
+            terms[index:end] = [Term(meanings, terms[index].start, terms[end - 1].end)]
     return terms
 
 
-def _list_merges(window: Sequence[Term], rule: MergeRule) -> list[tuple[int, Meaning]]:
+def _list_merges(window: Sequence[Term], rule: MergeRule) -> list[Merge]:
     if not any(term.find_meaning(Quantity) or term.find_meaning(Unit) for term in window):
         return []
     return list(filter(None, map(rule, product(*(term.meanings for term in window)))))
 
 
-def _merge_amount(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
+def _merge_amount(meanings: Sequence[Meaning]) -> Merge | None:
     """Merge "twenty five", "2 and a half", "5 million shares" and "25%+"."""
     match meanings:
         case [Quantity(unit=None) as first, Quantity(is_spelled=True) as last, *_] if (
@@ -88,7 +84,7 @@ def _accepts_unit(amount: Quantity, unit: Unit) -> bool:
     return (amount.unit is None or is_dollar_amount) and abs(amount.value) >= unit.minimum
 
 
-def _merge_lone_unit(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
+def _merge_lone_unit(meanings: Sequence[Meaning]) -> Merge | None:
     """Read the last word of "a billion" or "past week" as one of that unit."""
     match meanings:
         case [Unit(unit, factor), *_] if factor > 1 or unit is MetricUnit.DAYS:
@@ -96,7 +92,7 @@ def _merge_lone_unit(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
     return None
 
 
-def _merge_sign(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
+def _merge_sign(meanings: Sequence[Meaning]) -> Merge | None:
     """Merge "minus 10%"."""
     match meanings:
         case [Level(sign, "sign"), Quantity(unit=MetricUnit.PERCENT) as amount, *_]:
@@ -104,7 +100,7 @@ def _merge_sign(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
     return None
 
 
-def _merge_range(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
+def _merge_range(meanings: Sequence[Meaning]) -> Merge | None:
     match meanings:
         case [Marker.BETWEEN, Quantity() as first, Marker.AND | Marker.TO, Quantity() as last]:
             return 4, _build_range(first, last)
@@ -121,14 +117,14 @@ def _build_range(first: Quantity, last: Quantity) -> Quantity:
     return Quantity(lower, last.unit or first.unit, upper_value=upper, is_signed=first.is_signed)
 
 
-def _merge_tense(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
+def _merge_tense(meanings: Sequence[Meaning]) -> Merge | None:
     match meanings:
         case [PeriodPrefix(tense), Quantity(unit=MetricUnit.DAYS) as period, *_]:
             return 2, replace(period, tense=period.tense or tense)
     return None
 
 
-def _merge_comparator(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
+def _merge_comparator(meanings: Sequence[Meaning]) -> Merge | None:
     match meanings:
         case [Comparator(is_suffix=True) | Comparator(accepts_number=False), *_]:
             return None
@@ -136,31 +132,17 @@ def _merge_comparator(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None
             return 2, meanings[1]
         case [Comparator(comparison), Quantity(is_definite=False) as amount, *_]:
             return 2, replace(amount, comparison=comparison)
-        case [
-            Comparator("lt" | "lte" | "gt" | "gte") as comparator,
-            Comparator("near"),
-            Quantity(),
-            *_,
-        ]:
-            return 2, comparator
     return None
 
 
-def _merge_left_operand(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
-    match meanings:
-        case [Quantity(comparison=None) as amount, Comparator(_, mirrored), Measure(), *_] if (
-            mirrored
-        ):
-            return 2, replace(amount, comparison=mirrored, is_left_operand=True)
-    return None
-
-
-def _merge_suffix(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
-    """Merge "3% or more" and "$50 and up", but not "5% and above the 200-day"."""
+def _merge_suffix(meanings: Sequence[Meaning]) -> Merge | None:
+    """Merge "30 >" before "RSI", "3% or more" and "$50 and up", not "5% and above the 200-day"."""
     amount = meanings[0]
     if not isinstance(amount, Quantity) or amount.comparison not in (None, "near") or amount.tense:
         return None
     match meanings[1:]:
+        case [Comparator(_, mirrored), Measure(), *_] if mirrored:
+            return 2, replace(amount, comparison=mirrored, is_left_operand=True)
         case [Comparator(comparison, is_suffix=True) as suffix, *_]:
             is_loss = suffix.is_absolute and amount.value < 0
             return 2, replace(amount, comparison="lte" if is_loss else comparison)
@@ -173,7 +155,7 @@ def _merge_suffix(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
     return None
 
 
-def _merge_dollar_move(meanings: Sequence[Meaning]) -> tuple[int, Meaning] | None:
+def _merge_dollar_move(meanings: Sequence[Meaning]) -> Merge | None:
     """Reject "down $5", which is neither a return nor a price."""
     match meanings:
         case [Move(is_generic=True), Quantity(_, MetricUnit.DOLLARS, None, None), *_]:

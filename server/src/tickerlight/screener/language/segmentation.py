@@ -4,21 +4,10 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 
 from tickerlight.screener.criteria import Filter
+from tickerlight.screener.language import costs
 from tickerlight.screener.language.binding import bind_clause
 from tickerlight.screener.language.clauses import Binding, Clause
-from tickerlight.screener.language.costs import (
-    BOUNDARY_COST,
-    ISOLATED_TERM_COST,
-    compute_bound_cost,
-    compute_unsupported_cost,
-    get_skip_cost,
-)
-from tickerlight.screener.language.meanings import (
-    Marker,
-    Preset,
-    Quantity,
-    Unsupported,
-)
+from tickerlight.screener.language.meanings import Marker, Preset, Quantity, Unsupported
 from tickerlight.screener.language.terms import Term
 from tickerlight.screener.metrics.definitions import MetricUnit
 
@@ -70,9 +59,8 @@ def _is_isolated_count(separator: Term | None, run: Sequence[Term], terms: Seque
     quantity = run[0].find_meaning(Quantity) if len(run) == 1 else None
     if quantity is None or not quantity.is_count:
         return False
-    return run[0] is not terms[-1] or bool(
-        separator and separator.has_marker(Marker.AND, Marker.OR)
-    )
+    is_conjunct = separator is not None and separator.has_marker(Marker.AND, Marker.OR)
+    return is_conjunct or run[0] is not terms[-1]
 
 
 def _find_min_cost_segments(terms: Sequence[Term]) -> tuple[Segment, ...]:
@@ -85,15 +73,15 @@ def _find_min_cost_segments(terms: Sequence[Term]) -> tuple[Segment, ...]:
         ]
         if terms[start].has_marker(Marker.BOUNDARY, Marker.FILLER):
             cost, segments = best_splits[start + 1]
-            options.append((cost + get_skip_cost(terms[start]), segments))
+            options.append((cost + costs.get_skip_cost(terms[start]), segments))
         best_splits[start] = min(options, key=lambda option: option[0])
     return best_splits[0][1]
 
 
 def _list_candidates(terms: Sequence[Term], start: int) -> Iterator[tuple[int, float, Segment]]:
     """Yield the end index, cost and segment of each clause that can begin at `terms[start]`."""
-    first_term = terms[start]
-    yield (start + 1, ISOLATED_TERM_COST, Segment(Clause(), None, first_term.start, first_term.end))
+    first = terms[start]
+    yield start + 1, costs.ISOLATED_TERM_COST, Segment(Clause(), None, first.start, first.end)
     gap_costs = {Clause(): 0.0}
     for end, term in enumerate(terms[start : start + _MAX_CLAUSE_LENGTH], start + 1):
         extended_costs = {
@@ -104,9 +92,9 @@ def _list_candidates(terms: Sequence[Term], start: int) -> Iterator[tuple[int, f
         }
         for clause, gap_cost in extended_costs.items():
             binding = bind_clause(clause)
-            if binding or _is_one_unsupported_criterion(clause, gap_cost >= BOUNDARY_COST):
-                cost = compute_bound_cost(clause) if binding else compute_unsupported_cost(clause)
-                yield end, gap_cost + cost, Segment(clause, binding, first_term.start, term.end)
+            if binding or _is_one_unsupported_criterion(clause, gap_cost >= costs.BOUNDARY_COST):
+                cost = costs.compute_clause_cost(clause, is_bound=binding is not None)
+                yield end, gap_cost + cost, Segment(clause, binding, first.start, term.end)
         gap_costs = _skip_term(gap_costs, term) | extended_costs
         if not gap_costs:
             return
@@ -116,9 +104,9 @@ def _skip_term(gap_costs: dict[Clause, float], term: Term) -> dict[Clause, float
     """Return the clauses that continue past `term` without using it."""
     if not term.has_marker(Marker.BOUNDARY, Marker.FILLER):
         return {}
-    minimum_cost = BOUNDARY_COST if term.has_marker(Marker.BOUNDARY) else 0
+    minimum_cost = costs.BOUNDARY_COST if term.has_marker(Marker.BOUNDARY) else 0
     return {
-        clause: max(gap_cost, minimum_cost) + get_skip_cost(term)
+        clause: max(gap_cost, minimum_cost) + costs.get_skip_cost(term)
         for clause, gap_cost in gap_costs.items()
         if clause.slots
     }
@@ -133,16 +121,16 @@ def _is_well_formed(clause: Clause) -> bool:
     if clause.level is None or clause.level.kind == "average":
         return True
     is_described = clause.has_order("level", "subject") and not clause.superlative
-    return not (
-        is_described and (clause.has_order("quantity", "subject") or clause.slots[0] == "move")
-    )
+    follows_criterion = clause.has_order("quantity", "subject") or clause.slots[0] == "move"
+    return not (is_described and follows_criterion)
 
 
 def _is_one_unsupported_criterion(clause: Clause, spans_boundary: bool) -> bool:
     """Whether the terms of an unbound clause belong together, so that none is used elsewhere."""
     subject, quantity = clause.subject, clause.quantity
     if isinstance(subject, Preset):
-        return clause.slots == ("negation", "subject")
+        is_modified = bool(clause.modifier) and clause.has_only("subject", "modifier", "period")
+        return is_modified or clause.slots == ("negation", "subject")
     if isinstance(subject, Unsupported) and clause.level and clause.level.metrics:
         return False
     if spans_boundary and isinstance(subject, Unsupported) and subject.kind != "measure":

@@ -6,6 +6,7 @@ import numpy as np
 
 from tickerlight.market.calendar import get_calendar
 from tickerlight.screener.metrics.definitions import (
+    UP_TO_A_MONTH,
     UP_TO_A_YEAR,
     MetricUnit,
     NumericMetric,
@@ -95,7 +96,7 @@ ACTIVITY_METRICS = (
         template="{value} usual volume",
         synonyms=("[relative|rel|daily|trading] (volume|vol)", "rvol|[trading] activity"),
         scale=1,
-        own_periods=UP_TO_A_YEAR,
+        own_periods=UP_TO_A_MONTH,
         low=0.7,
         high=1.5,
         bounds=(0, 99),
@@ -106,7 +107,10 @@ ACTIVITY_METRICS = (
         unit=MetricUnit.PERCENT,
         calculate=_compute_volatility,
         template="volatility {value}",
-        synonyms=("[annualized|annual|historical|realized|price] volatility", "[price] swing"),
+        synonyms=(
+            "[annualized|annual|historical|realized|price] volatility",
+            "(annualized|historical|realized) vol|hv|standard deviation|[price] swing",
+        ),
         scale=10,
         own_periods=UP_TO_A_YEAR,
         low=25,

@@ -9,6 +9,8 @@ from tickerlight.core.formatting import Number
 from tickerlight.screener.metrics.stock_data import StockData
 
 # Values of `NumericMetric.own_periods`.
+LATEST_SESSION = range(2)
+UP_TO_A_MONTH = range(32)
 UP_TO_A_YEAR = range(367)
 QUARTER_TO_YEAR = range(63, 367)
 

@@ -69,8 +69,8 @@ def _define_average_distance(period: int) -> NumericMetric:
         template=f"{{value}} {{side}} {period}-day average",
         zero_text=f"at its {period}-day average",
         synonyms=(
-            f"[the|its|their] {period} (day|d) [average|avg]",
-            f"[the|its|their] {period} [day|days|d|period] {_AVERAGE}",
+            f"[the|its|their] {period} (day|d) [average|avg|support|bounce]",
+            f"[the|its|their] {period} [day|days|d|period] {_AVERAGE} [support|bounce]",
             f"(the|its|their|ma|sma|dma) {period}",
         ),
         scale=period**0.5,

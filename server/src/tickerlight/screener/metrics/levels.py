@@ -15,6 +15,7 @@ from tickerlight.screener.metrics.stock_data import StockData
 
 BREAKOUT_DAY_COUNT = 20
 _YEARLY = "((52|fifty two) [week|wk|w]|(1|one) year|12 month|yearly|year|annual|all time|record)"
+_OF_THE_YEAR = "(of|for) (the|its|their) [past|last] (year|52 week|12 month) [range]"
 
 
 def _define_distance(
@@ -74,7 +75,10 @@ LEVEL_METRICS = (
         lambda stock: stock.levels.supports,
         side=1,
         far_percent=10,
-        synonyms=("[key|major|strong] support [level|line|zone|area]", "[price] floor|demand zone"),
+        synonyms=(
+            "[key|major|strong|horizontal] support [level|line|zone|area]",
+            "[price] floor|demand zone",
+        ),
     ),
     _define_distance(
         "resistanceDistance",
@@ -91,8 +95,9 @@ LEVEL_METRICS = (
         side=-1,
         far_percent=20,
         synonyms=(
-            f"{_YEARLY} (high|highs|hi|peak)",
-            "highs|peak|ath|52 wh|(new|fresh) high|(high|highs|highest price) (of|for) the year",
+            f"{_YEARLY} (high|highs|hi|peak|breakout)",
+            f"(high|highs|highest price|top) {_OF_THE_YEAR}",
+            "highs|peak|ath|52 wh|nh [52 w]|[52 week high low] (new|fresh) high|drawdown",
         ),
     ),
     _define_distance(
@@ -103,7 +108,8 @@ LEVEL_METRICS = (
         far_percent=20,
         synonyms=(
             f"{_YEARLY} (low|lows|lo|bottom)",
-            "lows|52 wl|(new|fresh) low|(low|lows|lowest price) (of|for) the year",
+            f"(low|lows|lowest price|bottom) {_OF_THE_YEAR}",
+            "lows|atl|52 wl|nl [52 w]|[52 week high low] (new|fresh) low",
         ),
     ),
     EventMetric(

@@ -10,7 +10,7 @@ from tickerlight.core.formatting import Number, round_price
 from tickerlight.market.changes import compute_change_percent
 from tickerlight.screener.criteria import ScreenTimeframe
 from tickerlight.screener.metrics.definitions import (
-    UP_TO_A_YEAR,
+    LATEST_SESSION,
     MetricKind,
     MetricUnit,
     NumericMetric,
@@ -121,6 +121,6 @@ PRICE_METRICS = (
         scale=2,
         low=-2,
         high=2,
-        own_periods=UP_TO_A_YEAR,
+        own_periods=LATEST_SESSION,
     ),
 )
