@@ -26,6 +26,7 @@ INVALID_QUOTES = [
     build_quote(40, "2027-01-12 11:02"),
     build_quote(40) | {"asOf": "2027-01-12T16:00:00"},
     build_quote(40) | {"asOf": "0001-01-01T00:00:00Z"},
+    build_quote(40) | {"asOf": "2027-01-13T15:59:00+23:59"},
 ]
 
 

@@ -7,7 +7,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field, StringConstraints
 
-from tickerlight.core.schemas import JsonDecimal, NoNul
+from tickerlight.core.schemas import JsonDecimal, NoNul, StorableOffset
 from tickerlight.market.models import Sector
 from tickerlight.market.symbols import normalize_symbol
 
@@ -63,8 +63,8 @@ Symbol = Annotated[str, Field(max_length=40), AfterValidator(_validate_symbol)]
 Label = Annotated[str, StringConstraints(strip_whitespace=True, max_length=300), NoNul]
 SectorName = Annotated[Sector | None, BeforeValidator(_resolve_sector_alias)]
 Date = Annotated[date, AfterValidator(_validate_year)]
-Instant = Annotated[AwareDatetime, AfterValidator(_validate_year)]
-DateOrInstant = Annotated[date | AwareDatetime, AfterValidator(_validate_year)]
+Instant = Annotated[AwareDatetime, AfterValidator(_validate_year), StorableOffset]
+DateOrInstant = Annotated[date | AwareDatetime, AfterValidator(_validate_year), StorableOffset]
 Price = Annotated[JsonDecimal, _PriceBounds, _StoredPrecision]
 # Validates several times faster than Decimal, and is exact for the 12 digits that are stored.
 CandlePrice = Annotated[float, _PriceBounds]
