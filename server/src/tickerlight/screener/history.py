@@ -3,6 +3,7 @@
 import hashlib
 import uuid
 from datetime import datetime, timedelta
+from typing import NamedTuple
 
 from sqlalchemy import bindparam, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
@@ -12,7 +13,7 @@ from tickerlight.core.errors import ConflictError
 from tickerlight.screener.criteria import Criteria
 from tickerlight.screener.interpretation import resolve_criteria
 from tickerlight.screener.labels import list_criteria_labels, summarize_criteria
-from tickerlight.screener.models import SavedScreen, ScreenRun
+from tickerlight.screener.models import SavedScreen, ScreenRun, StockMetrics
 from tickerlight.screener.schemas import (
     RecentScreen,
     ScreenDefinition,
@@ -29,13 +30,24 @@ LATEST_RUN_RETENTION = timedelta(days=30)
 _SELECT_STORED_RUN = select(ScreenRun.definition_json, ScreenRun.response_json).filter_by(
     user_id=bindparam("user_id"), request_id=bindparam("request_id")
 )
-_SELECT_PREVIOUS_MATCH_IDS = (
+_SELECT_RUN_CONTEXT = select(
+    _SELECT_STORED_RUN.exists(),
     select(ScreenRun.security_ids)
     .filter_by(user_id=bindparam("user_id"), criteria_hash=bindparam("criteria_hash"))
     .order_by(ScreenRun.sequence.desc())
     .limit(1)
+    .scalar_subquery(),
+    select(func.max(StockMetrics.as_of)).scalar_subquery(),
 )
 _INSERT_RUN = insert(ScreenRun).on_conflict_do_nothing().returning(ScreenRun.sequence)
+
+
+class RunContext(NamedTuple):
+    is_repeated_request: bool
+    # The exact matches that the last run of the same criteria listed; None if they never ran.
+    previous_match_ids: list[int] | None
+    # The time of the newest quote in the metrics table; None if it is empty.
+    data_time: datetime | None
 
 
 def hash_criteria(criteria: Criteria) -> str:
@@ -57,12 +69,11 @@ def find_stored_response(
     return ScreenRunResponse.model_validate_json(run.response_json)
 
 
-def find_previous_match_ids(
-    session: Session, user_id: uuid.UUID, criteria: Criteria
-) -> list[int] | None:
-    """Return the exact matches that the last run of `criteria` listed, or None if it never ran."""
-    parameters = {"user_id": user_id, "criteria_hash": hash_criteria(criteria)}
-    return session.scalar(_SELECT_PREVIOUS_MATCH_IDS, parameters)
+def load_run_context(
+    session: Session, user_id: uuid.UUID, request_id: uuid.UUID, criteria: Criteria
+) -> RunContext:
+    keys = {"user_id": user_id, "request_id": request_id, "criteria_hash": hash_criteria(criteria)}
+    return RunContext(*session.execute(_SELECT_RUN_CONTEXT, keys).one())
 
 
 def store_run(

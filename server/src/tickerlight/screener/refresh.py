@@ -2,12 +2,16 @@
 
 import math
 from collections.abc import Sequence
+from concurrent.futures import ThreadPoolExecutor
 from datetime import date, datetime
 
-from sqlalchemy import Select, delete, or_, select, tuple_
+from flask import current_app
+from flask.ctx import AppContext
+from sqlalchemy import Select, delete, or_, select, text, tuple_
 from sqlalchemy.orm import Session
 
 from tickerlight.core.batching import split_into_batches
+from tickerlight.core.database import get_engine, get_session
 from tickerlight.core.formatting import Number
 from tickerlight.core.sql import build_bulk_insert
 from tickerlight.market.models import Quote, Security
@@ -20,6 +24,8 @@ from tickerlight.screener.metrics.stock_data import StockData, load_stock_data
 from tickerlight.screener.models import METRIC_COLUMNS, StockMetrics
 
 BATCH_SIZE = 500
+# One thread calculates while the other waits for PostgreSQL.
+THREAD_COUNT = 2
 
 # Column.name is a subclass of str, which is many times slower to serialize as a JSON key.
 _CALCULATIONS = {str(METRIC_COLUMNS[item.key].name): item.calculate for item in STORED_METRICS}
@@ -34,11 +40,32 @@ def refresh_metrics(session: Session, now: datetime, *, batch_size: int = BATCH_
     session.execute(delete(StockMetrics).where(StockMetrics.security_id.not_in(trading_stocks)))
     security_ids = session.scalars(trading_stocks.order_by(Security.id)).all()
     session.commit()
-    for batch_ids in split_into_batches(security_ids, batch_size):
-        if stocks := load_stock_data(session, batch_ids, latest_date, now):
+    with ThreadPoolExecutor(THREAD_COUNT) as executor:
+        futures = [
+            executor.submit(_refresh_batch, current_app.app_context(), batch_ids, latest_date, now)
+            for batch_ids in split_into_batches(security_ids, batch_size)
+        ]
+    for future in futures:
+        future.result()
+    _vacuum_metrics()
+    return len(security_ids)
+
+
+def _refresh_batch(
+    app_context: AppContext, security_ids: Sequence[int], latest_date: date, now: datetime
+) -> None:
+    with app_context:
+        session = get_session()
+        if stocks := load_stock_data(session, security_ids, latest_date, now):
             _store_metrics(session, stocks)
         session.commit()
-    return len(security_ids)
+
+
+def _vacuum_metrics() -> None:
+    """Remove the replaced rows, which every screen would scan until autovacuum runs."""
+    with get_engine().connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        # Truncation would take a lock that blocks screens.
+        connection.execute(text("VACUUM (SKIP_LOCKED, TRUNCATE false) stock_metrics"))
 
 
 def _select_trading_stocks(latest_date: date) -> Select[int]:

@@ -3,7 +3,6 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from tickerlight.accounts.models import User
@@ -13,13 +12,8 @@ from tickerlight.quotas.limits import consume_daily_quota
 from tickerlight.quotas.models import Quota
 from tickerlight.screener.conditions import excludes_thinly_traded
 from tickerlight.screener.criteria import Criteria
-from tickerlight.screener.history import (
-    find_previous_match_ids,
-    find_stored_response,
-    store_run,
-)
+from tickerlight.screener.history import find_stored_response, load_run_context, store_run
 from tickerlight.screener.interpretation import describe_criteria, describe_filter, resolve_criteria
-from tickerlight.screener.models import StockMetrics
 from tickerlight.screener.ranking import Match, rank_stocks
 from tickerlight.screener.relaxation import find_relaxation
 from tickerlight.screener.schemas import (
@@ -29,24 +23,23 @@ from tickerlight.screener.schemas import (
     ScreenRunResponse,
 )
 
-_SELECT_DATA_TIME = select(func.max(StockMetrics.as_of))
-
 
 def run_screen(
     session: Session, user: User, request: ScreenRunRequest, now: datetime
 ) -> ScreenRunResponse:
     """Run `request`, or replay it. A screen that cannot have results is free and is not stored."""
-    if stored_response := find_stored_response(session, user.id, request):
-        return stored_response
     criteria = resolve_criteria(request)
+    is_repeat, previous_ids, as_of = load_run_context(
+        session, user.id, request.request_id, criteria
+    )
+    if is_repeat and (stored_response := find_stored_response(session, user.id, request)):
+        return stored_response
     interpretation = describe_criteria(criteria)
-    as_of = session.scalar(_SELECT_DATA_TIME)
     if as_of is None or not criteria.is_understood or interpretation.contradictions:
         return ScreenRunResponse(**dict(interpretation))
 
     consume_daily_quota(session, user, Quota.SCREENS, request.request_id, now)
     match_count, matches = rank_stocks(session, user.id, criteria)
-    previous_ids = find_previous_match_ids(session, user.id, criteria)
     response = ScreenRunResponse(
         **dict(interpretation),
         match_count=match_count,
