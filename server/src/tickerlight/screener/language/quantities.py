@@ -104,6 +104,10 @@ def _merge_range(meanings: Sequence[Meaning]) -> Merge | None:
     match meanings:
         case [Marker.BETWEEN, Quantity() as first, Marker.AND | Marker.TO, Quantity() as last]:
             return 4, _build_range(first, last)
+        # "10 < price < 45", in which "< price" is one term, as in "200-day < price".
+        case [Quantity() as first, Comparator(accepts_number=False), Comparator() as bound, last]:
+            if bound.mirrored and isinstance(last, Quantity):
+                return 4, replace(_build_range(first, last), unit=MetricUnit.DOLLARS)
         case [Quantity() as first, Marker.TO, Quantity() as last, *_]:
             has_one_unit = first.unit is last.unit or None in (first.unit, last.unit)
             return (3, _build_range(first, last)) if has_one_unit else None
