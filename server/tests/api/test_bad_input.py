@@ -8,13 +8,14 @@ from tests.support.api import OPERATIONS_BY_LABEL, SAMPLE_REQUESTS, send_request
 from tickerlight.core.api import MAX_BODY_BYTES
 from tickerlight.ingestion.routes import MAX_BODY_BYTES as MAX_INGEST_BODY_BYTES
 
-EXTREME_TEXTS = ["a\x00b", "\n", "é" * 450, "a" * 10_000]
+EXTREME_TEXTS = ["a\x00b", "\n", "/a", "é" * 450, "a" * 10_000]
 EXTREME_NUMBERS = [-1, 2**31, 2**63 - 1, 10**400, 1e308, 5e-324, float("nan"), "1e-999999999"]
 EXTREME_DATES = [
     "0001-01-01",
     "1900-01-01",
     "2099-12-31",
     "0001-01-01T00:00:00+23:59",
+    "2027-01-13T15:59:00+23:59",
     "9999-12-31T23:59:59-23:59",
 ]
 EXTREME_VALUES = [*EXTREME_TEXTS, *EXTREME_NUMBERS, *EXTREME_DATES, [[]]]

@@ -47,6 +47,8 @@ class Api(OpenAPI):
         )
         self.openapi_version = "3.1.0"
         self.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
+        # A path with a double slash is a JSON 404 instead of an HTML redirect.
+        self.url_map.merge_slashes = False
         self.after_request(_forbid_caching)
 
     def make_response(self, rv: ResponseReturnValue | BaseModel) -> Response:
