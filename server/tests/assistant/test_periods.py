@@ -2,11 +2,8 @@ from datetime import date
 
 import pytest
 
-from tickerlight.assistant.understanding.period_parsing import (
-    InvalidDateError,
-    find_period_text,
-    parse_period,
-)
+from tickerlight.assistant.understanding.date_parsing import InvalidDateError
+from tickerlight.assistant.understanding.period_parsing import find_period_text, parse_period
 from tickerlight.assistant.understanding.periods import ReferenceDates
 
 # The data ends on a Thursday, eight days before the current date.
@@ -24,6 +21,13 @@ DATES = ReferenceDates(latest_trading_date=date(2026, 12, 31), current_date=date
         ("on 2/3/22", "2022-02-03", "2022-02-03"),
         ("on 2022-02-03", "2022-02-03", "2022-02-03"),
         ("on October 6th", "2026-10-06", "2026-10-06"),
+        ("on Christmas", "2026-12-25", "2026-12-25"),
+        ("Black Friday 2024", "2024-11-29", "2024-11-29"),
+        ("on Good Friday", "2026-04-03", "2026-04-03"),
+        ("at the end of 2023", "2023-12-29", "2023-12-29"),
+        ("the first trading day of 2025", "2025-01-02", "2025-01-02"),
+        ("the third quarter of 2024", "2024-07-01", "2024-09-30"),
+        ("the quarter ended April 30, 2025", "2025-02-01", "2025-04-30"),
         ("this week", "2026-12-28", "2027-01-03"),
         ("last week", "2026-12-21", "2026-12-27"),
         ("over the last week", "2026-12-25", "2026-12-31"),

@@ -187,7 +187,7 @@ def test_company_goes_by_its_common_name(ask, session, symbol, listed_name, expe
 @pytest.mark.parametrize(
     ("question", "expected_start"),
     [
-        ("Boeing's lowest price this year", "Boeing’s lowest price in that time was $90.00 [2]"),
+        ("Boeing's lowest price this year", "Boeing’s lowest price this year was $90.00 [2]"),
         (
             "I bought Boeing at $88 this year, what's my return",
             "From your price of $88.00 [2], Boeing is up 25.0%",

@@ -101,6 +101,7 @@ def _draft_answer(
             session, user, turn.request_id, now, directory, text, question, thread_symbol, recent
         )
     )
+    question.listed_symbols, question.answer_date = draft.listed_symbols, draft.answer_date
     turn.interpretation = question.model_dump(mode="json")
     turn.answer.intent, turn.answer.symbols = question.intent.value, question.symbols
     return draft

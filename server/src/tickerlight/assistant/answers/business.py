@@ -116,10 +116,14 @@ def write_gross_margin(context: AnswerContext, draft: AnswerDraft) -> None:
         draft.add_caveat(f"I don’t have a gross margin for {stock.name}.")
     else:
         card = add_fundamentals_card(draft, stock)
+        if quarter.revenue and context.question.matches_pattern("gross profit(?! margin)"):
+            profit = quarter.revenue * quarter.gross_margin / 100
+            amount = card.cite_figure(figures.build_compact("Gross profit", profit, "$"))
+            draft.add_sentence(f"{stock.name} made a gross profit of {amount} last quarter.")
         margin = card.cite_figure(figures.build_percent("Gross margin", quarter.gross_margin))
         draft.add_sentence(
-            f"{stock.possessive_name} gross margin, the share of sales left after the direct cost "
-            f"of its products, was {margin}."
+            f"{get_possessive(draft, stock)} gross margin, the share of sales left after the "
+            f"direct cost of its products, was {margin}."
         )
     write_net_margin(context, draft)
 

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from tickerlight.assistant.answers.advice import write_advice
+from tickerlight.assistant.answers.assessment import write_assessment
 from tickerlight.assistant.answers.clarification import ask_for_intent, ask_for_stock
 from tickerlight.assistant.answers.compare import write_comparison
 from tickerlight.assistant.answers.create_alert import is_alert_management, write_alert_proposal
@@ -27,11 +28,12 @@ from tickerlight.assistant.drafting.suggestions import (
     FOLLOW_UP_COUNT,
     suggest_follow_ups,
 )
+from tickerlight.assistant.drafting.trading_periods import find_past_period
 from tickerlight.assistant.drafting.wording import Writer
 from tickerlight.assistant.intents import Intent
+from tickerlight.assistant.understanding.date_parsing import InvalidDateError
 from tickerlight.assistant.understanding.glossary import load_glossary
 from tickerlight.assistant.understanding.interpretation import Interpretation
-from tickerlight.assistant.understanding.period_parsing import InvalidDateError
 from tickerlight.core.formatting import join_words
 from tickerlight.market.calendar import get_eastern_date
 
@@ -56,11 +58,15 @@ _WRITERS: dict[Intent, Writer] = {
     Intent.OUT_OF_SCOPE: write_out_of_scope,
 }
 _MULTI_STOCK_INTENTS = (Intent.COMPARE, Intent.EDIT_WATCHLIST, Intent.ADVICE, Intent.PREDICTION)
+_MEASURE_INTENTS = (Intent.TECHNICALS, Intent.FUNDAMENTALS, Intent.QUOTE)
+_LISTED_PRICE_PATTERN = r"price(?=,| and)|and (its |the )?(current |share |stock )?price(?![ -]to)"
 MAX_SENTENCE_COUNT = 5
 
 
 def compose_answer(context: AnswerContext) -> AnswerDraft:
-    draft = AnswerDraft(get_eastern_date(context.now))
+    draft = AnswerDraft(
+        get_eastern_date(context.now), listed_symbols=context.question.listed_symbols
+    )
     _write_unknown_names(context, draft)
     try:
         _write_reply(context, draft)
@@ -88,27 +94,61 @@ def _write_reply(context: AnswerContext, draft: AnswerDraft) -> None:
 
 def _write_parts(context: AnswerContext, draft: AnswerDraft) -> None:
     """Answer each clause and each stock of the question, sharing the sentences between them."""
-    parts = _split_question(context.question)
+    parts = _split_question(_convert_past_comparison(context))
     for index, part in enumerate(parts):
         part_context = context if part is context.question else replace(context, question=part)
         start_index = len(draft.sentences)
         for stock in part_context.stocks:
             draft.add_label(stock.name)
         _write_missing_data(part_context, draft)
-        _WRITERS[part.intent](part_context, draft)
+        write_part = write_assessment if part.is_assessment else _WRITERS[part.intent]
+        write_part(part_context, draft)
         sentence_count = (MAX_SENTENCE_COUNT - start_index) // (len(parts) - index)
         draft.truncate_sentences(sentence_count, start_index)
     if omitted := join_words(context.question.symbols[MAX_STOCK_COUNT:]):
         draft.add_caveat(f"I take up to four stocks at a time, so I left out {omitted}.")
 
 
+def _convert_past_comparison(context: AnswerContext) -> Interpretation:
+    """A comparison's table is current, so a past figure is looked up for each stock instead."""
+    question = context.question
+    if question.intent is not Intent.COMPARE or question.means_latest_quarter:
+        return question
+    period, topics = (
+        find_past_period(context),
+        {load_glossary()[key].topic for key in question.terms},
+    )
+    if period and period.is_single_day and question.matches_pattern("close[ds]?|prices?"):
+        topics.add(Intent.QUOTE)
+    intent = next((intent for intent in _MEASURE_INTENTS if intent in topics), None)
+    return question.model_copy(update={"intent": intent}) if period and intent else question
+
+
 def _split_question(question: Interpretation) -> list[Interpretation]:
     if question.clauses:
         return [part for clause in question.clauses for part in _split_question(clause)]
     if len(question.symbols) < 2 or question.intent in _MULTI_STOCK_INTENTS:
-        return [question]
+        return _split_topics(question)
     symbols = question.symbols[:MAX_STOCK_COUNT]
     return [question.model_copy(update={"symbols": [symbol]}) for symbol in symbols]
+
+
+def _split_topics(question: Interpretation) -> list[Interpretation]:
+    """Split a list of measures that different writers cover: "price, RSI and P/E"."""
+    topics = {key: load_glossary()[key].topic for key in question.terms}
+    named_topics = set(topics.values())
+    if question.matches_pattern(_LISTED_PRICE_PATTERN):
+        named_topics.add(Intent.QUOTE)
+    intents = [intent for intent in _MEASURE_INTENTS if intent in named_topics]
+    is_list = question.intent in _MEASURE_INTENTS and question.matches_pattern("and")
+    if not is_list or len(intents) < 2:
+        return [question]
+    return [
+        question.model_copy(
+            update={"intent": intent, "terms": [key for key in topics if topics[key] == intent]}
+        )
+        for intent in intents
+    ]
 
 
 def _write_unknown_names(context: AnswerContext, draft: AnswerDraft) -> None:

@@ -1,17 +1,19 @@
 """Earnings: the last result, the next date, the record of beats and the price reaction."""
 
+import re
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import select
-
+from tickerlight.assistant.answers import earnings_record
 from tickerlight.assistant.answers.business import write_sales
 from tickerlight.assistant.answers.earnings_cards import (
     EARNINGS_SOURCE,
     add_earnings_card,
     describe_result,
 )
+from tickerlight.assistant.answers.fundamentals import write_fundamentals
 from tickerlight.assistant.answers.past_financials import CALENDAR_CAVEAT
+from tickerlight.assistant.answers.performance import SINCE_EARNINGS_PATTERN, write_performance
 from tickerlight.assistant.drafting import figures
 from tickerlight.assistant.drafting.charts import load_days_until
 from tickerlight.assistant.drafting.context import AnswerContext
@@ -34,7 +36,6 @@ from tickerlight.market.earnings import (
 )
 from tickerlight.market.models import EarningsReport
 
-RECORD_REPORT_COUNT = 8
 # A calendar quarter is reported in about the three months that start this long after it does.
 _QUARTER_REPORT_DELAY = timedelta(days=80)
 _TIMINGS = {
@@ -47,14 +48,29 @@ _NEXT_REPORT_PATTERN = (
     r"when(?! did| was| were)|next|upcoming|date|what day|soon|coming|until|till|due|expecting"
     r"|expected for|reporting|scheduled|before or after|(reports?|earnings) (first|earlier)"
 )
-_RECORD_PATTERN = "history|often|usually|record|in a row|quarters|streak|consistently|tend|always"
+_STREAK_PATTERN = "in a row|streak|consecutive|straight"
+_RECORD_PATTERN = (
+    f"history|often|usually|record|quarters|consistently|tend|always|{_STREAK_PATTERN}"
+)
+_LAST_MISS_PATTERN = "(when|ever|last time).* miss(ed)?|last (earnings )?miss"
+_REPORT_PATTERN = r"beat|miss\w*|expect\w*|estimates?|earnings|eps|guidance|next"
+_FINANCIAL_TERMS = ("revenue", "netIncome", "netMargin", "grossMargin")
+# A quarter or a year, whose results are reported after it has ended.
+_FISCAL_PERIOD_PATTERN = re.compile(r"^q\d|quarter\b|^\d{4}$")
 
 
 def write_earnings(context: AnswerContext, draft: AnswerDraft) -> None:
     stock, question = context.stock, context.question
-    reports = _list_reports(stock)
-    if not reports:
+    reports = stock.reports
+    if question.has_term(*_FINANCIAL_TERMS) and not question.matches_pattern(_REPORT_PATTERN):
+        write_fundamentals(context, draft)
+    elif not reports:
         _write_missing_reports(draft, stock)
+    elif question.matches_pattern(SINCE_EARNINGS_PATTERN):
+        write_performance(context, draft)
+    elif question.matches_pattern(_LAST_MISS_PATTERN):
+        earnings_record.write_last_miss(draft, stock)
+        _write_latest_result(context, draft, add_earnings_card(draft, stock, reports))
     elif question.matches_pattern(_NEXT_REPORT_PATTERN) or question.has_term("earningsDate"):
         card = add_earnings_card(draft, stock, reports)
         _write_next_report(draft, stock, card)
@@ -62,7 +78,9 @@ def write_earnings(context: AnswerContext, draft: AnswerDraft) -> None:
         draft.follow_ups.append(f"Alert me when {format_subject(context, stock.symbol)} reports")
     elif question.matches_pattern(_RECORD_PATTERN):
         card = add_earnings_card(draft, stock, reports)
-        _write_record(draft, stock, reports)
+        if question.matches_pattern(_STREAK_PATTERN):
+            earnings_record.write_beat_streak(draft, stock)
+        earnings_record.write_record(draft, stock)
         _write_latest_result(context, draft, card)
     elif dated_reports := _select_dated_reports(context, draft, reports):
         _write_dated_report(context, draft, dated_reports)
@@ -72,18 +90,10 @@ def write_earnings(context: AnswerContext, draft: AnswerDraft) -> None:
 
 def write_earnings_outlook(context: AnswerContext, draft: AnswerDraft) -> None:
     """State the record of beats and what is scheduled, without a forecast."""
-    stock, reports = context.stock, _list_reports(context.stock)
-    _write_record(draft, stock, reports)
+    stock, reports = context.stock, context.stock.reports
+    earnings_record.write_record(draft, stock)
     if reports:
         _write_next_report(draft, stock, add_earnings_card(draft, stock, reports))
-
-
-def _list_reports(stock: Stock) -> Sequence[EarningsReport]:
-    """Return the next report and all earlier ones, newest first."""
-    statement = select(EarningsReport).where(EarningsReport.security_id == stock.id)
-    if next_report := stock.earnings.next_report:
-        statement = statement.where(EarningsReport.report_date <= next_report.report_date)
-    return stock.session.scalars(statement.order_by(EarningsReport.report_date.desc())).all()
 
 
 def _select_dated_reports(
@@ -91,11 +101,15 @@ def _select_dated_reports(
 ) -> list[EarningsReport]:
     """Return the reports of the question's period, or none if it means the latest report."""
     period_text = context.question.period_text
-    if period_text is None or period_text.endswith(("quarter", "ly")):
+    if (
+        period_text is None
+        or context.question.means_latest_quarter
+        or re.search("(?<!ju)ly$", period_text)
+    ):
         return []
     period = context.get_period()
     start, end = period.start - timedelta(days=1), period.end
-    if period_text.startswith("q"):
+    if _FISCAL_PERIOD_PATTERN.search(period_text):
         start, end = start + _QUARTER_REPORT_DELAY, end + _QUARTER_REPORT_DELAY
     selected = [
         report
@@ -119,11 +133,21 @@ def _write_dated_report(
     context: AnswerContext, draft: AnswerDraft, reports: Sequence[EarningsReport]
 ) -> None:
     stock, report = context.stock, reports[0]
+    draft.answer_date = report.report_date - _QUARTER_REPORT_DELAY
+    results = [item.eps_actual for item in reports if item.eps_actual is not None]
+    if len(results) > 1 and context.question.has_term("eps"):
+        card = add_figures_card(draft, stock, "earnings record", EARNINGS_SOURCE)
+        total = card.cite_figure(figures.build_dollars("Total per share", sum(results)))
+        count = card.cite_figure(figures.build_count("Reports counted", len(results)))
+        draft.add_sentence(
+            f"{stock.possessive_name} {count} results for that time add up to {total} a share."
+        )
     result = describe_result(add_earnings_card(draft, stock, reports), report)
+    subject = get_subject(draft, stock)
     verdict, day = _describe_beat_verdict(context, report), draft.describe_day(report.report_date)
-    draft.add_sentence(f"{verdict}{stock.name} {_describe_outcome(report)} {day}: {result}.")
+    draft.add_sentence(f"{verdict}{subject} {_describe_outcome(report)} {day}: {result}.")
     _write_reaction(draft, stock, report)
-    if (context.question.period_text or "").startswith("q"):
+    if _FISCAL_PERIOD_PATTERN.search(context.question.period_text or ""):
         draft.add_caveat(CALENDAR_CAVEAT)
 
 
@@ -133,10 +157,11 @@ def _write_latest_report(context: AnswerContext, draft: AnswerDraft, card: Cited
     if context.question.has_term("revenue"):
         write_sales(context, draft)
         draft.add_caveat("I have analysts’ estimates only for profit, not for sales.")
-    if report and context.question.matches_pattern("react|reacted|reaction"):
+    asks_for_reaction = context.question.matches_pattern("react|reacted|reaction|close|price")
+    if report and asks_for_reaction:
         _write_reaction(draft, stock, report)
     _write_latest_result(context, draft, card)
-    if report:
+    if report and not asks_for_reaction:
         _write_reaction(draft, stock, report)
     if earnings.next_report:
         _write_next_report(draft, stock, card)
@@ -165,6 +190,7 @@ def _write_latest_result(context: AnswerContext, draft: AnswerDraft, card: Cited
         draft.add_caveat(f"{subject} last reported {day} (result not available in my data).")
     if known is None:
         return
+    draft.answer_date = known.report_date - _QUARTER_REPORT_DELAY
     day, result = draft.describe_day(known.report_date), describe_result(card, known)
     if missing:
         draft.add_sentence(f"In the latest result that I have, reported {day}, {result}.")
@@ -191,21 +217,6 @@ def _write_next_report(draft: AnswerDraft, stock: Stock, card: CitedCard) -> Non
         draft.add_sentence(f"Analysts expect {outcome} of {estimate} a share.")
 
 
-def _write_record(draft: AnswerDraft, stock: Stock, reports: Sequence[EarningsReport]) -> None:
-    surprises = [value for value in map(compute_eps_surprise, reports) if value is not None]
-    surprises = surprises[:RECORD_REPORT_COUNT]
-    if len(surprises) < 2:
-        draft.add_caveat(f"I have too few results for {stock.name} to show a pattern.")
-        return
-    card = add_figures_card(draft, stock, "earnings record", EARNINGS_SOURCE)
-    beats = card.cite_figure(figures.build_count("Beats", sum(value > 0 for value in surprises)))
-    total = card.cite_figure(figures.build_count("Reports counted", len(surprises)))
-    draft.add_sentence(
-        f"{stock.name} beat analysts’ profit estimate in {beats} of the last {total} results "
-        "that I have."
-    )
-
-
 def _write_reaction(draft: AnswerDraft, stock: Stock, report: EarningsReport) -> None:
     day = get_reaction_date(report)
     history = load_days_until(stock, day)
@@ -214,12 +225,10 @@ def _write_reaction(draft: AnswerDraft, stock: Stock, report: EarningsReport) ->
     before, after = history.closes[-2:]
     card = add_figures_card(draft, stock, "reaction")
     change = figures.build_change("Change", compute_distance(after, before))
-    card.add_figures(
-        figures.build_price("Close before", before),
-        figures.build_price("Price after", after),
-        change,
-    )
+    start_price = card.cite_figure(figures.build_price("Close before", before))
+    end_price = card.cite_figure(figures.build_price("Price after", after))
+    subject = "The stock" if stock.name in draft.text else stock.name
     draft.add_sentence(
-        f"The stock {describe_change(card, change)} in the first session after the "
-        f"{draft.format_date(report.report_date)} report."
+        f"{subject} {describe_change(card, change)} in the first session after the "
+        f"{draft.format_date(report.report_date)} report, from {start_price} to {end_price}."
     )

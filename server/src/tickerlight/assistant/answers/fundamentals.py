@@ -32,7 +32,7 @@ _SIZE_CLASSES = {
     0: "a small company, and those tend to swing more",
 }
 _PROFILE_PATTERN = (
-    r"what (does|do) .* (do|make|sell)\W*$|what(['’]s| is) <company(?=>\W*$)|sector|industry"
+    r"what (does|do) .* (do|make|sell)(?=\W*$)|what(['’]s| is) <company(?=>\W*$)|sector|industry"
     r"|kind of (company|business)|what business|how (does|do) \S+ make money"
 )
 

@@ -1,10 +1,7 @@
 """How a stock did over a period."""
 
-from tickerlight.assistant.answers.performance_details import (
-    CARD_TITLE,
-    write_peak,
-    write_requested_detail,
-)
+from tickerlight.assistant.answers.performance_details import write_peak, write_requested_detail
+from tickerlight.assistant.answers.period_statistics import CARD_TITLE
 from tickerlight.assistant.drafting import figures
 from tickerlight.assistant.drafting.charts import build_move_chart, load_period_histories
 from tickerlight.assistant.drafting.context import AnswerContext
@@ -25,10 +22,13 @@ from tickerlight.assistant.understanding.amounts import find_invested_amount
 from tickerlight.assistant.understanding.period_parsing import parse_period
 from tickerlight.assistant.understanding.periods import DEFAULT_PERIOD_TEXT, Period
 from tickerlight.market.attribution import MARKET_SYMBOL
+from tickerlight.market.calendar import get_calendar
+from tickerlight.market.earnings import get_reaction_date
 from tickerlight.market.history import PriceHistory
 
 # A return within this many points of the market's is in line with it.
 IN_LINE_POINTS = 0.5
+SINCE_EARNINGS_PATTERN = r"since (\w+ ){0,3}(earnings|report|reported)"
 
 
 def write_performance(context: AnswerContext, draft: AnswerDraft) -> None:
@@ -45,7 +45,7 @@ def write_performance(context: AnswerContext, draft: AnswerDraft) -> None:
     end_price = chart.cite_figure(figures.build_price("Price", history.closes[-1]))
     change = figures.build_change("Change", _compute_change(history))
     chart.add_figures(change)
-    write_requested_detail(context, draft, history)
+    write_requested_detail(context, draft, history, label)
     card = add_figures_card(draft, stock, CARD_TITLE)
     start_price = card.cite_figure(figures.build_price("Starting price", history.closes[0]))
     is_finished = period.is_single_day or period.label.startswith("in ")
@@ -56,7 +56,7 @@ def write_performance(context: AnswerContext, draft: AnswerDraft) -> None:
     draft.add_sentence(f"{verdict}{subject} {movement} {label}, from {start_price} to {end_price}.")
     for market_history in histories.values():
         _write_market_comparison(draft, stock, history, market_history)
-    if not period.is_single_day:
+    if not period.is_single_day and len(draft.sentences) - len(draft.caveats) < 3:
         write_peak(draft, stock, history)
     draft.follow_ups.append("What drove that?")
 
@@ -64,6 +64,14 @@ def write_performance(context: AnswerContext, draft: AnswerDraft) -> None:
 def _select_period(context: AnswerContext, draft: AnswerDraft) -> Period:
     """Money invested "in 2022" is followed from then until now, not only through 2022."""
     period_text = context.question.period_text or ""
+    stock, question = context.stock, context.question
+    if not period_text and question.matches_pattern("ever|all[ -]time|in (its )?history|on record"):
+        return parse_period(f"since {stock.full_history.dates[0]}", context.dates)
+    if question.matches_pattern(SINCE_EARNINGS_PATTERN) and (
+        report := stock.earnings.missing_result or stock.earnings.last_result
+    ):
+        base_date = get_calendar().add_trading_days(get_reaction_date(report), -1)
+        return parse_period(f"since {base_date}", context.dates)
     is_range = period_text.startswith(("since", "from", "between"))
     if find_invested_amount(context.question.text) and not is_range:
         period = context.get_period()

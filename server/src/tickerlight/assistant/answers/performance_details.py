@@ -1,5 +1,7 @@
 """The particular figures that a question about a period can ask for, beside the return."""
 
+from tickerlight.assistant.answers import period_statistics
+from tickerlight.assistant.answers.period_statistics import CARD_TITLE
 from tickerlight.assistant.drafting import figures
 from tickerlight.assistant.drafting.context import AnswerContext
 from tickerlight.assistant.drafting.drafts import AnswerDraft
@@ -10,33 +12,51 @@ from tickerlight.assistant.drafting.wording import (
     describe_direction,
 )
 from tickerlight.assistant.understanding.amounts import find_invested_amount, find_purchase_price
-from tickerlight.market.benchmarks import compute_returns
 from tickerlight.market.history import PriceHistory
 
-CARD_TITLE = "in context"
+VOLUME_PATTERN = r"volume|shares( \S+){0,3} traded?"
+_STARTING_PRICE_PATTERN = (
+    r"(what|where|how much) was (?!.*(return|gain)).* ago|at the (start|beginning) of"
+)
+_DRAWDOWN_PATTERN = "(max|maximum|biggest|largest|worst|deepest) drawdown|peak.to.trough"
+_EXTREME_CHANGE_PATTERN = (
+    "(best|worst) (single |trading )?(day|week|month|year)s?"
+    "|(which|what) (day|week|month|year) .*(best|worst|the most)"
+    "|(biggest|largest|best|worst) (percent(age)? )?"
+    "(daily|weekly|monthly|(one|single|1).day|drop|gain|jump)"
+)
+_PEAK_TERMS = ("drawdown", "bearMarket", "correction")
+# The first pattern that matches selects the statistic.
+_STATISTIC_WRITERS = {
+    _DRAWDOWN_PATTERN: period_statistics.write_max_drawdown,
+    VOLUME_PATTERN: period_statistics.write_volume,
+    "in a row|streak|consecutive": period_statistics.write_streak,
+    r"how many (\w+ )?days": period_statistics.write_day_counts,
+    _EXTREME_CHANGE_PATTERN: period_statistics.write_extreme_changes,
+    r"(average|avg|mean) (\w+ )?(price|close)": period_statistics.write_average_close,
+    "low|lowest|bottom|high|highest|peak": period_statistics.write_extreme_price,
+}
 _DAYS_PER_YEAR = 365.25
 
 
 def write_requested_detail(
-    context: AnswerContext, draft: AnswerDraft, history: PriceHistory
+    context: AnswerContext, draft: AnswerDraft, history: PriceHistory, label: str
 ) -> None:
     stock, question = context.stock, context.question
     if purchase_price := find_purchase_price(question.text):
         _write_purchase_return(draft, stock, purchase_price)
     elif amount := find_invested_amount(question.text):
         _write_investment_value(draft, stock, history, amount)
-    elif question.matches_pattern(r"(what|where|how much) was (?!.*(return|gain)).* ago"):
+    elif question.matches_pattern(_STARTING_PRICE_PATTERN):
         _write_starting_price(draft, stock, history)
-    elif question.matches_pattern("(best|worst) days?"):
-        _write_extreme_days(draft, stock, history)
-    elif question.has_term("volume"):
-        _write_average_volume(draft, stock, history)
     elif question.matches_pattern("annuali[sz]ed|cagr|(average|avg) (annual|yearly)|per year"):
         _write_annual_return(draft, stock, history)
-    elif question.has_term("drawdown"):
+    elif question.has_term(*_PEAK_TERMS) and not question.matches_pattern(_DRAWDOWN_PATTERN):
         write_peak(draft, stock, history)
-    elif question.matches_pattern("low|lowest|bottom|high|highest|peak"):
-        _write_extreme_price(context, draft, history[1:])
+        if question.has_term("bearMarket", "correction"):
+            draft.add_sentence("A fall of a tenth is a correction, and a fifth is a bear market.")
+    elif pattern := next(filter(question.matches_pattern, _STATISTIC_WRITERS), None):
+        _STATISTIC_WRITERS[pattern](context, draft, history, label)
 
 
 def write_peak(draft: AnswerDraft, stock: Stock, history: PriceHistory) -> None:
@@ -50,9 +70,10 @@ def write_peak(draft: AnswerDraft, stock: Stock, history: PriceHistory) -> None:
     else:
         card = add_figures_card(draft, stock, CARD_TITLE)
         peak_price = card.cite_figure(figures.build_price("Highest close", peak))
+        owner = "The" if stock.name in draft.text else stock.possessive_name
         verb = "are" if history.last_date == stock.quote.trading_date else "ended"
         draft.add_sentence(
-            f"The shares {verb} {card.cite_magnitude(from_peak)} below their peak close of "
+            f"{owner} shares {verb} {card.cite_magnitude(from_peak)} below their peak close of "
             f"{peak_price}, reached {draft.describe_day(history.dates[peak_index].item())}."
         )
 
@@ -83,34 +104,6 @@ def _write_investment_value(
     draft.add_sentence(
         f"{invested} in {stock.name} would have become {value}, not counting dividends."
     )
-
-
-def _write_extreme_days(draft: AnswerDraft, stock: Stock, history: PriceHistory) -> None:
-    card, returns = add_figures_card(draft, stock, CARD_TITLE), compute_returns(history.closes)
-    for adjective, index in (("Best", returns.argmax()), ("Worst", returns.argmin())):
-        change = card.cite_figure(figures.build_change(f"{adjective} day", returns[index] * 100))
-        day = draft.format_date(history.dates[index + 1].item())
-        draft.add_sentence(f"The {adjective.lower()} day was {day}, at {change}.")
-
-
-def _write_extreme_price(context: AnswerContext, draft: AnswerDraft, history: PriceHistory) -> None:
-    stock, is_low = context.stock, context.question.matches_pattern("low|lowest|bottom")
-    noun, prices = "price", history.lows if is_low else history.highs
-    if context.question.matches_pattern("close|closing"):
-        noun, prices = "close", history.closes
-    index = prices.argmin() if is_low else prices.argmax()
-    figure = figures.build_price(f"{'Lowest' if is_low else 'Highest'} {noun}", prices[index])
-    price = add_figures_card(draft, stock, CARD_TITLE).cite_figure(figure)
-    day = draft.describe_day(history.dates[index].item())
-    draft.add_sentence(
-        f"{stock.possessive_name} {figure.label.lower()} in that time was {price}, {day}."
-    )
-
-
-def _write_average_volume(draft: AnswerDraft, stock: Stock, history: PriceHistory) -> None:
-    figure = figures.build_compact("Average daily volume", history.volumes[1:].mean())
-    volume = add_figures_card(draft, stock, CARD_TITLE).cite_figure(figure)
-    draft.add_sentence(f"About {volume} {stock.name} shares changed hands each day in that time.")
 
 
 def _write_annual_return(draft: AnswerDraft, stock: Stock, history: PriceHistory) -> None:

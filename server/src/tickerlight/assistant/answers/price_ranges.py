@@ -1,9 +1,12 @@
 """Where the price stands against its 52-week range and its record high or low."""
 
+import numpy as np
+
 from tickerlight.assistant.drafting import figures
 from tickerlight.assistant.drafting.context import AnswerContext
 from tickerlight.assistant.drafting.drafts import AnswerDraft, CitedCard
 from tickerlight.assistant.drafting.wording import add_figures_card, compute_distance, get_subject
+from tickerlight.assistant.understanding.periods import UNIT_LENGTHS
 
 MIN_FULL_YEAR_DAY_COUNT = 360
 _CARD_TITLE = "trading"
@@ -18,6 +21,8 @@ def write_year_range(context: AnswerContext, draft: AnswerDraft) -> None:
     prefix = "52-week" if has_full_year else "Period"
     low_text = card.cite_figure(figures.build_price(f"{prefix} low", low))
     high_text = card.cite_figure(figures.build_price(f"{prefix} high", high))
+    if context.question.matches_pattern("when|date|what day"):
+        _write_extreme_date(context, draft, prefix.lower())
     position = _describe_position(context, card, low if _asks_for_low(context) else high)
     span = "Over the past year" if has_full_year else f"Since {draft.format_date(first_date)}"
     draft.add_sentence(
@@ -39,6 +44,15 @@ def write_record_price(context: AnswerContext, draft: AnswerDraft) -> None:
         f"and it is now {_describe_position(context, card, price)}."
     )
     draft.add_caveat(f"Those records start {draft.describe_day(history.dates[0].item())}.")
+
+
+def _write_extreme_date(context: AnswerContext, draft: AnswerDraft, prefix: str) -> None:
+    stock, is_low = context.stock, _asks_for_low(context)
+    start_date = np.datetime64(stock.quote.trading_date - UNIT_LENGTHS["year"])
+    history = stock.history[int(stock.history.dates.searchsorted(start_date, side="right")) :]
+    day = history.dates[history.lows.argmin() if is_low else history.highs.argmax()].item()
+    name = "low" if is_low else "high"
+    draft.add_sentence(f"{stock.name} set its {prefix} {name} {draft.describe_day(day)}.")
 
 
 def _asks_for_low(context: AnswerContext) -> bool:

@@ -2,6 +2,7 @@
 
 from tickerlight.assistant.answers.business import write_profile
 from tickerlight.assistant.answers.performance import write_performance
+from tickerlight.assistant.answers.performance_details import VOLUME_PATTERN
 from tickerlight.assistant.answers.price_ranges import write_record_price, write_year_range
 from tickerlight.assistant.drafting import figures
 from tickerlight.assistant.drafting.charts import build_day_chart, load_days_until
@@ -28,6 +29,7 @@ from tickerlight.market.history import PriceHistory
 from tickerlight.market.schemas import TradingStatus
 
 _CARD_TITLE = "trading"
+_DAY_RANGE_PATTERN = "open(ed|ing)?|high(est)?|low(est)?|range"
 
 
 def write_quote(context: AnswerContext, draft: AnswerDraft) -> None:
@@ -39,20 +41,21 @@ def write_quote(context: AnswerContext, draft: AnswerDraft) -> None:
     if history is None or history.last_date != period.end:
         write_missing_prices(draft, stock, period)
         return
+    draft.answer_date = period.end
     _write_requested_detail(context, draft, history)
     write_price(context, draft, history)
     if period.end == stock.quote.trading_date:
         _write_trading_status(draft, stock)
         if len(draft.sentences) < 3 and not question.has_term("range52Week", "allTimeHigh"):
             write_year_range(context, draft)
-    else:
+    elif not question.matches_pattern(_DAY_RANGE_PATTERN):
         _write_day_range(draft, stock, history)
 
 
 def write_price(context: AnswerContext, draft: AnswerDraft, history: PriceHistory) -> None:
     """State the price on the last day of `history`."""
     stock, quote, closes = context.stock, context.stock.quote, history.closes
-    is_latest = history.last_date == quote.trading_date
+    is_latest = history.last_date == quote.trading_date and stock.last_date is None
     past_change = compute_distance(closes[-1], closes[-2]) if len(closes) > 1 else None
     change = figures.build_change("Day change", quote.change_pct if is_latest else past_change)
     card = draft.add_card(build_day_chart(stock, history))
@@ -76,14 +79,14 @@ def _write_requested_detail(
         write_record_price(context, draft)
     elif question.has_term("range52Week"):
         write_year_range(context, draft)
-    elif question.has_term("volume", "relativeVolume"):
+    elif question.has_term("volume", "relativeVolume") or question.matches_pattern(VOLUME_PATTERN):
         _write_volume(draft, stock, history)
     elif question.has_term("afterHours") and stock.quote.extended_hours is None:
         draft.add_caveat(f"I have no pre-market or after-hours price for {stock.name} right now.")
     elif question.has_term("ticker"):
         draft.add_sentence(f"{stock.name} trades under the ticker {stock.symbol}.")
-    elif question.matches_pattern("open|opened|opening|high|low|range"):
-        _write_day_range(draft, stock, history)
+    elif question.matches_pattern(_DAY_RANGE_PATTERN):
+        _write_requested_prices(context, draft, history)
     elif question.matches_pattern("tell me about|overview|info|snapshot"):
         write_profile(context, draft)
     elif share_count := find_share_count(question.text):
@@ -92,6 +95,23 @@ def _write_requested_detail(
         price = round_price(history.closes[-1])
         total = card.cite_figure(figures.build_dollars("Total", share_count * price))
         draft.add_sentence(f"{count} shares of {stock.name} come to {total}.")
+
+
+def _write_requested_prices(
+    context: AnswerContext, draft: AnswerDraft, history: PriceHistory
+) -> None:
+    """State the open, the high or the low, or the whole range if several are asked for."""
+    stock = context.stock
+    prices = {"open": history.opens[-1], "high": history.highs[-1], "low": history.lows[-1]}
+    names = [name for name in prices if context.question.matches_pattern(rf"{name}\w*")]
+    if len(names) != 1:
+        _write_day_range(draft, stock, history)
+        return
+    [name], day = names, draft.describe_day(history.last_date)
+    figure = figures.build_price(name.capitalize(), prices[name])
+    price = add_figures_card(draft, stock, _CARD_TITLE).cite_figure(figure)
+    verb = "opened at" if name == "open" else f"reached a {name} of"
+    draft.add_sentence(f"{stock.name} {verb} {price} {day}.")
 
 
 def _write_day_range(draft: AnswerDraft, stock: Stock, history: PriceHistory) -> None:

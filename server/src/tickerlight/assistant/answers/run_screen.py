@@ -9,7 +9,12 @@ from tickerlight.assistant.drafting.suggestions import format_symbol
 from tickerlight.assistant.understanding.phrases import spell_count
 from tickerlight.core.formatting import join_words
 from tickerlight.screener.runs import run_screen
-from tickerlight.screener.schemas import ScreenResult, ScreenRunRequest, ScreenRunResponse
+from tickerlight.screener.schemas import (
+    MAX_QUERY_LENGTH,
+    ScreenResult,
+    ScreenRunRequest,
+    ScreenRunResponse,
+)
 from tickerlight.threads.cards import CardScreenResult, ScreenCard
 
 SHOWN_RESULT_COUNT = 5
@@ -18,7 +23,8 @@ _EXAMPLE_SCREENS = ["Find oversold tech stocks", "Top gainers today", "Find chea
 
 
 def write_screen(context: AnswerContext, draft: AnswerDraft) -> None:
-    request = ScreenRunRequest(request_id=context.request_id, query=context.question_text)
+    query = context.question.screen_query[:MAX_QUERY_LENGTH]
+    request = ScreenRunRequest(request_id=context.request_id, query=query)
     screen = run_screen(context.session, context.user, request, context.now)
     ignored = join_words([draft.quote_text(term) for term in screen.unsupported_terms], "or")
     if not screen.is_understood:
@@ -29,7 +35,8 @@ def write_screen(context: AnswerContext, draft: AnswerDraft) -> None:
         )
         draft.follow_ups += _EXAMPLE_SCREENS
         return
-    card = draft.add_card(_build_card(context, screen))
+    card = draft.add_card(_build_card(context, screen, query))
+    draft.listed_symbols = [result.symbol for result in _list_results(screen)]
     if ignored:
         draft.add_caveat(f"I can’t screen for {ignored}, so I left that out.")
     _write_results(context, draft, card, screen)
@@ -40,25 +47,25 @@ def write_screen(context: AnswerContext, draft: AnswerDraft) -> None:
 
 
 def _list_results(screen: ScreenRunResponse) -> list[ScreenResult]:
-    """Return the exact matches, or the near misses if there are none."""
-    return [result for result in screen.results if result.exact_match] or screen.results
+    """Return the exact matches to show, or the near misses if there are none."""
+    results = [result for result in screen.results if result.exact_match] or screen.results
+    return results[: min(screen.limit or SHOWN_RESULT_COUNT, MAX_SHOWN_RESULT_COUNT)]
 
 
-def _build_card(context: AnswerContext, screen: ScreenRunResponse) -> ScreenCard:
+def _build_card(context: AnswerContext, screen: ScreenRunResponse, query: str) -> ScreenCard:
     labels = [item.label for item in screen.filters]
-    result_count = min(screen.limit or SHOWN_RESULT_COUNT, MAX_SHOWN_RESULT_COUNT)
     return ScreenCard(
         title="Screen results" if screen.match_count else "Closest results",
         source="Screener",
         as_of=screen.as_of or context.now,
         stale=screen.stale,
         request_id=context.request_id,
-        query=context.question_text,
+        query=query,
         filter_labels=[*labels, screen.sort_label] if screen.sort_label else labels,
         match_count=screen.match_count,
         results=[
             CardScreenResult.model_validate(result, from_attributes=True)
-            for result in _list_results(screen)[:result_count]
+            for result in _list_results(screen)
         ],
     )
 
@@ -79,7 +86,10 @@ def _write_results(
         draft.add_sentence("Try loosening or removing one of them.")
         return
     results = _list_results(screen)[:3]
-    first_name, *other_names = (_get_result_name(context, draft, result) for result in results)
+    # Two share classes of one company have the same name.
+    first_name, *other_names = dict.fromkeys(
+        _get_result_name(context, draft, item) for item in results
+    )
     opening = f"{first_name} {'ranks first' if results[0].exact_match else 'comes closest'}"
     if screen.match_count == 1 and screen.filters:
         opening = f"It is {first_name}"

@@ -1,14 +1,21 @@
 """Momentum and volatility, and the choice of the technical aspects that a question asks for."""
 
+from dataclasses import replace
+
 from sqlalchemy import select
 
 from tickerlight.assistant.answers import trend
+from tickerlight.assistant.answers.moving_averages import write_moving_averages
 from tickerlight.assistant.answers.price_ranges import write_year_range
 from tickerlight.assistant.answers.quote import write_price
 from tickerlight.assistant.drafting import figures
 from tickerlight.assistant.drafting.context import AnswerContext
 from tickerlight.assistant.drafting.drafts import AnswerDraft
-from tickerlight.assistant.drafting.trading_periods import write_unsupported_period
+from tickerlight.assistant.drafting.trading_periods import (
+    describe_tense,
+    find_past_period,
+    write_unsupported_period,
+)
 from tickerlight.assistant.drafting.wording import (
     Writer,
     add_figures_card,
@@ -31,6 +38,9 @@ RECENT_CROSS_DAY_COUNT = 10
 
 
 def write_technicals(context: AnswerContext, draft: AnswerDraft) -> None:
+    writers = select_writers(context.question.terms, _WRITERS) or [_write_overview]
+    if set(writers) <= {_write_rsi, _write_macd, write_moving_averages}:
+        context = _apply_past_period(context)
     stock = context.stock
     if len(stock.history) < MIN_CANDLE_COUNT:
         card = add_figures_card(draft, stock, "price history")
@@ -42,9 +52,21 @@ def write_technicals(context: AnswerContext, draft: AnswerDraft) -> None:
         )
         write_price(context, draft, stock.history)
         return
-    write_unsupported_period(context, draft)
-    for write_aspect in select_writers(context.question.terms, _WRITERS) or [_write_overview]:
+    if stock.last_date is None:
+        write_unsupported_period(context, draft)
+    if _write_rsi in writers and context.question.matches_pattern("highest|lowest|when|last time"):
+        draft.add_caveat("I can give the RSI of one day, but I can’t search its history.")
+    for write_aspect in writers:
         write_aspect(context, draft)
+
+
+def _apply_past_period(context: AnswerContext) -> AnswerContext:
+    """Return `context` with its stock as of the end of the question's period, if that is past."""
+    period = find_past_period(context)
+    if period and (past_stock := context.stock.load_as_of(period.end)):
+        context = replace(context)
+        context.stocks = [past_stock]
+    return context
 
 
 def write_volatility(context: AnswerContext, draft: AnswerDraft) -> None:
@@ -119,8 +141,9 @@ def _write_rsi(context: AnswerContext, draft: AnswerDraft) -> None:
     value = card.cite_figure(figures.build_number("RSI", rsi))
     state = _describe_rsi(rsi)
     verdict = describe_verdict(context, {key: state == key for key in ("oversold", "overbought")})
-    draft.add_sentence(f"{verdict}{stock.possessive_name} RSI is {value}, which is {state}.")
-    if not context.is_term_defined:
+    owner, (verb, day) = stock.possessive_name, describe_tense(draft, stock)
+    draft.add_sentence(f"{verdict}{owner} RSI {verb} {value}{day}, which is {state}.")
+    if not context.is_term_defined and "RSI scores" not in draft.text:
         lower = card.cite_figure(figures.build_count("Oversold below", RSI_OVERSOLD))
         upper = card.cite_figure(figures.build_count("Overbought above", RSI_OVERBOUGHT))
         draft.add_sentence(
@@ -141,8 +164,9 @@ def _write_macd(context: AnswerContext, draft: AnswerDraft) -> None:
     is_above = macd.histogram[-1] > 0
     side, state = ("above", "improving") if is_above else ("below", "weakening")
     gloss = "" if context.is_term_defined else ", which compares a fast and a slow price average,"
+    verb, day = describe_tense(draft, stock)
     draft.add_sentence(
-        f"{stock.possessive_name} momentum is {state}: its MACD{gloss} is {line}, "
+        f"{stock.possessive_name} momentum {verb} {state}{day}: its MACD{gloss} {verb} {line}, "
         f"{side} its signal line (a smoothed copy of it) at {signal}."
     )
     cross_date = trend.find_last_cross(stock.history, macd.histogram, RECENT_CROSS_DAY_COUNT)
@@ -154,7 +178,7 @@ def _write_macd(context: AnswerContext, draft: AnswerDraft) -> None:
         )
     else:
         position, direction = ("above", "up") if macd.line[-1] > 0 else ("below", "down")
-        draft.add_sentence(f"MACD is {position} zero, so recent weeks have trended {direction}.")
+        draft.add_sentence(f"MACD {verb} {position} zero, so the recent trend {verb} {direction}.")
 
 
 _WRITERS: dict[str, Writer] = {
@@ -163,7 +187,7 @@ _WRITERS: dict[str, Writer] = {
     "overbought": _write_rsi,
     "macd": _write_macd,
     "momentum": _write_macd,
-    "movingAverage": trend.write_moving_averages,
+    "movingAverage": write_moving_averages,
     "goldenCross": trend.write_average_cross,
     "deathCross": trend.write_average_cross,
     "trend": trend.write_trend_in_detail,

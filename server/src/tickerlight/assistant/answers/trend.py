@@ -1,6 +1,5 @@
 """Moving averages, the trend, and support and resistance."""
 
-import re
 from collections import defaultdict
 from datetime import date
 
@@ -16,7 +15,6 @@ from tickerlight.assistant.drafting.wording import (
     compute_distance,
     describe_verdict,
     get_possessive,
-    get_subject,
 )
 from tickerlight.core.formatting import format_price, join_words
 from tickerlight.market.history import FloatArray, PriceHistory
@@ -25,7 +23,7 @@ from tickerlight.market.levels import NEAR_LEVEL_PERCENT
 
 CARD_TITLE = "technicals"
 AVERAGE_DAY_COUNTS = (20, 50, 200)
-_AVERAGE_DEFINITION = (
+AVERAGE_DEFINITION = (
     "A moving average is the average closing price over that many days, "
     "and traders read a price above it as strength and one below it as weakness."
 )
@@ -50,28 +48,7 @@ def write_trend(context: AnswerContext, draft: AnswerDraft) -> None:
 
 def write_trend_in_detail(context: AnswerContext, draft: AnswerDraft) -> None:
     write_trend(context, draft)
-    draft.add_sentence(_AVERAGE_DEFINITION)
-
-
-def write_moving_averages(context: AnswerContext, draft: AnswerDraft) -> None:
-    stock, averages = context.stock, _compute_averages(context.stock)
-    text = context.question.text.lower().replace(context.question.period_text or "", "")
-    day_counts = [int(digits) for digits in re.findall(r"(?<![\d$])\d{1,3}(?!\d)", text)]
-    if not averages.keys() >= set(day_counts):
-        available = join_words([f"{day_count}-day" for day_count in averages])
-        draft.add_caveat(f"I don’t have that average for {stock.name}, only the {available}.")
-    selected = {count: averages[count] for count in day_counts if count in averages} or averages
-    card = add_figures_card(draft, stock, CARD_TITLE)
-    price = card.cite_figure(figures.build_price("Price", stock.quote.price))
-    subject = get_subject(draft, stock)
-    sides = {stock.price >= average for average in selected.values()}
-    truth_by_claim = {"above|over": sides == {True}, "below|under": sides == {False}}
-    # With two averages, the question may compare them with each other and not with the price.
-    verdict = describe_verdict(context, truth_by_claim) if len(selected) == 1 else ""
-    positions = _describe_positions(card, stock, selected)
-    draft.add_sentence(f"{verdict}{subject} is at {price}, {positions}.")
-    if not context.is_term_defined:
-        draft.add_sentence(_AVERAGE_DEFINITION)
+    draft.add_sentence(AVERAGE_DEFINITION)
 
 
 def write_average_cross(context: AnswerContext, draft: AnswerDraft) -> None:
@@ -80,14 +57,14 @@ def write_average_cross(context: AnswerContext, draft: AnswerDraft) -> None:
         draft.add_caveat(f"{stock.name} has too little history for a 200-day average.")
         write_trend(context, draft)
         return
-    closes = stock.history.closes
+    closes = stock.full_history.closes
     gaps = compute_moving_average(closes, 50) - compute_moving_average(closes, 200)
     side, kind = ("above", "golden") if gaps[-1] > 0 else ("below", "death")
-    if cross_date := find_last_cross(stock.history, gaps, len(gaps)):
+    if cross_date := find_last_cross(stock.full_history, gaps, len(gaps)):
         day = draft.describe_day(cross_date)
         draft.add_sentence(f"{stock.possessive_name} latest cross was a {kind} cross, {day}.")
     else:
-        draft.add_sentence(f"{stock.name} has had no golden or death cross in recent months.")
+        draft.add_sentence(f"{stock.name} has had no golden or death cross in my records.")
     card = add_figures_card(draft, stock, CARD_TITLE)
     draft.add_sentence(
         f"Its 50-day average price of {_cite_average(card, 50, averages[50])} is {side} its "

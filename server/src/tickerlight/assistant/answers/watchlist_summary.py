@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from statistics import fmean
 
+from tickerlight.assistant.answers.earnings_record import write_upcoming_reports
 from tickerlight.assistant.answers.move_parts import describe_driver
 from tickerlight.assistant.answers.news import add_headlines_card
 from tickerlight.assistant.drafting import figures
@@ -26,11 +27,7 @@ SHOWN_STOCK_COUNT = 8
 _WORST_PATTERN = "worst|losers?|weakest|(fell|down|dropped|lost) the most"
 _BEST_PATTERN = "best|winners?|strongest|gainers?|(up|rose|gained) the most"
 _CONTENTS_PATTERN = r"what(['’]?s| is| stocks are) (on|in) my|(what|which)( stocks)? (am|do) i"
-_SCREEN_TERMS = ("earnings", "earningsDate", "rsi", "oversold", "overbought", "pe", "dividend")
-_EXAMPLE_SCREENS = [
-    "Find stocks I watch that report earnings soon",
-    "Screen my watchlist for oversold stocks",
-]
+_LARGEST_PATTERN = "moved the most|(biggest|top) mover"
 
 # A stock and its change in percent.
 Mover = tuple[Stock, float]
@@ -47,9 +44,11 @@ def write_watchlist_summary(context: AnswerContext, draft: AnswerDraft) -> None:
             f"Add {format_symbol(item.symbol)} to my watchlist" for item in largest
         ]
         return
-    if context.question.has_term(*_SCREEN_TERMS):
-        draft.add_caveat("I can sum up price moves here; for anything else, screen your watchlist.")
-        draft.follow_ups += _EXAMPLE_SCREENS
+    if context.question.has_term("earnings", "earningsDate") or context.question.matches_pattern(
+        "reports? (next|soon)"
+    ):
+        write_upcoming_reports(context, draft, stocks)
+        return
     if context.question.matches_pattern(_CONTENTS_PATTERN):
         _write_contents(draft, stocks)
     period = resolve_period(context, draft)
@@ -59,7 +58,9 @@ def write_watchlist_summary(context: AnswerContext, draft: AnswerDraft) -> None:
             f"I don’t have price moves for your stocks {describe_period(draft, period)}."
         )
         return
-    asks_for_mover = context.question.matches_pattern(f"{_WORST_PATTERN}|{_BEST_PATTERN}")
+    asks_for_mover = context.question.matches_pattern(
+        f"{_WORST_PATTERN}|{_BEST_PATTERN}|{_LARGEST_PATTERN}"
+    )
     if len(movers) > 1 and not asks_for_mover:
         _write_breadth(draft, movers, period)
     _write_extremes(context, draft, movers, period)
@@ -132,6 +133,7 @@ def _write_extremes(
         -worst_change > best_change and not question.matches_pattern(_BEST_PATTERN)
     ):
         extremes.reverse()
+    draft.listed_symbols = [stock.symbol for stock, _ in extremes]
     explanations = explain_moves(context.session, {best.id, worst.id}, period.start, period.end)
     period_label = describe_period(draft, period)
     for stock, rank in extremes:

@@ -56,6 +56,10 @@ class AnswerDraft:
     labels: set[str] = field(default_factory=set)
     # The sentences that say what is missing. A language model's wording keeps them verbatim.
     caveats: list[str] = field(default_factory=list)
+    # The stocks that "the first one" and "the second one" refer to in the next question.
+    listed_symbols: list[str] = field(default_factory=list)
+    # The day, or a day of the calendar quarter, that "the day before" or "why?" refers to.
+    answer_date: date | None = None
 
     @property
     def text(self) -> str:

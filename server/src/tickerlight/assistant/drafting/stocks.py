@@ -1,16 +1,18 @@
 """One stock's market data, each part loaded when an answer first needs it."""
 
-from collections.abc import Iterable
-from dataclasses import dataclass
-from datetime import datetime
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass, replace
+from datetime import date, datetime
 from functools import cached_property
 from typing import TypedDict
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from tickerlight.core.formatting import round_price
 from tickerlight.core.settings import get_settings
 from tickerlight.market.attribution import attribute_moves
+from tickerlight.market.calendar import get_calendar
 from tickerlight.market.directory import Company, CompanyDirectory
 from tickerlight.market.earnings import EarningsSummary, load_earnings_summaries
 from tickerlight.market.financials import QuarterSummary, load_latest_quarters
@@ -23,7 +25,7 @@ from tickerlight.market.fundamentals import (
 from tickerlight.market.history import PriceHistory, load_price_histories
 from tickerlight.market.indicators import MIN_CANDLE_COUNT, compute_rsi
 from tickerlight.market.levels import Levels, find_levels, slice_last_year
-from tickerlight.market.models import Security
+from tickerlight.market.models import EarningsReport, Security
 from tickerlight.market.names import build_name_key, remove_legal_suffixes
 from tickerlight.market.quotes import load_quotes
 from tickerlight.market.schemas import QuoteResponse
@@ -45,6 +47,8 @@ class Stock:
     name: str
     quote: QuoteResponse
     now: datetime
+    # If set, `quote` and the price histories end on this past date.
+    last_date: date | None = None
 
     @property
     def id(self) -> int:
@@ -70,11 +74,14 @@ class Stock:
 
     @cached_property
     def history(self) -> PriceHistory:
-        return load_price_histories(self.session, [self.id])[self.id]
+        return load_price_histories(self.session, [self.id], last_date=self.last_date)[self.id]
 
     @cached_property
     def full_history(self) -> PriceHistory:
-        return load_price_histories(self.session, [self.id], candle_count=None)[self.id]
+        histories = load_price_histories(
+            self.session, [self.id], candle_count=None, last_date=self.last_date
+        )
+        return histories[self.id]
 
     @cached_property
     def rsi(self) -> float | None:
@@ -106,6 +113,30 @@ class Stock:
     @cached_property
     def earnings(self) -> EarningsSummary:
         return load_earnings_summaries(self.session, [self.id], self.now)[self.id]
+
+    @cached_property
+    def reports(self) -> Sequence[EarningsReport]:
+        """The next report and all earlier ones, newest first."""
+        statement = select(EarningsReport).where(EarningsReport.security_id == self.id)
+        if next_report := self.earnings.next_report:
+            statement = statement.where(EarningsReport.report_date <= next_report.report_date)
+        return self.session.scalars(statement.order_by(EarningsReport.report_date.desc())).all()
+
+    def load_as_of(self, day: date) -> "Stock | None":
+        """Return this stock at its last close up to `day`, for indicators; None without one."""
+        history = load_price_histories(self.session, [self.id], candle_count=1, last_date=day).get(
+            self.id
+        )
+        if history is None:
+            return None
+        closing_quote = {
+            "price": round_price(history.closes[-1]),
+            "trading_date": history.last_date,
+            "as_of": get_calendar().get_close_time(history.last_date),
+            "stale": False,
+        }
+        quote = self.quote.model_copy(update=closing_quote)
+        return replace(self, quote=quote, last_date=history.last_date)
 
     def get_provenance(self, source: str = PRICE_SOURCE) -> Provenance:
         """Return the source and the time of a card about this stock."""

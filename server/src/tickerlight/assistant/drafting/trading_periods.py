@@ -43,6 +43,11 @@ def describe_period(draft: AnswerDraft, period: Period) -> str:
     return draft.add_label(period.label)
 
 
+def describe_tense(draft: AnswerDraft, stock: Stock) -> tuple[str, str]:
+    """Return the verb and the date suffix of a reading: ("is", "") or ("was", " on Feb 3")."""
+    return ("was", f" {draft.describe_day(stock.last_date)}") if stock.last_date else ("is", "")
+
+
 def describe_covered_period(draft: AnswerDraft, period: Period, base_date: date) -> str:
     """Describe `period`, or its part after `base_date`, from whose close a change is measured."""
     if base_date < period.start:
@@ -73,7 +78,7 @@ def write_price_gap(draft: AnswerDraft, stock: Stock, history: PriceHistory) -> 
 
 def write_unsupported_period(context: AnswerContext, draft: AnswerDraft) -> None:
     """Say so if the question asks for a past value of a figure that is only known for now."""
-    is_latest_quarter = (context.question.period_text or "").endswith("quarter")
+    is_latest_quarter = context.question.means_latest_quarter
     if not is_latest_quarter and not draft.caveats and (period := find_past_period(context)):
         label = describe_period(draft, period)
         draft.add_caveat(f"I can’t show that as it stood {label}, so here is the latest.")

@@ -114,6 +114,8 @@ def _is_used_as_name(directory: CompanyDirectory, match: re.Match[str]) -> bool:
     word, text = match.group(), match.string
     if is_ordinary_word(word) or find_period_text(word):
         return False
+    if word.lower() in (find_period_text(text) or ""):
+        return False
     if _COMPARISON_PREFIX.search(text, 0, match.start()) and ends_clause(text, match.end()):
         return True
     score = score_context(text, *match.span())

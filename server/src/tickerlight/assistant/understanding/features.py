@@ -9,6 +9,7 @@ from itertools import combinations, pairwise
 from pathlib import Path
 
 from tickerlight.assistant.understanding.glossary import load_glossary, load_term_index
+from tickerlight.assistant.understanding.holiday_dates import HOLIDAY_PATTERN
 from tickerlight.assistant.understanding.period_parsing import find_period_text
 from tickerlight.assistant.understanding.phrases import PhraseIndex, tokenize_text
 
@@ -19,8 +20,9 @@ _STEM_LENGTH = 5
 _SHORT_QUESTION_LENGTH = 4
 _PERIOD_MASKS = {
     "<today>": "today|this morning|this afternoon",
-    "<day>": r"(last )?[a-z]+day|[a-z]{3,9}\.? \d\d?[a-z]{0,2}(,? \d{4})?|\d+[/-]\d[\d/-]*",
-    "<quarter>": r"(the )?(last|this|previous) quarter|.* quarters|q\d.*",
+    "<day>": r"(last )?[a-z]+day|[a-z]{3,9}\.? \d\d?[a-z]{0,2}(,? \d{4})?|\d+[/-]\d[\d/-]*"
+    rf"|{HOLIDAY_PATTERN}",
+    "<quarter>": r".* quarters?|quarter .*end.*|q\d.*",
     "<recently>": "lately|recently|these days",
 }
 

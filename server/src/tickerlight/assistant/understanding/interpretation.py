@@ -1,6 +1,7 @@
 """What the assistant takes a question to mean."""
 
 import re
+from datetime import date
 
 from pydantic import BaseModel
 
@@ -39,6 +40,13 @@ class Interpretation(BaseModel):
     alternatives: list[Intent] = []
     # The two questions of "What is its P/E and when does it report?"; empty for one question.
     clauses: list["Interpretation"] = []
+    # Whether the question is "Is that good?" about the previous answer.
+    is_assessment: bool = False
+    # The unmasked text of a screen, including that of the screen that it refines.
+    screen_query: str = ""
+    # Copied from the AnswerDraft, for the next question to refer to.
+    listed_symbols: list[str] = []
+    answer_date: date | None = None
 
     @property
     def accepts_stock(self) -> bool:
@@ -54,6 +62,10 @@ class Interpretation(BaseModel):
     def expects_yes_or_no(self) -> bool:
         starts_with_verb = self.matches_pattern(r"^(is|are|was|were|did|does|do|has|have)(?! you)")
         return starts_with_verb and not self.matches_pattern("or|not|why|how|what|when")
+
+    @property
+    def means_latest_quarter(self) -> bool:
+        return bool(re.search("(last|past|previous|this|the) quarter$", self.period_text or ""))
 
     def matches_pattern(self, pattern: str) -> bool:
         """Return whether `pattern` matches whole words of the question, in any case."""

@@ -7,11 +7,14 @@ from functools import partial
 from tickerlight.assistant.intents import Intent
 from tickerlight.assistant.understanding.classifier import IntentScore, load_classifier
 from tickerlight.assistant.understanding.companies import NamedCompanies, find_companies
+from tickerlight.assistant.understanding.features import COMPANY_MASK
 from tickerlight.assistant.understanding.follow_ups import continue_question
 from tickerlight.assistant.understanding.glossary import load_glossary, load_term_index
+from tickerlight.assistant.understanding.indexes import find_index_symbols
 from tickerlight.assistant.understanding.interpretation import GENERAL_VARIANT, Interpretation
 from tickerlight.assistant.understanding.period_parsing import find_period_text
 from tickerlight.assistant.understanding.phrases import tokenize_text
+from tickerlight.assistant.understanding.references import refine_screen, replace_positions
 from tickerlight.market.directory import CompanyDirectory
 
 # Below this probability the assistant offers choices instead of answering.
@@ -21,6 +24,9 @@ ALTERNATIVE_COUNT = 3
 # With several stocks, the answer to these is a comparison.
 _COMPARABLE_INTENTS = (Intent.QUOTE, Intent.PERFORMANCE, Intent.TECHNICALS, Intent.FUNDAMENTALS)
 _STOCKLESS_INTENTS = (Intent.DEFINITION, Intent.MARKET_OVERVIEW, Intent.WATCHLIST_SUMMARY)
+# A question about these measures of the watchlist is a screen of it.
+_SCREEN_TERMS = ("rsi", "oversold", "overbought", "pe", "dividend", "dividendYield", "marketCap")
+_TERM_LIST_WORDS = frozenset({"<term>", "and", "please"})
 _BARE_TERM_WORDS = frozenset({"what", "whats", "is", "are", "the", "<term>"})
 _CLAUSE_START = (
     r"(?:wh(?:at|en|y|ere|o|ich)|how|is|are|was|did|does|has|should|will|any"
@@ -38,6 +44,36 @@ def interpret_question(
     previous: Interpretation | None = None,
 ) -> Interpretation:
     text = " ".join(text.split())
+    text = replace_positions(text, previous) if previous else text
+    question = _interpret_clauses(directory, text, thread_symbol, previous)
+    if question.intent is Intent.WATCHLIST_SUMMARY and question.has_term(*_SCREEN_TERMS):
+        question.intent = Intent.RUN_SCREEN
+    question.screen_query = text if question.intent is Intent.RUN_SCREEN else ""
+    question.listed_symbols = _select_listed_symbols(question, previous)
+    if previous and COMPANY_MASK not in question.text and not _is_conversational(question):
+        return refine_screen(text, previous) or question
+    return question
+
+
+def _is_conversational(question: Interpretation) -> bool:
+    """Distinguish "just tell me what to buy" and "no thanks" from the conditions of a screen."""
+    is_request = question.matches_pattern("thanks|tell|should|will|buy|why|what")
+    return is_request or question.intent in (Intent.ADVICE, Intent.PREDICTION)
+
+
+def _select_listed_symbols(question: Interpretation, previous: Interpretation | None) -> list[str]:
+    """Keep the previous list for as long as the questions are about one of its stocks."""
+    if previous and len(question.symbols) == 1 and question.symbols[0] in previous.listed_symbols:
+        return previous.listed_symbols
+    return question.symbols if len(question.symbols) > 1 else []
+
+
+def _interpret_clauses(
+    directory: CompanyDirectory,
+    text: str,
+    thread_symbol: str | None,
+    previous: Interpretation | None,
+) -> Interpretation:
     question = _interpret_clause(directory, text, thread_symbol, previous)
     first_text, *other_texts = _CLAUSE_SEPARATOR.split(text, maxsplit=1)
     if other_texts:
@@ -71,10 +107,12 @@ def _interpret_clause(
         question = continued.model_copy(
             update={"alternatives": [], "unknown_names": [], "clauses": []}
         )
-    elif thread_symbol and (intent := _find_bare_measure_intent(question, {"<term>"})):
+    elif thread_symbol and (intent := _find_bare_measure_intent(question, _TERM_LIST_WORDS)):
         question.intent, question.symbols, question.alternatives = intent, [thread_symbol], []
     elif thread_symbol or question.intent is not Intent.INSIGHT_STATISTICS:
         _resolve_symbols(question, implied_symbols)
+    if question.lacks_stock and question.intent in _COMPARABLE_INTENTS:
+        question.symbols = find_index_symbols(question)
     question.symbols = [key for key in question.symbols if key in directory.companies_by_symbol]
     if len(question.symbols) > 1 and question.intent in _COMPARABLE_INTENTS:
         question.intent = Intent.COMPARE

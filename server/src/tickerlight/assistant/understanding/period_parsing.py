@@ -5,6 +5,8 @@ from collections.abc import Callable
 from dataclasses import replace
 from datetime import date, timedelta
 
+from tickerlight.assistant.understanding import date_parsing
+from tickerlight.assistant.understanding.holiday_dates import HOLIDAY_PATTERN
 from tickerlight.assistant.understanding.periods import (
     ONE_DAY,
     UNIT_LENGTHS,
@@ -15,8 +17,8 @@ from tickerlight.assistant.understanding.periods import (
 )
 from tickerlight.assistant.understanding.phrases import WORDS_BY_COUNT, spell_count
 from tickerlight.core.formatting import format_date
+from tickerlight.market.calendar import MarketCalendar
 
-_MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"]
 _WEEKDAYS = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
 _COUNTS = {word: count for count, word in WORDS_BY_COUNT.items()}
 _COUNTS |= {"a": 1, "couple": 2, "couple of": 2, "few": 3, "several": 4}
@@ -35,10 +37,6 @@ _UNIT = r"day|week|wk|month|mo|quarter|year|yr"
 _Parser = tuple[str, Callable[[re.Match[str], ReferenceDates], Period]]
 
 
-class InvalidDateError(ValueError):
-    pass
-
-
 def find_period_text(text: str) -> str | None:
     """Return the first expression in `text` that names a date or a period, in lower case."""
     match = _ANY_PERIOD_PATTERN.search(text.lower())
@@ -50,60 +48,7 @@ def parse_period(period_text: str, dates: ReferenceDates) -> Period:
     for pattern, parse_match in _PARSERS:
         if match := re.fullmatch(pattern, period_text):
             return parse_match(match, dates)
-    raise InvalidDateError("period_text is not a result of find_period_text")
-
-
-def _create_date(year: int, month: int, day: int) -> date:
-    try:
-        return date(year, month, day)
-    except ValueError:
-        raise InvalidDateError(f"no such date: year={year}, month={month}, day={day}") from None
-
-
-def _resolve_day(year: str | None, month: int, day: str, dates: ReferenceDates) -> Period:
-    """Without a `year`, resolve to the most recent such day."""
-    today = dates.current_date
-    day_number = int(day.rstrip("stndrh"))
-    if year is None:
-        is_upcoming = (month, day_number) > (today.month, today.day)
-        year_number = today.year - 1 if is_upcoming else today.year
-    else:
-        year_number = int(year if len(year) == 4 else f"20{year}")
-    return create_day_period(_create_date(year_number, month, day_number))
-
-
-def _get_month_number(name: str) -> int:
-    return _MONTHS.index(name[:3]) + 1
-
-
-def _parse_iso_date(match: re.Match[str], dates: ReferenceDates) -> Period:
-    return _resolve_day(match[1], int(match[2]), match[3], dates)
-
-
-def _parse_numeric_date(match: re.Match[str], dates: ReferenceDates) -> Period:
-    return _resolve_day(match[3], int(match[1]), match[2], dates)
-
-
-def _parse_month_first_date(match: re.Match[str], dates: ReferenceDates) -> Period:
-    return _resolve_day(match[3], _get_month_number(match[1]), match[2], dates)
-
-
-def _parse_day_first_date(match: re.Match[str], dates: ReferenceDates) -> Period:
-    return _resolve_day(match[3], _get_month_number(match[2]), match[1], dates)
-
-
-def _parse_month(match: re.Match[str], dates: ReferenceDates) -> Period:
-    latest = dates.latest_trading_date
-    month = _get_month_number(match[1] or match[3])
-    year = int(match[2] or (latest.year if month <= latest.month else latest.year - 1))
-    return create_calendar_period(date(year, month, 1), "month")
-
-
-def _parse_quarter(match: re.Match[str], dates: ReferenceDates) -> Period:
-    latest = dates.latest_trading_date
-    month = int(match[1]) * 3 - 2
-    year = int(match[2] or (latest.year if month <= latest.month else latest.year - 1))
-    return create_calendar_period(date(year, month, 1), "quarter")
+    raise date_parsing.InvalidDateError("period_text is not a result of find_period_text")
 
 
 def _parse_half_year(match: re.Match[str], dates: ReferenceDates) -> Period:
@@ -115,6 +60,12 @@ def _parse_half_year(match: re.Match[str], dates: ReferenceDates) -> Period:
 
 def _parse_week_of_day(match: re.Match[str], dates: ReferenceDates) -> Period:
     return create_calendar_period(parse_period(match[1], dates).start, "week")
+
+
+def _parse_period_boundary(match: re.Match[str], dates: ReferenceDates) -> Period:
+    period = parse_period(match[2], dates)
+    day, step = (period.start - ONE_DAY, 1) if match[1] else (period.end + ONE_DAY, -1)
+    return create_day_period(MarketCalendar().add_trading_days(day, step))
 
 
 def _parse_year(match: re.Match[str], _dates: ReferenceDates) -> Period:
@@ -165,7 +116,7 @@ def _parse_weekday(match: re.Match[str], dates: ReferenceDates) -> Period:
 
 def _get_range_start(first: Period, first_text: str) -> date:
     """A range from a date starts at that date's close; one from a weekday includes that day."""
-    is_date = first.is_single_day and any(map(str.isdigit, first_text))
+    is_date = first.is_single_day and re.search(rf"\d|end of|{HOLIDAY_PATTERN}", first_text)
     return first.start + ONE_DAY if is_date else first.start
 
 
@@ -194,17 +145,31 @@ def _join_patterns(parsers: list[_Parser]) -> str:
 
 
 _SIMPLE_PARSERS: list[_Parser] = [
-    (rf"({_YEAR})-(\d\d?)-(\d\d?)", _parse_iso_date),
-    (r"(1[0-2]|0?[1-9])/([0-3]?\d)(?:/(\d{4}|\d\d))?", _parse_numeric_date),
-    (rf"({_MONTH})\.? (?:the )?({_DAY})(?:,? ?({_YEAR}))?", _parse_month_first_date),
-    (rf"({_DAY}) (?:of )?({_MONTH})(?:,? ({_YEAR}))?", _parse_day_first_date),
+    (rf"({HOLIDAY_PATTERN})(?:,? ({_YEAR}))?", date_parsing.parse_holiday),
+    (rf"({_MONTH})(?: ({_YEAR}))? quarter", date_parsing.parse_quarter_by_last_month),
+    (
+        rf"quarter (?:that )?end(?:ed|ing) (?:in )?({_MONTH})(?: {_DAY})?(?:,? ({_YEAR}))?",
+        date_parsing.parse_quarter_by_last_month,
+    ),
+    (
+        r"(?:the )?(?:end|(?:last|(first)) (?:trading )?day) of "
+        rf"((?:{_MONTH}|q[1-4])(?: {_YEAR})?|{_YEAR}|last (?:week|month|year))",
+        _parse_period_boundary,
+    ),
+    (rf"({_YEAR})-(\d\d?)-(\d\d?)", date_parsing.parse_iso_date),
+    (r"(1[0-2]|0?[1-9])/([0-3]?\d)(?:/(\d{4}|\d\d))?", date_parsing.parse_numeric_date),
+    (rf"({_MONTH})\.? (?:the )?({_DAY})(?:,? ?({_YEAR}))?", date_parsing.parse_month_first_date),
+    (rf"({_DAY}) (?:of )?({_MONTH})(?:,? ({_YEAR}))?", date_parsing.parse_day_first_date),
     # "May" is also a verb and "MAR" a symbol, so alone they must follow a preposition.
     (
         rf"({_MONTH}),? (?:of )?({_YEAR})"
         rf"|((?!may\b|mar\b){_MONTH}|(?:(?<=in )|(?<=since )|(?<=from )|(?<=to )|^(?=may$))may)",
-        _parse_month,
+        date_parsing.parse_month,
     ),
-    (rf"q([1-4])(?: (?:of )?({_YEAR}))?", _parse_quarter),
+    (
+        rf"(?:q([1-4])|(first|second|third|fourth) quarter)(?: (?:of )?(?:fy ?)?({_YEAR}))?",
+        date_parsing.parse_quarter,
+    ),
     (rf"(first|second) half(?: of ({_YEAR}|last year))?", _parse_half_year),
     (rf"({_YEAR})", _parse_year),
     (
@@ -213,12 +178,17 @@ _SIMPLE_PARSERS: list[_Parser] = [
         _parse_current_unit,
     ),
     (rf"(?:past|last|previous) ({_COUNT}) (?:trading )?({_UNIT})s?", _parse_trailing_period),
-    (rf"(?:past|the last|over the|on the|for the) ()({_UNIT})", _parse_trailing_period),
+    (
+        rf"(?:past|the last|over the|on the|for the) ()({_UNIT})(?! of| end| that)",
+        _parse_trailing_period,
+    ),
     (r"(?:the|good|bad|rough|great|tough) (week|month)(?! of)", _parse_current_unit),
     (r"(?:last|previous) (week|month|quarter|year)", _parse_previous_unit),
     (rf"({_COUNT}|a) ({_UNIT})s? (?:ago|back)", _parse_trailing_period),
     # "50-day" and "52-week" name indicators, and "next 5 years" is not in the past.
     (
+        r"(?!(?:one|1)[ -]day (?:drop|gain|loss|move|jump))"
+        r"(?!\d+[ -]?day (?:mov|simple|exp|[se]?ma\b))"
         rf"(?<!next )(?!(?:14|20|50|100|200)[ -]?d|52[ -]?w)({_COUNT})[ -]?({_UNIT}|[dwmy])s?",
         _parse_trailing_period,
     ),
