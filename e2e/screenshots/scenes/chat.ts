@@ -131,6 +131,11 @@ export const scenes: Scenes = {
     await app.open('Thread', { symbol: 'AAPL' });
     await sendQuestion(app, 'Why did it move this month?');
   },
+  'answer-on-opening': async (app) => {
+    await app.signIn();
+    await storeAnswers(app, 'AAPL', 'Any news?', 'Should I buy it?');
+    await app.open('Thread', { symbol: 'AAPL', question: 'Why did it move today?' });
+  },
 
   'thread-empty': (app) => openThread(app),
   'thread-empty-general': (app) => openThread(app, null),

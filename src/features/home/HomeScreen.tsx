@@ -10,6 +10,8 @@ import {
   ScreenHeader,
   ScreenScrollView,
   SectionHeader,
+  Skeleton,
+  Stack,
   TOP_EDGES,
 } from '@/components/ui';
 import { SummarySkeleton } from '@/features/summary/SummarySkeleton';
@@ -101,7 +103,10 @@ function HomeSkeleton(): ReactElement {
   return (
     <ScreenScrollView scrollEnabled={false}>
       <SummarySkeleton />
-      <SectionHeader title="Your stocks" />
+      <Stack gap="xs">
+        <SectionHeader title="Your stocks" />
+        <Skeleton width={180} height={18} />
+      </Stack>
       <ListSkeleton label="Loading watchlist" />
     </ScreenScrollView>
   );

@@ -30,12 +30,14 @@ export function ScreenerStatus(props: ScreenerStatusProps): ReactElement {
   if (runner.isRunning) return <ResultsSkeleton />;
   if (runner.error) {
     return (
-      <ErrorState
-        compact
-        title="Couldn’t run this screen"
-        message={getErrorMessage(runner.error)}
-        onRetry={() => onRun(draft.definition)}
-      />
+      <Stack paddingY="md">
+        <ErrorState
+          compact
+          title="Couldn’t run this screen"
+          message={getErrorMessage(runner.error)}
+          onRetry={() => onRun(draft.definition)}
+        />
+      </Stack>
     );
   }
   if (!run?.asOf) return <NoResultsStatus {...props} />;

@@ -13,7 +13,7 @@ export function SummarySkeleton(): ReactElement {
         <Skeleton width="45%" height={14} />
         <Skeleton width="80%" height={22} />
         {Array.from({ length: MOVER_COUNT }, (_, index) => (
-          <Row key={index} gap="md">
+          <Row key={index} gap="md" style={{ minHeight: 38 }}>
             <Skeleton width={BADGE_WIDTH} height={22} />
             <Stack flex gap="sm">
               <Skeleton height={13} />

@@ -29,7 +29,6 @@ export function useMessageScrolling(messages: Message[]): MessageScrolling {
   const animated = !useReducedMotion();
   const turnIndex = findLatestTurnIndex(messages);
   const turnStart = messages[turnIndex];
-  const [initialScrollIndex] = useState(turnIndex);
 
   function getTurnOffset(): number {
     return listRef.current?.getLayout(turnIndex)?.y ?? 0;
@@ -90,7 +89,8 @@ export function useMessageScrolling(messages: Message[]): MessageScrolling {
   return {
     listProps: {
       ref: listRef,
-      initialScrollIndex,
+      // FlashList repeats its initial scroll for a moment, during which a new turn can arrive.
+      initialScrollIndex: turnIndex,
       onScroll: trackPosition,
       onContentSizeChange: followLatestTurn,
       onLayout: followLatestTurn,

@@ -48,11 +48,13 @@ function LevelRows({ symbol, side, levels, price }: LevelRowsProps): ReactNode {
   const { alertType, emptyText } = SIDES[side];
   if (levels.length === 0) return <AppText color="secondaryText">{emptyText}</AppText>;
   return levels.map((level) => (
-    <Row key={level} style={{ marginRight: -spacing.md }}>
+    <Row key={level} align="start">
       <Stack flex>
         <PriceDistanceRow {...LEVEL_STYLES[side]} value={level} price={price} />
       </Stack>
-      <LevelAlertButton symbol={symbol} type={alertType} level={level} />
+      <Stack style={{ marginTop: -spacing.md, marginRight: -spacing.md }}>
+        <LevelAlertButton symbol={symbol} type={alertType} level={level} />
+      </Stack>
     </Row>
   ));
 }
