@@ -11,7 +11,9 @@ const IMAGE_DIRECTORY = 'docs/images';
 /** Shortly after the seeded quotes, which would otherwise turn stale during the run. */
 const CAPTURE_TIME = addMinutes(START_TIME, 1);
 const DEVICE: Device = { viewport: { width: 390, height: 844 }, insets: { top: 16, bottom: 16 } };
-const ROUNDED_CORNERS_CSS = '#root { border-radius: 28px; overflow: hidden; }';
+const ROUNDED_CORNERS_CSS = `
+  html, body { background: none !important; }
+  #root { border-radius: 28px; overflow: hidden; }`;
 
 const scenes: Scenes = {
   home: (app) => app.open(),
@@ -20,9 +22,17 @@ const scenes: Scenes = {
     await app.press('6 months', 'radio');
     await app.press('MA50');
   },
-  chat: (app) => app.open('Thread', { symbol: 'TSLA', question: 'Why is Tesla down today?' }),
+  chat: async (app) => {
+    await app.open('Thread', { symbol: 'TSLA' });
+    await app.waitUntilSettled();
+    await app.page.getByLabel('Question', { exact: true }).fill('Why is Tesla down today?');
+    await app.press('Send');
+  },
   screener: async (app) => {
-    await app.open('Tabs', { screen: 'Screener' });
+    // Home's quotes supply the "Simulated prices" label.
+    await app.open();
+    await app.waitUntilSettled();
+    await app.navigate('Tabs', { screen: 'Screener' });
     await app.page.getByLabel('Describe the stocks you want').fill('profitable tech near support');
     await app.press('Run screen');
   },
