@@ -38,6 +38,8 @@ export function PromptInput({
       accessibilityLabel={label}
       returnKeyType="send"
       submitBehavior="blurAndSubmit"
+      // react-native-web knows only this older name of the same behavior.
+      blurOnSubmit
       onSubmitEditing={canSubmit ? () => onSubmit() : undefined}
       {...inputProps}
       leading={icon && <Icon name={icon} color="accent" />}
