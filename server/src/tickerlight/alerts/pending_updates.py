@@ -45,20 +45,17 @@ def _build_tick(
 @cache
 def _build_dequeue_statement() -> Executable:
     batches = _group_deleted_updates()
-    affected = (
-        select(Alert.security_id, func.array_agg(Alert.id).label("alert_ids"))
-        .join(batches, batches.c.security_id == Alert.security_id)
+    update_arrays = batches.c["ids", "prices", "previous_closes", "dates"]
+    return (
+        select(*update_arrays, func.array_agg(Alert.id).label("alert_ids"))
+        .join_from(batches, Alert, Alert.security_id == batches.c.security_id)
         .where(Alert.is_active, _is_affected_by(batches))
-        .group_by(Alert.security_id)
-        .subquery()
-    )
-    return select(batches, affected.c.alert_ids).join(
-        affected, affected.c.security_id == batches.c.security_id
+        .group_by(*update_arrays)
     )
 
 
 def _group_deleted_updates() -> CTE:
-    """Return one row for each security, with its updates as arrays and their extremes."""
+    """Return one row for each security, with its updates as arrays and their widened extremes."""
     updates = delete(PendingPriceUpdate).returning(PendingPriceUpdate.__table__).cte().c
     move_percent = func.abs(updates.price / func.nullif(updates.previous_close, 0) - 1) * 100
     return (
@@ -68,9 +65,9 @@ def _group_deleted_updates() -> CTE:
             func.array_agg(updates.price).label("prices"),
             func.array_agg(updates.previous_close).label("previous_closes"),
             func.array_agg(updates.trading_date).label("dates"),
-            func.min(updates.price).label("low"),
-            func.max(updates.price).label("high"),
-            func.max(move_percent).label("move_percent"),
+            (func.min(updates.price) - _ROUNDING_TOLERANCE).label("low"),
+            (func.max(updates.price) + _ROUNDING_TOLERANCE).label("high"),
+            (func.max(move_percent) + _ROUNDING_TOLERANCE).label("move_percent"),
             func.max(updates.trading_date).label("last_date"),
         )
         .group_by(updates.security_id)
@@ -83,14 +80,11 @@ def _is_affected_by(batches: CTE) -> ColumnElement[bool]:
     has_fired = exists().where(
         AlertFiring.alert_id == Alert.id, AlertFiring.trading_date == batches.c.last_date
     )
-    rises_to_value = high + _ROUNDING_TOLERANCE >= value
-    falls_to_value = low - _ROUNDING_TOLERANCE <= value
-    moves_by_value = batches.c.move_percent + _ROUNDING_TOLERANCE >= value
     return case(
         {
-            AlertType.PRICE_ABOVE: case((Alert.is_armed, rises_to_value), else_=low < value),
-            AlertType.PRICE_BELOW: case((Alert.is_armed, falls_to_value), else_=high > value),
-            AlertType.DAY_MOVE_PCT: moves_by_value & ~has_fired,
+            AlertType.PRICE_ABOVE: case((Alert.is_armed, high >= value), else_=low < value),
+            AlertType.PRICE_BELOW: case((Alert.is_armed, low <= value), else_=high > value),
+            AlertType.DAY_MOVE_PCT: (batches.c.move_percent >= value) & ~has_fired,
         },
         value=Alert.type,
     )
