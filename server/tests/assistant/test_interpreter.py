@@ -39,6 +39,8 @@ def interpret_conversation(*texts, thread_symbol=None):
         ("What do RSI and the 50-day MA say?", "AAPL", ["AAPL"]),
         ("all low cost tech stocks on an uptrend", None, []),
         ("Compare V and MA", None, ["V", "MA"]),
+        ("should I swap it for Costco", "TGT", ["TGT", "COST"]),
+        ("compare it with Visa and Mastercard", "AAPL", ["AAPL", "V", "MA"]),
         ("Why did NOW drop?", None, ["NOW"]),
         ("$all earnings", None, ["ALL"]),
         ("how's nvidea doing", None, ["NVDA"]),

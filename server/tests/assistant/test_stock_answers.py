@@ -32,7 +32,7 @@ def reporting_apple(session, apple):
         ("how much are 10 shares of apple", "10 [1] shares of Apple come to $2,040.00 [1]."),
         ("does apple pay a dividend", "Yes, Apple pays about $2.04 [1] a share in dividends"),
         ("apple p/e", "Apple’s P/E (share price divided by a year’s profit per share) is 34.0 [1]"),
-        ("apple market cap", "Apple is worth $2T [1] on the stock market"),
+        ("apple market cap", "Apple is worth $2.04T [1] on the stock market"),
         ("is apple growing", "Yes, Apple had sales of $100B [1] in the quarter that ended Sep 30"),
         ("is apple profitable", "Yes, Apple made a profit of $25B [1]"),
         ("when does apple report", "Apple reports next on Jan 28 [1], after the market closes."),
@@ -227,7 +227,7 @@ def test_both_parts_of_a_question_are_answered_in_five_sentences(client, thread)
     sentences = [event["text"] for event in events if event["type"] == "delta"]
     assert len(sentences) <= 5
     assert sentences[0].startswith("Yes, Apple beat expectations")
-    assert sentences[2].startswith("It is worth $2T")
+    assert sentences[2].startswith("It is worth $2.04T")
 
 
 @pytest.mark.usefixtures("apple")

@@ -30,7 +30,7 @@ def test_negative_amount_has_its_sign_before_the_dollar():
 
 @pytest.mark.parametrize(
     ("value", "expected"),
-    [(950, "$950"), (5e6, "$5M"), (999_960_000, "$1B"), (4.92e12, "$4.9T"), (-2.5e9, "−$2.5B")],
+    [(950, "$950"), (5e6, "$5M"), (999_960_000, "$1B"), (4.92e12, "$4.92T"), (-2.5e9, "−$2.5B")],
 )
 def test_compact_number_uses_the_largest_suffix(value, expected):
     assert formatting.format_compact(value, prefix="$") == expected

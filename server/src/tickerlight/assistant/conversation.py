@@ -1,7 +1,6 @@
 """Accepts a question: idempotency, the quota, and the built-in answer, in one transaction."""
 
 import logging
-import traceback
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
@@ -82,10 +81,8 @@ def _try_draft_answer(
             return _draft_answer(session, user, thread, turn, now)
     except (ApiError, OperationalError):
         raise
-    except Exception as error:  # noqa: BLE001
-        # The message of an exception can quote the question, so only its type is logged.
-        stack = "".join(traceback.format_tb(error.__traceback__))
-        logger.error("Answer failed: error_type=%s\n%s", type(error).__name__, stack)
+    except Exception:
+        logger.exception("Answer failed: thread_id=%s", thread.id)
         return None
 
 

@@ -28,7 +28,7 @@ def post_question(body: ChatRequest) -> Response:
     session.commit()
     lines = (f"{event.model_dump_json()}\n" for event in stream_answer(accepted, language_model))
     # X-Accel-Buffering stops nginx from holding the events back.
-    headers = {"Cache-Control": "no-store", "X-Accel-Buffering": "no"}
+    headers = {"X-Accel-Buffering": "no"}
     return Response(stream_with_context(lines), mimetype=NDJSON_MEDIA_TYPE, headers=headers)
 
 

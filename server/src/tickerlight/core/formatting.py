@@ -45,12 +45,13 @@ def format_dollars(amount: Number, *, signed: bool = False) -> str:
 
 
 def format_compact(value: Number, *, prefix: str = "") -> str:
-    """Format `value` with a magnitude suffix: "5M", or "$4.9T" with `prefix` "$"."""
+    """Format `value` with a magnitude suffix: "52.3M", or "$4.92T" with `prefix` "$"."""
     for exponent, suffix in enumerate(_MAGNITUDE_SUFFIXES):  # noqa: B007
-        scaled = round_half_up(value / 1000**exponent, 1)
+        exact = value / 1000**exponent
+        scaled = round_half_up(exact, 2 if -10 < exact < 10 else 1)
         if abs(scaled) < 1000:
             break
-    digits = f"{abs(scaled):,}".removesuffix(".0")
+    digits = f"{abs(scaled):,}".rstrip("0").removesuffix(".")
     return f"{_get_sign(scaled, signed=False)}{prefix}{digits}{suffix}"
 
 

@@ -79,16 +79,17 @@ def rank_stocks(session: Session, user_id: uuid.UUID, criteria: Criteria) -> Ran
 @lru_cache(maxsize=256)
 def _build_exact_query(criteria: Criteria) -> _MatchQuery:
     conditions = list(build_graded_conditions(criteria).values())
+    limit = criteria.limit or MAX_RESULT_COUNT
     fit = FULL_FIT
     if criteria.sort:
-        fit = _compute_percentile(criteria.sort)
+        fit = _compute_percentile(criteria.sort, limit)
     elif conditions:
         fit = _compute_mean([item.fit for item in conditions])
     return _build_query(
         criteria,
         columns=[fit.label("fit"), func.count().over().label("match_count")],
         conditions=[item.is_met for item in conditions],
-        limit=criteria.limit or MAX_RESULT_COUNT,
+        limit=limit,
     )
 
 
@@ -145,11 +146,12 @@ def _compute_mean(terms: Sequence[ColumnElement[float]]) -> ColumnElement[float]
     return reduce(operator.add, terms) / float(len(terms))
 
 
-def _compute_percentile(sort: Sort) -> ColumnElement[float]:
-    """Return 1 for the first match in the order of `sort` and 0 for the last."""
+def _compute_percentile(sort: Sort, limit: int) -> ColumnElement[float]:
+    """Return 1 for the first match in the order of `sort` and 0 for the last within `limit`."""
     column = METRIC_COLUMNS[sort.metric]
     ordering = column.desc() if sort.direction == "desc" else column.asc()
-    return 1.0 - func.percent_rank().over(order_by=ordering).cast(Double)
+    last_index = func.greatest(func.least(func.count().over(), limit) - 1, 1)
+    return 1.0 - (func.rank().over(order_by=ordering) - 1).cast(Double) / last_index.cast(Double)
 
 
 def _compute_closeness(condition: GradedCondition) -> ColumnElement[float]:

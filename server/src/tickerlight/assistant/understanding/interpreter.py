@@ -160,14 +160,19 @@ def _resolve_symbols(question: Interpretation, implied_symbols: Sequence[str]) -
         return
     elif not question.symbols:
         question.symbols = list(implied_symbols)
-    elif len(question.symbols) == 1 and _compares_with_implied_stock(question):
+    elif _compares_with_implied_stock(question):
         question.symbols = list(dict.fromkeys([*implied_symbols, *question.symbols]))
 
 
 def _compares_with_implied_stock(question: Interpretation) -> bool:
-    """Return whether the one named company is the second of a pair: "compare with AMD"."""
-    if question.matches_pattern(r"(it|this|this one|this stock) (or|vs|versus) <company"):
+    """Return whether the named companies follow an unnamed one: "compare with AMD"."""
+    if question.matches_pattern(
+        r"(it|this|this one|this stock) "
+        r"(or|vs|versus|for|with|against|(next )?to|beat\w*|outperform\w*) <company"
+    ):
         return True
+    if len(question.symbols) > 1:
+        return False
     names_first_stock = question.matches_pattern(
         r"company>\S*( \w+){0,3} (with|to|vs|versus|against)(?! (it|this))|peers|competitors|rivals"
     )
