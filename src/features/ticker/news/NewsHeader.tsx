@@ -4,7 +4,6 @@ import { SENTIMENTS } from '@/components/sentiments';
 import { AppText, Badge, Icon, PressableScale, SectionHeader, Stack } from '@/components/ui';
 import type { NewsPage } from '@/services/api/news';
 
-
 type NewsHeaderProps = { aggregate: NewsPage['aggregate']; onExplain: () => void };
 
 export function NewsHeader({ aggregate, onExplain }: NewsHeaderProps): ReactElement {
