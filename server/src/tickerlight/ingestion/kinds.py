@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Generic, TypeVar
 
-from pydantic import ValidationError
+from pydantic import TypeAdapter, ValidationError
 from sqlalchemy.orm import Session
 
 from tickerlight.core.api import describe_validation_error
@@ -37,10 +37,11 @@ class RecordKind(Generic[RecordT]):
 
     def ingest_items(self, session: Session, items: Sequence[object], now: datetime) -> Rejections:
         """Validate each of `items` and store the valid ones. Does not commit."""
+        validate_item = TypeAdapter(self.record_class).validator.validate_python
         valid_records, valid_indexes, rejections = [], [], {}
         for index, item in enumerate(items):
             try:
-                valid_records.append(self.record_class.model_validate(item))
+                valid_records.append(validate_item(item))
                 valid_indexes.append(index)
             except ValidationError as error:
                 rejections[index] = describe_validation_error(error).removeprefix("body: ")

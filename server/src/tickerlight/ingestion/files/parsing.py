@@ -1,9 +1,8 @@
 """Turns the bytes of a file into batches of items for the ingestion functions."""
 
-from collections.abc import Iterable, Iterator, Mapping, Sequence
+from collections.abc import Iterator, Mapping
 from dataclasses import dataclass, field
 
-from tickerlight.core.batching import split_into_batches
 from tickerlight.ingestion import kinds
 from tickerlight.ingestion.files.candle_intervals import check_candle_interval
 from tickerlight.ingestion.files.cell_parsers import CellParser, build_cell_parsers
@@ -23,9 +22,9 @@ def parse_file(content: bytes, file_name: str, layout: FileLayout) -> Iterator[P
     if "symbol" not in table.cells_by_field:
         table.cells_by_field["symbol"] = _infer_symbols(table, file_name, layout)
     parsers = build_cell_parsers(table, layout.columns)
-    rows = zip(table.line_numbers, zip(*table.cells_by_field.values(), strict=True), strict=True)
-    for batch_rows in split_into_batches(rows, kinds.MAX_BATCH_SIZE):
-        batch = _parse_rows(batch_rows, parsers, layout)
+    for start in range(0, len(table.line_numbers), kinds.MAX_BATCH_SIZE):
+        row_slice = slice(start, start + kinds.MAX_BATCH_SIZE)
+        batch = _adapt_items(_parse_cells(table, row_slice, parsers, layout.columns), layout)
         if layout.kind is kinds.CANDLES:
             check_candle_interval(batch.items_by_line.values())
         yield batch
@@ -47,31 +46,34 @@ def _infer_symbols(table: Table, file_name: str, layout: FileLayout) -> list[str
     return [file_symbol or ""] * len(table.line_numbers)
 
 
-def _parse_rows(
-    rows: Iterable[tuple[int, Sequence[str]]], parsers: Mapping[str, CellParser], layout: FileLayout
-) -> ParsedBatch:
-    batch = ParsedBatch()
-    for line_number, cells in rows:
-        try:
-            item = _parse_cells(cells, parsers, layout.columns)
-            layout.adapt_item(item)
-            batch.items_by_line[line_number] = item
-        except ValueError as error:
-            batch.skip_reasons_by_line[line_number] = str(error)
-    return batch
-
-
 def _parse_cells(
-    cells: Sequence[str], parsers: Mapping[str, CellParser], columns: Mapping[str, Column]
-) -> Item:
-    item = {}
-    for (name, parse_cell), cell in zip(parsers.items(), cells, strict=True):
+    table: Table, row_slice: slice, parsers: Mapping[str, CellParser], columns: Mapping[str, Column]
+) -> ParsedBatch:
+    """Parse one column at a time, which is faster. A row is skipped for its first bad cell."""
+    items: dict[int, Item] = {line_number: {} for line_number in table.line_numbers[row_slice]}
+    skip_reasons: dict[int, str] = {}
+    for name, parse_cell in parsers.items():
+        column, cells = columns[name], table.cells_by_field[name][row_slice]
+        for (line_number, item), cell in zip(items.items(), cells, strict=True):
+            try:
+                if cell:
+                    item[name] = parse_cell(cell)
+                elif column.is_required:
+                    raise ValueError("missing")
+            except (ValueError, OverflowError) as error:
+                quoted_cell = f" {cell[:40]!r}" if cell else ""
+                skip_reasons.setdefault(line_number, f"{column.headers[0]}{quoted_cell}: {error}")
+    for line_number in skip_reasons:
+        del items[line_number]
+    return ParsedBatch(items, skip_reasons)
+
+
+def _adapt_items(batch: ParsedBatch, layout: FileLayout) -> ParsedBatch:
+    items, skip_reasons = {}, dict(batch.skip_reasons_by_line)
+    for line_number, item in batch.items_by_line.items():
         try:
-            if cell:
-                item[name] = parse_cell(cell)
-            elif columns[name].is_required:
-                raise ValueError("missing")
-        except (ValueError, OverflowError) as error:
-            quoted_cell = f" {cell[:40]!r}" if cell else ""
-            raise ValueError(f"{columns[name].headers[0]}{quoted_cell}: {error}") from None
-    return item
+            layout.adapt_item(item)
+            items[line_number] = item
+        except ValueError as error:
+            skip_reasons[line_number] = str(error)
+    return ParsedBatch(items, skip_reasons)
