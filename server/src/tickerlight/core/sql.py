@@ -9,7 +9,9 @@ from sqlalchemy import (
     JSON,
     ColumnElement,
     TableValuedAlias,
+    Text,
     any_,
+    bindparam,
     cast,
     func,
     literal,
@@ -26,16 +28,31 @@ def equals_any(column: InstrumentedAttribute[Any], values: Iterable[object]) -> 
     return column == any_(literal(list(values), ARRAY(column.type)))
 
 
-def build_row_source(model: type[Base], rows: Sequence[Mapping[str, object]]) -> TableValuedAlias:
-    """Return `rows` as a table with the column types of `model`, from a single JSON parameter.
+def encode_rows(rows: Sequence[Mapping[str, object]]) -> str:
+    """Return the JSON of `rows`, which must not be empty and must all have the same keys."""
+    return to_json(rows).decode()
 
-    `rows` must not be empty, and all of them must have the same keys.
-    """
-    row_type: ColumnElement[None] = literal_column(f"NULL::{model.__tablename__}")
-    rows_json = cast(literal(to_json(rows).decode()), JSON)
-    return func.json_populate_recordset(row_type, rows_json).table_valued(*rows[0])
+
+def build_row_source(model: type[Base], rows: Sequence[Mapping[str, object]]) -> TableValuedAlias:
+    """Return `rows` as a table with the column types of `model`, from a single JSON parameter."""
+    return _decode_rows(model, list(rows[0]), literal(encode_rows(rows)))
 
 
 def build_bulk_insert(model: type[Base], rows: Sequence[Mapping[str, object]]) -> Insert:
     """Insert `rows` in order. A Python-side default is evaluated once for all of them."""
     return insert(model).from_select(list(rows[0]), build_row_source(model, rows).select())
+
+
+def build_reusable_insert(model: type[Base], column_names: Sequence[str]) -> Insert:
+    """Return a bulk insert whose `rows` parameter takes the result of `encode_rows`."""
+    source = _decode_rows(model, column_names, bindparam("rows", type_=Text))
+    statement = insert(model).from_select(column_names, source.select())
+    # By default, a session takes the parameters of an insert for the values of a row.
+    return statement.execution_options(dml_strategy="raw")
+
+
+def _decode_rows(
+    model: type[Base], column_names: Sequence[str], rows_json: ColumnElement[str]
+) -> TableValuedAlias:
+    row_type: ColumnElement[None] = literal_column(f"NULL::{model.__tablename__}")
+    return func.json_populate_recordset(row_type, cast(rows_json, JSON)).table_valued(*column_names)

@@ -27,14 +27,18 @@ def lock_market_data(session: Session) -> None:
     acquire_advisory_lock(session, "market_data")
 
 
+def load_security_ids(session: Session, symbols: Iterable[str]) -> dict[str, int]:
+    """Return the id of each of `symbols` that is listed."""
+    query = select(Security.symbol, Security.id).where(equals_any(Security.symbol, symbols))
+    return dict(session.execute(query).all())
+
+
 def match_securities(
     session: Session, records: Sequence[RecordT]
 ) -> tuple[list[Match[RecordT]], Rejections]:
     """Lock the market data, and reject each of `records` whose symbol is not listed."""
     lock_market_data(session)
-    symbols = {record.symbol for record in records}
-    query = select(Security.symbol, Security.id).where(equals_any(Security.symbol, symbols))
-    ids_by_symbol = dict(session.execute(query).all())
+    ids_by_symbol = load_security_ids(session, {record.symbol for record in records})
     matches, rejections = [], {}
     for index, record in enumerate(records):
         if record.symbol in ids_by_symbol:

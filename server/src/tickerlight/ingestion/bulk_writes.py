@@ -1,6 +1,7 @@
 """Writes a batch of rows in one statement."""
 
 from collections.abc import Callable, Mapping, Sequence
+from functools import cache
 from typing import Any
 
 import psycopg
@@ -11,31 +12,26 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from tickerlight.core.models import Base
-from tickerlight.core.sql import build_bulk_insert
+from tickerlight.core.sql import build_reusable_insert, encode_rows
 
 RowValues = dict[str, Any]
+UpdateBuilder = Callable[[Insert], Mapping[str, object]]
 
 
 def upsert_rows(
     session: Session,
     model: type[Base],
     rows: Sequence[RowValues],
-    build_updates: Callable[[Insert], Mapping[str, object]] = lambda _statement: {},
+    build_updates: UpdateBuilder = lambda _statement: {},
 ) -> None:
     """Insert `rows`, which have the same columns and distinct primary keys.
 
     A stored row takes the new values, except in the columns that `build_updates` returns.
+    The statement is cached, so `build_updates` must be a module-level function.
     """
-    if not rows:
-        return
-    column_names, key_names = list(rows[0]), _list_key_names(model)
-    statement = build_bulk_insert(model, rows)
-    updates = {name: statement.excluded[name] for name in column_names if name not in key_names}
-    session.execute(
-        statement.on_conflict_do_update(
-            index_elements=key_names, set_={**updates, **build_updates(statement)}
-        )
-    )
+    if rows:
+        statement = _build_upsert(model, tuple(rows[0]), build_updates)
+        session.execute(statement, {"rows": encode_rows(rows)})
 
 
 def merge_rows(session: Session, model: type[Base], rows: Sequence[RowValues]) -> None:
@@ -45,15 +41,7 @@ def merge_rows(session: Session, model: type[Base], rows: Sequence[RowValues]) -
     for row in rows:
         merged_row = rows_by_key.setdefault(tuple(row[name] for name in key_names), dict(row))
         merged_row.update({name: value for name, value in row.items() if value is not None})
-
-    def build_updates(statement: Insert) -> Mapping[str, object]:
-        return {
-            name: func.coalesce(statement.excluded[name], statement.table.c[name])
-            for name in rows[0]
-            if name not in key_names
-        }
-
-    upsert_rows(session, model, list(rows_by_key.values()), build_updates)
+    upsert_rows(session, model, list(rows_by_key.values()), _coalesce_with_stored_values)
 
 
 def copy_rows(session: Session, model: type[Base], rows: Sequence[RowValues]) -> None:
@@ -71,6 +59,23 @@ def copy_rows(session: Session, model: type[Base], rows: Sequence[RowValues]) ->
         # SQLAlchemy does both for its own statements, but COPY bypasses it.
         session.connection().invalidate()
         raise OperationalError("COPY", None, error) from error
+
+
+@cache
+def _build_upsert(
+    model: type[Base], column_names: tuple[str, ...], build_updates: UpdateBuilder
+) -> Insert:
+    statement, key_names = build_reusable_insert(model, column_names), _list_key_names(model)
+    values = {**statement.excluded, **build_updates(statement)}
+    updates = {name: values[name] for name in column_names if name not in key_names}
+    return statement.on_conflict_do_update(index_elements=key_names, set_=updates)
+
+
+def _coalesce_with_stored_values(statement: Insert) -> Mapping[str, object]:
+    return {
+        name: func.coalesce(statement.excluded[name], stored_value)
+        for name, stored_value in statement.table.c.items()
+    }
 
 
 def _list_key_names(model: type[Base]) -> list[str]:

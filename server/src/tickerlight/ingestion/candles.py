@@ -1,6 +1,6 @@
 """Stores daily and one-minute candles."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import date, datetime, timedelta
 from typing import Any
 
@@ -9,11 +9,11 @@ from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from tickerlight.alerts.hooks import record_price_updates
 from tickerlight.core.sql import equals_any
-from tickerlight.ingestion.batches import Match, Rejections, get_security_ids, match_securities
+from tickerlight.ingestion.batches import Rejections
 from tickerlight.ingestion.bulk_writes import RowValues, copy_rows, upsert_rows
 from tickerlight.ingestion.derived_quotes import derive_quotes
 from tickerlight.ingestion.field_types import format_stored_price
-from tickerlight.ingestion.listings import create_missing_securities
+from tickerlight.ingestion.listings import get_or_create_security_ids
 from tickerlight.ingestion.provisional_candles import extend_daily_candles
 from tickerlight.ingestion.records import CandleRecord
 from tickerlight.ingestion.splits import apply_due_splits
@@ -26,12 +26,11 @@ def ingest_candles(session: Session, records: Sequence[CandleRecord], now: datet
     """Store split-adjusted `records`, replacing stored candles and listing unknown symbols."""
     rejections = _check_times(records, now)
     accepted = [record for index, record in enumerate(records) if index not in rejections]
-    create_missing_securities(session, {record.symbol for record in accepted})
-    matches, _ = match_securities(session, accepted)
-    security_ids = get_security_ids(matches)
+    ids_by_symbol = get_or_create_security_ids(session, {record.symbol for record in accepted})
+    security_ids = set(ids_by_symbol.values())
     apply_due_splits(session, security_ids, now)
 
-    daily_rows, intraday_rows = _build_rows(matches, now)
+    daily_rows, intraday_rows = _build_rows(accepted, ids_by_symbol, now)
     _store_rows(session, IntradayCandle, IntradayCandle.start_time, intraday_rows)
     if intraday_rows:
         first_minute = min(row["start_time"] for row in intraday_rows)
@@ -60,13 +59,13 @@ def delete_expired_intraday_candles(session: Session, retention: timedelta) -> N
 def _check_times(records: Sequence[CandleRecord], now: datetime) -> Rejections:
     calendar = get_calendar()
     last_opened_date = calendar.get_last_opened_date(now)
-    reasons = (
-        _check_start_time(calendar, record.t, now)
-        if isinstance(record.t, datetime)
-        else _check_trading_date(calendar, record.t, last_opened_date)
-        for record in records
-    )
-    return {index: reason for index, reason in enumerate(reasons) if reason}
+    reasons = {
+        start: _check_start_time(calendar, start, now)
+        if isinstance(start, datetime)
+        else _check_trading_date(calendar, start, last_opened_date)
+        for start in {record.t for record in records}
+    }
+    return {index: reason for index, record in enumerate(records) if (reason := reasons[record.t])}
 
 
 def _check_trading_date(calendar: MarketCalendar, day: date, last_opened_date: date) -> str | None:
@@ -84,15 +83,15 @@ def _check_start_time(calendar: MarketCalendar, start_time: datetime, now: datet
 
 
 def _build_rows(
-    matches: Sequence[Match[CandleRecord]], now: datetime
+    records: Sequence[CandleRecord], ids_by_symbol: Mapping[str, int], now: datetime
 ) -> tuple[list[RowValues], list[RowValues]]:
     """Return the daily and the intraday rows. Of a repeated candle, the last one is kept."""
     last_closed_date, stored_at = get_calendar().get_last_closed_date(now), now.isoformat()
-    records_by_key = {(security_id, record.t): record for _, security_id, record in matches}
+    records_by_key = {(record.symbol, record.t): record for record in records}
     daily_rows, intraday_rows = [], []
-    for (security_id, start), record in records_by_key.items():
+    for (symbol, start), record in records_by_key.items():
         row: RowValues = {
-            "security_id": security_id,
+            "security_id": ids_by_symbol[symbol],
             "open": format_stored_price(record.o),
             "high": format_stored_price(record.h),
             "low": format_stored_price(record.l),
@@ -101,9 +100,11 @@ def _build_rows(
             "stored_at": stored_at,
         }
         if isinstance(start, datetime):
-            intraday_rows.append(row | {"start_time": start})
+            row["start_time"] = start
+            intraday_rows.append(row)
         else:
-            daily_rows.append(row | {"trading_date": start, "is_final": start <= last_closed_date})
+            row["trading_date"], row["is_final"] = start, start <= last_closed_date
+            daily_rows.append(row)
     return daily_rows, intraday_rows
 
 

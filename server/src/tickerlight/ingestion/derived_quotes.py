@@ -5,7 +5,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from functools import cache
 
-from sqlalchemy import Select, func, select, true
+from sqlalchemy import ARRAY, Integer, Select, any_, bindparam, func, select, true
 from sqlalchemy.orm import Session
 
 from tickerlight.alerts.hooks import PriceUpdate
@@ -21,7 +21,7 @@ def derive_quotes(
     """Rewrite the quotes of `security_ids` from their candles. Return those that changed."""
     calendar = get_calendar()
     stored_prices, _ = load_stored_quotes(session, security_ids)
-    candles = session.execute(_select_latest_candles().where(equals_any(Security.id, security_ids)))
+    candles = session.execute(_select_latest_candles(), {"security_ids": list(security_ids)})
     rows, price_updates = [], []
     for security_id, day, close, previous_close, volume, is_final, last_minute in candles:
         # The candle of an unfinished day does not say when its last trade was.
@@ -67,7 +67,7 @@ def _select_latest_candles() -> Select[int, date, Decimal, Decimal, int, bool, d
     last_minute = select(func.max(IntradayCandle.start_time)).where(
         IntradayCandle.security_id == Security.id
     )
-    return select(
+    query = select(
         Security.id,
         latest.c.trading_date,
         latest.c.close,
@@ -76,3 +76,4 @@ def _select_latest_candles() -> Select[int, date, Decimal, Decimal, int, bool, d
         latest.c.is_final,
         last_minute.scalar_subquery(),
     ).join_from(Security, latest, true())
+    return query.where(Security.id == any_(bindparam("security_ids", type_=ARRAY(Integer))))

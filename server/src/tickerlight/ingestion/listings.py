@@ -8,7 +8,7 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from tickerlight.core.sql import equals_any
-from tickerlight.ingestion.batches import Rejections, lock_market_data
+from tickerlight.ingestion.batches import Rejections, load_security_ids, lock_market_data
 from tickerlight.ingestion.records import ListingRecord
 from tickerlight.market.directory import invalidate_directory
 from tickerlight.market.models import Security
@@ -27,7 +27,7 @@ def ingest_listings(
     accepted = [record for index, record in enumerate(records) if index not in rejections]
 
     symbols = {record.symbol for record in accepted}
-    create_missing_securities(session, symbols)
+    get_or_create_security_ids(session, symbols)
     securities = session.scalars(select(Security).where(equals_any(Security.symbol, symbols)))
     securities_by_symbol = {security.symbol: security for security in securities}
     for record in accepted:
@@ -37,13 +37,15 @@ def ingest_listings(
     return rejections
 
 
-def create_missing_securities(session: Session, symbols: Collection[str]) -> None:
-    """List each unknown symbol, with the symbol as its name."""
+def get_or_create_security_ids(session: Session, symbols: Collection[str]) -> dict[str, int]:
+    """Lock the market data, and list each unknown symbol with the symbol as its name."""
     lock_market_data(session)
-    listed = session.scalars(select(Security.symbol).where(equals_any(Security.symbol, symbols)))
-    rows = [{"symbol": symbol, "name": symbol} for symbol in sorted(set(symbols) - set(listed))]
+    ids_by_symbol = load_security_ids(session, symbols)
+    rows = [{"symbol": symbol, "name": symbol} for symbol in sorted(symbols - ids_by_symbol.keys())]
     if rows:
-        session.execute(insert(Security), rows)
+        statement = insert(Security).returning(Security.symbol, Security.id)
+        ids_by_symbol.update(session.execute(statement, rows).all())
+    return ids_by_symbol
 
 
 def _rename_security(session: Session, record: ListingRecord) -> bool:
