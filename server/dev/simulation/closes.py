@@ -52,7 +52,8 @@ COMPANY_VOLATILITIES = np.array([_get_company_volatility(company) for company in
 
 
 def simulate_closes(day: date) -> DailyCloses:
-    closes, shock_scores = _simulate_through_year(day.year)
+    # One simulation serves all the years up to that of REFERENCE_DATE.
+    closes, shock_scores = _simulate_through_year(max(day.year, REFERENCE_DATE.year))
     return DailyCloses(closes[_get_day_index(day)], shock_scores[_get_day_index(day)])
 
 

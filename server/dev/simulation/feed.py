@@ -26,6 +26,8 @@ from tickerlight.market.models import DailyCandle, IntradayCandle, Security
 # The spacing of intraday candles in the last five sessions, oldest first. The 1W chart draws five
 # minutes at a time, so one stored candle for each keeps seeding fast.
 INTRADAY_SPACINGS = [timedelta(minutes=minutes) for minutes in (5, 5, 5, 5, 1)]
+# A day split between two batches would overlap stored rows, which forces an upsert instead of COPY.
+_CANDLE_BATCH_SIZE = MAX_BATCH_SIZE // len(COMPANIES) * len(COMPANIES)
 
 
 @dataclass(frozen=True)
@@ -70,7 +72,7 @@ def _publish_prices(session: Session, now: datetime, options: FeedOptions) -> No
         ),
         *(price_records.build_intraday_candles(*period, options.held_prices) for period in periods),
     )
-    for batch in split_into_batches(candles, MAX_BATCH_SIZE):
+    for batch in split_into_batches(candles, _CANDLE_BATCH_SIZE):
         ingest_candles(session, _exclude_halted(batch, options), now)
     if is_open:
         quotes = price_records.build_quotes(now, options.held_prices)
