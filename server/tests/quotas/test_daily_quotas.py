@@ -52,6 +52,24 @@ def test_repeated_request_id_counts_once(app, client, user):
     assert get_remaining_screens(client) == 2
 
 
+def test_repeated_request_id_is_admitted_at_the_limit(app, user):
+    request_ids = [uuid.uuid4() for _ in range(3)]
+    for request_id in request_ids:
+        consume_quota(app, user, request_id=request_id)
+
+    assert consume_quota(app, user, request_id=request_ids[0])
+
+
+def test_refused_request_inserts_no_usage(app, session, user):
+    for _ in range(3):
+        consume_quota(app, user)
+
+    with pytest.raises(QuotaExceededError):
+        consume_daily_quota(session, user, Quota.SCREENS, uuid.uuid4(), get_current_time())
+
+    assert count_rows(session, QuotaUsage) == 3
+
+
 def test_refunded_request_does_not_count(app, client, session, user):
     request_id = uuid.uuid4()
     consume_quota(app, user, request_id=request_id)

@@ -4,7 +4,7 @@ import uuid
 from datetime import UTC, date, datetime, time, timedelta
 from http import HTTPStatus
 
-from sqlalchemy import Select, bindparam, delete, func, select
+from sqlalchemy import Select, bindparam, cast, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -30,7 +30,14 @@ _COUNT_USAGE = select(func.count()).where(
     QuotaUsage.quota == bindparam("quota"),
 )
 _COUNT_OTHER_USAGE = _COUNT_USAGE.where(QuotaUsage.request_id != bindparam("request_id"))
-_INSERT_USAGE = insert(QuotaUsage).on_conflict_do_nothing()
+_IS_UNDER_LIMIT = _COUNT_OTHER_USAGE.scalar_subquery() < bindparam("limit")
+_NEW_USAGE = {column: cast(bindparam(column.key), column.type) for column in QuotaUsage.__table__.c}
+_TRY_INSERT_USAGE = select(_IS_UNDER_LIMIT).add_cte(
+    insert(QuotaUsage)
+    .from_select(list(_NEW_USAGE), select(*_NEW_USAGE.values()).where(_IS_UNDER_LIMIT))
+    .on_conflict_do_nothing()
+    .cte()
+)
 
 
 class QuotaExceededError(ApiError):
@@ -54,11 +61,14 @@ def consume_daily_quota(
     session: Session, user: User, quota: Quota, request_id: uuid.UUID, now: datetime
 ) -> None:
     """Count `request_id` once towards today's `quota`, or raise QuotaExceededError."""
-    if get_limit(user, quota, now) is None:
+    limit = get_limit(user, quota, now)
+    if limit is None:
         return
-    usage = _build_usage_key(user, quota, now) | {"request_id": request_id}
-    require_capacity(session, user, quota, _COUNT_OTHER_USAGE.params(usage), now)
-    session.connection().execute(_INSERT_USAGE, usage)
+    # A statement of its own, so that the count's snapshot is taken after the lock is acquired.
+    lock_user(session, user.id)
+    parameters = _build_usage_key(user, quota, now) | {"request_id": request_id, "limit": limit}
+    if not session.connection().scalar(_TRY_INSERT_USAGE, parameters):
+        raise QuotaExceededError(quota)
 
 
 def require_capacity(

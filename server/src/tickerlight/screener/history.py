@@ -73,7 +73,7 @@ def load_run_context(
     session: Session, user_id: uuid.UUID, request_id: uuid.UUID, criteria: Criteria
 ) -> RunContext:
     keys = {"user_id": user_id, "request_id": request_id, "criteria_hash": hash_criteria(criteria)}
-    return RunContext(*session.execute(_SELECT_RUN_CONTEXT, keys).one())
+    return RunContext(*session.connection().execute(_SELECT_RUN_CONTEXT, keys).one())
 
 
 def store_run(

@@ -1,6 +1,7 @@
 """Formats filters and sorts for the "How we read it" chips."""
 
 import math
+from functools import lru_cache
 
 from tickerlight.core.formatting import format_compact, format_number, format_price, join_words
 from tickerlight.screener.criteria import Criteria, Filter, NumericFilter, SetFilter, Sort
@@ -19,6 +20,8 @@ _SORT_TEMPLATES = {
 _DEFAULT_SORT_TEMPLATES = {"asc": "Lowest {}", "desc": "Highest {}"}
 
 
+# A run needs each label several times: for its chip, the summary and the criteria hash.
+@lru_cache(maxsize=1024)
 def format_filter_label(screen_filter: Filter) -> str:
     if isinstance(screen_filter, SetFilter):
         return capitalize_first(_format_set_label(screen_filter))

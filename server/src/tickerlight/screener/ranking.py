@@ -62,15 +62,16 @@ class _MatchQuery(NamedTuple):
 
 def rank_stocks(session: Session, user_id: uuid.UUID, criteria: Criteria) -> Ranking:
     """Return the exact matches and, if they are few, the closest other stocks."""
-    parameters = {"user_id": user_id}
+    connection, parameters = session.connection(), {"user_id": user_id}
     query = _build_exact_query(criteria)
-    rows = session.execute(query.statement, parameters).mappings().all()
+    rows = connection.execute(query.statement, parameters).mappings().all()
     matches = [_build_match(row, query.figure_keys) for row in rows]
     close_match_limit = min(MIN_RESULT_COUNT, criteria.limit or MIN_RESULT_COUNT) - len(matches)
     if close_match_limit > 0 and (close_query := _build_close_query(criteria)):
-        close_rows = session.execute(close_query.statement, parameters).mappings().all()
+        close_rows = connection.execute(close_query.statement, parameters).mappings().all()
         matches += [
-            _build_match(row, close_query.figure_keys) for row in close_rows[:close_match_limit]
+            _build_match(row, close_query.figure_keys, frozenset(row["missed_keys"].split()))
+            for row in close_rows[:close_match_limit]
         ]
     return Ranking(rows[0]["match_count"] if rows else 0, matches)
 
@@ -128,10 +129,13 @@ def _build_query(
         .limit(limit)
         .subquery()
     )
-    statement = (
-        select(best, Security.symbol, Security.name)
-        .join(Security, Security.id == best.c.security_id)
-        .order_by(best.c.fit.desc(), best.c.marketCap.desc().nulls_last(), best.c.security_id)
+    # Subqueries read the listed securities by primary key. For a join, PostgreSQL scans them all.
+    security_columns = (
+        select(column).where(Security.id == best.c.security_id).label(column.key)
+        for column in (Security.symbol, Security.name)
+    )
+    statement = select(best, *security_columns).order_by(
+        best.c.fit.desc(), best.c.marketCap.desc().nulls_last(), best.c.security_id
     )
     return _MatchQuery(statement, figure_keys)
 
@@ -160,8 +164,9 @@ def _compute_closeness(condition: GradedCondition) -> ColumnElement[float]:
     return case((condition.is_met, 1.0), else_=weight / (1.0 - condition.margin))
 
 
-def _build_match(row: RowMapping, figure_keys: Sequence[str]) -> Match:
-    missed_keys = frozenset(row.get("missed_keys", "").split())
+def _build_match(
+    row: RowMapping, figure_keys: Sequence[str], missed_keys: frozenset[str] = frozenset()
+) -> Match:
     figures = {key: row[key] for key in figure_keys if row[key] is not None}
     lowest, highest = (0, MIN_EXACT_SCORE - 1) if missed_keys else (MIN_EXACT_SCORE, MAX_SCORE)
     return Match(
