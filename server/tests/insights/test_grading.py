@@ -67,8 +67,7 @@ def test_early_close_is_graded_without_the_after_hours_price(session, clock, use
     insight = create_insight(session, user, stock)
     clock.set_eastern_time("2027-11-26 14:00")
     create_history(session, stock, [104])
-    now = clock.now
-    save_row(session, ExtendedQuote(security_id=stock.id, price=106, as_of=now, stored_at=now))
+    save_row(session, ExtendedQuote(security_id=stock.id, price=106, as_of=clock.now))
 
     grade_insights()
 

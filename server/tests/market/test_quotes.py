@@ -14,7 +14,7 @@ def get_quote(client):
 
 def set_extended_quote(session, security, price, eastern_time):
     as_of = parse_eastern_time(eastern_time)
-    quote = ExtendedQuote(security_id=security.id, price=price, as_of=as_of, stored_at=as_of)
+    quote = ExtendedQuote(security_id=security.id, price=price, as_of=as_of)
     save_row(session, quote)
 
 

@@ -92,7 +92,6 @@ def set_quote(session, security, price, *, previous_close=None, as_of=None, volu
         as_of=as_of,
         trading_date=trading_date,
         is_final=calendar.get_close_time(trading_date) <= as_of,
-        stored_at=now,
     )
     return save_row(session, quote)
 

@@ -37,7 +37,7 @@ def ingest_candles(session: Session, records: Sequence[CandleRecord], now: datet
         extend_daily_candles(session, security_ids, first_minute, now)
     _store_rows(session, DailyCandle, DailyCandle.trading_date, daily_rows)
 
-    record_price_updates(session, derive_quotes(session, security_ids, now), now)
+    record_price_updates(session, derive_quotes(session, security_ids), now)
     return rejections
 
 

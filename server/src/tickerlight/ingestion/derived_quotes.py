@@ -15,9 +15,7 @@ from tickerlight.market.calendar import get_calendar
 from tickerlight.market.models import DailyCandle, IntradayCandle, Quote, Security
 
 
-def derive_quotes(
-    session: Session, security_ids: Collection[int], now: datetime
-) -> list[PriceUpdate]:
+def derive_quotes(session: Session, security_ids: Collection[int]) -> list[PriceUpdate]:
     """Rewrite the quotes of `security_ids` from their candles. Return those that changed."""
     calendar = get_calendar()
     stored_prices, _ = load_stored_quotes(session, security_ids)
@@ -30,7 +28,7 @@ def derive_quotes(
         if stored_price := stored_prices.get(security_id):
             as_of = max(as_of, stored_price.as_of)
         update = PriceUpdate(security_id, close, previous_close, day, as_of)
-        rows.append(update._asdict() | {"volume": volume, "is_final": is_final, "stored_at": now})
+        rows.append(update._asdict() | {"volume": volume, "is_final": is_final})
         if update != stored_price:
             price_updates.append(update)
     upsert_rows(session, Quote, rows)

@@ -1,7 +1,7 @@
 """Aggregates a batch of regular-hours quotes into one row for each quote and candle."""
 
 from collections.abc import Mapping
-from datetime import date, datetime, timedelta
+from datetime import date, timedelta
 
 from sqlalchemy import func
 from sqlalchemy.dialects.postgresql import Insert
@@ -17,9 +17,8 @@ CandleRows = dict[tuple[int, date], RowValues]
 
 
 class QuoteAggregator:
-    def __init__(self, calendar: MarketCalendar, now: datetime) -> None:
+    def __init__(self, calendar: MarketCalendar) -> None:
         self._calendar = calendar
-        self._now = now
         self._quotes: dict[int, RowValues] = {}
         self._daily_candles: CandleRows = {}
         self._intraday_candles: CandleRows = {}
@@ -28,9 +27,7 @@ class QuoteAggregator:
         """Add the next quote. Volumes are cumulative; a day's first has no `previous_volume`."""
         day = quote.trading_date
         is_final = quote.as_of == self._calendar.get_close_time(day)
-        self._quotes[quote.security_id] = dict(
-            quote._asdict(), volume=volume, is_final=is_final, stored_at=self._now
-        )
+        self._quotes[quote.security_id] = dict(quote._asdict(), volume=volume, is_final=is_final)
 
         daily_candle = _extend_candle(self._daily_candles, day, quote)
         daily_candle.update(trading_date=day, volume=volume, is_final=is_final)

@@ -37,7 +37,7 @@ def ingest_quotes(session: Session, records: Sequence[QuoteRecord], now: datetim
     if regular:
         rejections |= _store_regular_quotes(session, regular, now)
     if extended:
-        rejections |= _store_extended_quotes(session, extended, now)
+        rejections |= _store_extended_quotes(session, extended)
     return rejections
 
 
@@ -71,7 +71,7 @@ def _partition_by_hours(matches: QuoteMatches) -> tuple[QuoteMatches, QuoteMatch
 
 def _store_regular_quotes(session: Session, matches: QuoteMatches, now: datetime) -> Rejections:
     prices, volumes = load_stored_quotes(session, get_security_ids(matches))
-    aggregator = QuoteAggregator(get_calendar(), now)
+    aggregator = QuoteAggregator(get_calendar())
     price_updates, rejections = [], {}
     for index, security_id, record in matches:
         stored, day = prices.get(security_id), get_eastern_date(record.as_of)
@@ -91,7 +91,7 @@ def _store_regular_quotes(session: Session, matches: QuoteMatches, now: datetime
     return rejections
 
 
-def _store_extended_quotes(session: Session, matches: QuoteMatches, now: datetime) -> Rejections:
+def _store_extended_quotes(session: Session, matches: QuoteMatches) -> Rejections:
     stored_times = _load_latest_quote_times(session, get_security_ids(matches))
     rows, rejections = {}, {}
     for index, security_id, record in matches:
@@ -103,7 +103,6 @@ def _store_extended_quotes(session: Session, matches: QuoteMatches, now: datetim
             "security_id": security_id,
             "price": record.price,
             "as_of": record.as_of,
-            "stored_at": now,
         }
     upsert_rows(session, ExtendedQuote, list(rows.values()))
     return rejections

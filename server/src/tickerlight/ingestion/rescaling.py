@@ -51,7 +51,7 @@ def rescale_security(session: Session, split: Split, now: datetime) -> None:
     candle_count = _rescale_rows(session, split, DailyCandle, DailyCandle.stored_at < effective_at)
     for model in (IntradayCandle, Fundamentals, EarningsReport):
         _rescale_rows(session, split, model, model.stored_at < effective_at)
-    derive_quotes(session, [split.security_id], now)
+    derive_quotes(session, [split.security_id])
     rescale_alerts(session, split)
     if candle_count and _has_post_split_quote(session, split):
         post_split_corrections(session, split, now)

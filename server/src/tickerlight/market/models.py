@@ -1,6 +1,6 @@
 """Market data tables. Only the ingestion domain writes to them.
 
-Every row with a per-share figure has `stored_at`, the time at which its values were received.
+Candles, fundamentals and earnings have `stored_at`, the time at which their values were received.
 A split rescales the rows stored before it took effect, and leaves `stored_at` unchanged.
 """
 
@@ -101,7 +101,6 @@ class Quote(Base):
     trading_date: Mapped[date] = mapped_column(index=True)
     # Whether `price` is the closing price of `trading_date`.
     is_final: Mapped[bool]
-    stored_at: Mapped[datetime]
 
 
 class ExtendedQuote(Base):
@@ -112,7 +111,6 @@ class ExtendedQuote(Base):
     security_id: Mapped[SecurityId] = mapped_column(primary_key=True)
     price: Mapped[Decimal]
     as_of: Mapped[datetime]
-    stored_at: Mapped[datetime]
 
 
 class CandleColumns:

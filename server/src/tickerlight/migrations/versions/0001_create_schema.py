@@ -319,7 +319,6 @@ def upgrade() -> None:
         sa.Column("security_id", sa.Integer(), nullable=False),
         sa.Column("price", sa.Numeric(), nullable=False),
         sa.Column("as_of", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("stored_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["security_id"], ["securities.id"], name=op.f("fk_extended_quotes_security_id")
         ),
@@ -429,7 +428,6 @@ def upgrade() -> None:
         sa.Column("as_of", sa.DateTime(timezone=True), nullable=False),
         sa.Column("trading_date", sa.Date(), nullable=False),
         sa.Column("is_final", sa.Boolean(), nullable=False),
-        sa.Column("stored_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["security_id"], ["securities.id"], name=op.f("fk_quotes_security_id")
         ),
