@@ -49,7 +49,11 @@ def load_stored_quotes(
             Quote.volume,
         ).where(equals_any(Quote.security_id, security_ids))
     ).all()
-    return {row[0]: PriceUpdate(*row[:5]) for row in rows}, {row[0]: row[5] for row in rows}
+    prices, volumes = {}, {}
+    for security_id, price, previous_close, trading_date, as_of, volume in rows:
+        prices[security_id] = PriceUpdate(security_id, price, previous_close, trading_date, as_of)
+        volumes[security_id] = volume
+    return prices, volumes
 
 
 @cache
