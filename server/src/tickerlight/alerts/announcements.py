@@ -54,7 +54,7 @@ def claim_events(session: Session, events: Sequence[Event]) -> list[Event]:
 
 
 def post_to_watchers(session: Session, events: Sequence[Event], now: datetime) -> None:
-    """Post `events`, except to users whose own alert has reported the same thing that day."""
+    """Post `events`, except to users whose own alert has reported the same event that day."""
     if not events:
         return
     watchers = list_watchers(session, {event.security_id for event in events})
